@@ -1,0 +1,91 @@
+export interface TownRow {
+  id: string;
+  name: string;
+  region: string;
+  lat: number;
+  lng: number;
+}
+
+interface SearchableTown {
+  town: TownRow;
+  nameKey: string;
+  /** Name and region together, so that "Newport, Isle of Wight" finds one Newport. */
+  fullKey: string;
+}
+
+/** Reduces text to lower-case letters and digits, with "Saint" spelt as "St". */
+function toSearchKey(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\bsaint(?=[\s-])/g, 'st')
+    .replace(/&/g, 'and')
+    .replace(/[^a-z0-9]/g, '');
+}
+
+export class TownIndex {
+  private readonly townsById: Map<string, TownRow>;
+  private readonly townsByLatitude: TownRow[];
+  /** Shortest name first, which puts an exact match ahead of longer names that share its prefix. */
+  private readonly searchableTowns: SearchableTown[];
+
+  constructor(towns: readonly TownRow[]) {
+    this.townsById = new Map(towns.map((town) => [town.id, town]));
+    this.townsByLatitude = towns.toSorted((left, right) => left.lat - right.lat);
+    this.searchableTowns = towns
+      .map((town) => {
+        const nameKey = toSearchKey(town.name);
+        return { town, nameKey, fullKey: nameKey + toSearchKey(town.region) };
+      })
+      .sort((left, right) => left.nameKey.length - right.nameKey.length);
+  }
+
+  findById(id: string): TownRow | null {
+    return this.townsById.get(id) ?? null;
+  }
+
+  /** Finds towns whose name starts with `query`, ignoring case, accents, spaces and punctuation. */
+  searchByPrefix(query: string, limit: number): TownRow[] {
+    const prefix = toSearchKey(query);
+    if (prefix === '') return [];
+    const nameMatches = this.searchableTowns.filter(({ nameKey }) => nameKey.startsWith(prefix));
+    const matches =
+      nameMatches.length > 0
+        ? nameMatches
+        : this.searchableTowns.filter(({ fullKey }) => fullKey.startsWith(prefix));
+    return matches.slice(0, limit).map(({ town }) => town);
+  }
+
+  /** Scans north and south from `lat` until latitude alone rules out any closer town. */
+  findNearest({ lat, lng }: { lat: number; lng: number }): TownRow {
+    const longitudeScale = Math.cos((lat * Math.PI) / 180);
+    const northIndex = this.findFirstIndexNorthOf(lat);
+    let nearest: TownRow | undefined;
+    let nearestSquaredDegrees = Infinity;
+
+    for (const step of [1, -1]) {
+      for (let index = step === 1 ? northIndex : northIndex - 1; ; index += step) {
+        const town = this.townsByLatitude[index];
+        if (!town || (town.lat - lat) ** 2 >= nearestSquaredDegrees) break;
+        const squaredDegrees = (town.lat - lat) ** 2 + ((town.lng - lng) * longitudeScale) ** 2;
+        if (squaredDegrees < nearestSquaredDegrees) {
+          nearest = town;
+          nearestSquaredDegrees = squaredDegrees;
+        }
+      }
+    }
+    if (!nearest) throw new Error(`No town found for lat=${lat}, lng=${lng}`);
+    return nearest;
+  }
+
+  private findFirstIndexNorthOf(lat: number): number {
+    let low = 0;
+    let high = this.townsByLatitude.length;
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      if ((this.townsByLatitude[middle]?.lat ?? Infinity) < lat) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+}
