@@ -10,6 +10,7 @@ export const layout = {
   touchTarget: 44,
   fieldHeight: 50,
   buttonHeight: 52,
+  compactBreakpoint: 360,
   /** The window width from which the side rail replaces the tabs. */
   wideBreakpoint: 768,
   contentMaxWidth: 720,

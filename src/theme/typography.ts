@@ -13,6 +13,7 @@ export const typography = {
   bodyStrong: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 21 },
   detail: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   detailStrong: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
   meta: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   metaStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },

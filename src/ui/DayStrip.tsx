@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { createStyles } from '@/theme/create-styles';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Seven cells of this width fit a 320-point phone; with larger text the strip scrolls. */
+const MIN_CELL_WIDTH = 41;
+
+export interface DayStripDay {
+  /** The value passed to `onSelect`, such as the date. */
+  key: string;
+  weekday: string;
+  dayOfMonth: string | number;
+  /** The count, such as "4 free". */
+  caption: string;
+  /** The accessible name, such as "Tuesday 12 January, 4 free". */
+  label: string;
+  disabled?: boolean;
+}
+
+interface DayStripProps {
+  days: readonly DayStripDay[];
+  selectedKey: string | null | undefined;
+  onSelect: (key: string) => void;
+  label?: string;
+}
+
+export function DayStrip({ days, selectedKey, onSelect, label = 'Day' }: DayStripProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.viewport}
+      contentContainerStyle={styles.strip}
+    >
+      {days.map((day) => (
+        <DayCell
+          key={day.key}
+          day={day}
+          selected={day.key === selectedKey}
+          onPress={() => onSelect(day.key)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+interface DayCellProps {
+  day: DayStripDay;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function DayCell({ day, selected, onPress }: DayCellProps): ReactNode {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const unselectedTone = day.disabled ? 'muted' : 'neutral';
+  const tone = selected ? 'onPrimary' : unselectedTone;
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={day.label}
+      aria-checked={selected}
+      disabled={day.disabled}
+      onPress={onPress}
+      style={[styles.target, { width: MIN_CELL_WIDTH * fontScale }]}
+    >
+      <View style={[styles.cell, day.disabled && styles.disabled, selected && styles.selected]}>
+        <Text variant="captionStrong" tone={tone}>
+          {day.weekday}
+        </Text>
+        <Text variant="heading" tone={tone}>
+          {day.dayOfMonth}
+        </Text>
+        <Text
+          variant="caption"
+          tone={selected ? 'onPrimaryMuted' : 'muted'}
+          align="center"
+          style={styles.caption}
+        >
+          {day.caption}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius }) => ({
+  viewport: { flexGrow: 0, flexShrink: 0, marginHorizontal: -2 },
+  strip: { flexGrow: 1 },
+  target: { flexGrow: 1, paddingHorizontal: 2, borderRadius: radius.button },
+  cell: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingVertical: 6,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  disabled: { backgroundColor: colors.transparent },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  caption: { letterSpacing: -0.5 },
+}));
