@@ -1,0 +1,135 @@
+import type { RouteTable } from '../route-definition.ts';
+import {
+  bookingSchema,
+  cancelBodySchema,
+  createBookingBodySchema,
+  declineBodySchema,
+  newTimeBodySchema,
+} from '../schemas/bookings.ts';
+import { createListSchema, cursorQuerySchema, idParamsSchema } from '../schemas/fields.ts';
+import { packageSchema, packagesQuerySchema } from '../schemas/packages.ts';
+
+const singleBooking = { params: idParamsSchema, response: bookingSchema };
+
+export const bookingRoutes = {
+  createBooking: {
+    method: 'POST',
+    path: '/bookings',
+    access: 'learner',
+    summary: 'Request a lesson; an Idempotency-Key header makes retries safe',
+    body: createBookingBodySchema,
+    response: bookingSchema,
+  },
+  listBookings: {
+    method: 'GET',
+    path: '/bookings',
+    access: 'user',
+    summary: 'List bookings, latest start first; page one has all from 8 days ago onwards',
+    query: cursorQuerySchema,
+    response: createListSchema(bookingSchema),
+  },
+  getBooking: {
+    method: 'GET',
+    path: '/bookings/:id',
+    access: 'user',
+    summary: 'Get a booking',
+    ...singleBooking,
+  },
+  acceptBooking: {
+    method: 'POST',
+    path: '/bookings/:id/accept',
+    access: 'instructor',
+    summary: 'Accept a request',
+    ...singleBooking,
+  },
+  declineBooking: {
+    method: 'POST',
+    path: '/bookings/:id/decline',
+    access: 'instructor',
+    summary: 'Decline a request with a reason',
+    body: declineBodySchema,
+    ...singleBooking,
+  },
+  suggestTime: {
+    method: 'POST',
+    path: '/bookings/:id/suggest',
+    access: 'instructor',
+    summary: 'Suggest another time for a request',
+    body: newTimeBodySchema,
+    ...singleBooking,
+  },
+  acceptSuggestion: {
+    method: 'POST',
+    path: '/bookings/:id/accept-suggestion',
+    access: 'learner',
+    summary: 'Accept the suggested time',
+    ...singleBooking,
+  },
+  rejectSuggestion: {
+    method: 'POST',
+    path: '/bookings/:id/reject-suggestion',
+    access: 'learner',
+    summary: 'Reject the suggested time',
+    ...singleBooking,
+  },
+  cancelBooking: {
+    method: 'POST',
+    path: '/bookings/:id/cancel',
+    access: 'user',
+    summary: 'Cancel a lesson or withdraw a request; an instructor must give a reason',
+    body: cancelBodySchema,
+    ...singleBooking,
+  },
+  requestMove: {
+    method: 'POST',
+    path: '/bookings/:id/move',
+    access: 'user',
+    summary: 'Ask to move an accepted lesson',
+    body: newTimeBodySchema,
+    ...singleBooking,
+  },
+  acceptMove: {
+    method: 'POST',
+    path: '/bookings/:id/accept-move',
+    access: 'user',
+    summary: 'Accept the open move',
+    ...singleBooking,
+  },
+  rejectMove: {
+    method: 'POST',
+    path: '/bookings/:id/reject-move',
+    access: 'user',
+    summary: 'Reject the open move, or withdraw an own one',
+    ...singleBooking,
+  },
+  completeBooking: {
+    method: 'POST',
+    path: '/bookings/:id/complete',
+    access: 'instructor',
+    summary: 'Mark a lesson completed',
+    ...singleBooking,
+  },
+  markNoShow: {
+    method: 'POST',
+    path: '/bookings/:id/no-show',
+    access: 'instructor',
+    summary: 'Mark a lesson as a no-show',
+    ...singleBooking,
+  },
+  listPackages: {
+    method: 'GET',
+    path: '/packages',
+    access: 'user',
+    summary: 'List packages, newest first',
+    query: packagesQuerySchema,
+    response: createListSchema(packageSchema),
+  },
+  closePackage: {
+    method: 'POST',
+    path: '/packages/:id/close',
+    access: 'user',
+    summary: 'Close a package that has no live lessons',
+    params: idParamsSchema,
+    response: packageSchema,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,51 @@
+import { getLessonRange } from '../slots/free-slots.ts';
+import type { Instant, TimeRange } from '../time/instant.ts';
+import type { BookingState, BookingStatus } from './booking.ts';
+
+export type HoldFields = Omit<BookingState, 'moveRequestedBy' | 'closedAt' | 'closedBy'>;
+
+/** A lesson time that a booking reserves, without the buffer. */
+export interface Hold extends TimeRange {
+  /** When the hold ends without a response; null for a confirmed time. */
+  expiresAt: Instant | null;
+}
+
+export function isAwaitingResponse(status: BookingStatus): boolean {
+  return status === 'requested' || status === 'suggested';
+}
+
+/** Returns the stored holds, including those whose deadline has passed. */
+export function listHolds(booking: HoldFields): Hold[] {
+  const createHold = (startAt: Instant, expiresAt: Instant | null): Hold => ({
+    ...getLessonRange(startAt, booking.durationMin),
+    expiresAt,
+  });
+  if (isAwaitingResponse(booking.status)) {
+    return [createHold(booking.suggestedStartAt ?? booking.startAt, booking.respondBy)];
+  }
+  if (booking.status !== 'accepted') return [];
+  const confirmedHold = createHold(booking.startAt, null);
+  if (booking.moveStartAt === null) return [confirmedHold];
+  return [confirmedHold, createHold(booking.moveStartAt, booking.moveRespondBy)];
+}
+
+/** Returns the holds in force at `now`. A passed deadline applies before the expiry job runs. */
+export function listActiveHolds(booking: HoldFields, now: Instant): Hold[] {
+  return listHolds(booking).filter(({ expiresAt }) => expiresAt === null || now < expiresAt);
+}
+
+/** Live means requested or suggested within the deadline, or accepted and not yet ended. */
+export function isBookingLive(booking: HoldFields, now: Instant): boolean {
+  return listActiveHolds(booking, now).some(({ end }) => now < end);
+}
+
+/** Returns the status with a passed response deadline applied. */
+export function getEffectiveStatus(booking: HoldFields, now: Instant): BookingStatus {
+  return isAwaitingResponse(booking.status) && now >= booking.respondBy
+    ? 'expired'
+    : booking.status;
+}
+
+export function hasOpenMove(booking: HoldFields, now: Instant): boolean {
+  return booking.moveRespondBy !== null && now < booking.moveRespondBy;
+}

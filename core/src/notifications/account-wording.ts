@@ -1,0 +1,50 @@
+import { formatPrice } from '../money/format-money.ts';
+import { getHoursLeft, getUnusedValue, type PackageRecord } from '../packages/package.ts';
+import { getFirstName } from '../text/format-text.ts';
+import { formatDate, formatHours } from '../time/format-time.ts';
+import type { LondonDate } from '../time/london-calendar.ts';
+import type { NotificationText } from './kinds.ts';
+
+/** A notification that concerns no single booking. */
+export type AccountNotification =
+  | { kind: 'badge_approved' }
+  | { kind: 'badge_rejected'; reason: string }
+  | { kind: 'badge_expiring'; badgeExpiry: LondonDate }
+  | { kind: 'badge_expired' }
+  | { kind: 'package_closed'; otherPartyName: string; lessonPackage: PackageRecord }
+  | { kind: 'test' };
+
+export function getAccountNotificationText(notification: AccountNotification): NotificationText {
+  switch (notification.kind) {
+    case 'badge_approved':
+      return {
+        title: 'Your badge is verified',
+        body: 'Learners nearby can find you and request lessons in your weekly hours.',
+      };
+    case 'badge_rejected':
+      return {
+        title: 'We could not verify your badge',
+        body: `Correct your details and submit them again. Reason: ${notification.reason}`,
+      };
+    case 'badge_expiring':
+      return {
+        title: 'Your badge expires soon',
+        body: `Send us your new badge by ${formatDate(notification.badgeExpiry, 'withYear')} to stay in search.`,
+      };
+    case 'badge_expired':
+      return {
+        title: 'Your badge has expired',
+        body: 'You are hidden from search until we have verified your new badge.',
+      };
+    case 'package_closed': {
+      const { otherPartyName, lessonPackage } = notification;
+      const unusedHours = formatHours(getHoursLeft(lessonPackage));
+      return {
+        title: `Your ${lessonPackage.hours} hour package with ${getFirstName(otherPartyName)} is closed`,
+        body: `${unusedHours} unused, worth ${formatPrice(getUnusedValue(lessonPackage))}.`,
+      };
+    }
+    case 'test':
+      return { title: 'Test notification', body: 'This is how Kerbside tells you about lessons.' };
+  }
+}
