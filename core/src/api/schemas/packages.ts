@@ -14,6 +14,8 @@ export const packageSchema = z.object({
   /** The part of `hoursUsed` that belongs to live lessons; the rest has been taken or forfeited. */
   hoursBooked: z.number(),
   status: z.enum(PACKAGE_STATUSES),
+  /** Distinguishes a closed package from a withdrawn or expired request; both are `cancelled`. */
+  wasAccepted: z.boolean(),
   createdAt: instantSchema,
 });
 export type LessonPackage = z.infer<typeof packageSchema>;
