@@ -1,3 +1,4 @@
+import { getInitials } from '@kerbside/core';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,14 +12,6 @@ interface AvatarProps {
   /** An absolute URL. The initials show until it loads, and remain if it fails. */
   uri?: string | null;
   size?: number;
-}
-
-function getInitials(name: string): string {
-  const initials = name
-    .trim()
-    .split(/\s+/)
-    .map(([firstCharacter]) => firstCharacter);
-  return [initials.shift(), initials.pop()].join('').toUpperCase();
 }
 
 function getBackgroundColor(name: string): string | undefined {

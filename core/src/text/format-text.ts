@@ -7,6 +7,15 @@ export function getFirstName(name: string): string {
   return name.split(/\s/, 1)[0] ?? name;
 }
 
+/** Returns the first letters of the first and last words of `name`. */
+export function getInitials(name: string): string {
+  const initials = name
+    .trim()
+    .split(/\s+/)
+    .map(([firstCharacter]) => firstCharacter);
+  return [initials.shift(), initials.pop()].join('').toUpperCase();
+}
+
 /** '1 lesson' or '3 lessons' */
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
