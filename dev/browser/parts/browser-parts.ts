@@ -1,0 +1,41 @@
+import type { DeviceParts, PhotoResult, PhotoSource, Unsubscribe } from '@/device/device-parts';
+import { getCurrentLocation } from '@/device/phone/location';
+import { pickPhoto } from '@/device/phone/pick-photo';
+
+import { DatePicker } from './DatePicker';
+import { notifications } from './notifications';
+import { Slider } from './Slider';
+import { storage, tokenStore } from './storage';
+import { TimePicker } from './TimePicker';
+
+/** A browser's FormData takes a Blob where the phone's takes a file URI. */
+async function pickPhotoAsBlob(source: PhotoSource): Promise<PhotoResult> {
+  const result = await pickPhoto(source);
+  if (result.status !== 'picked') return result;
+  const { uri } = result.photo;
+  const response = await fetch(uri);
+  return { status: 'picked', photo: { uri, formPart: await response.blob() } };
+}
+
+function subscribeToConnectivity(listener: (isConnected: boolean) => void): Unsubscribe {
+  const controller = new AbortController();
+  window.addEventListener('online', () => listener(true), { signal: controller.signal });
+  window.addEventListener('offline', () => listener(false), { signal: controller.signal });
+  listener(navigator.onLine);
+  return () => controller.abort();
+}
+
+export const browserParts: DeviceParts = {
+  tokenStore,
+  storage,
+  notifications,
+  pickPhoto: pickPhotoAsBlob,
+  getCurrentLocation,
+  subscribeToConnectivity,
+  DatePicker,
+  TimePicker,
+  Slider,
+  setWindowTitle: (title) => {
+    document.title = title;
+  },
+};

@@ -1,0 +1,44 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+
+import { SessionProvider } from '@/auth/SessionProvider';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { NavigationTheme } from '@/navigation/NavigationTheme';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { RealtimeConnection } from '@/realtime/RealtimeConnection';
+import { fontAssets } from '@/theme/fonts';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+import { ScreenBannerContext } from '@/ui/screen-context';
+import { ToastProvider } from '@/ui/ToastProvider';
+
+import { useAppServices } from './AppServicesProvider';
+
+const offlineBanner = <OfflineBanner />;
+
+export function RootLayout(): ReactNode {
+  const { session, redirects, reachability } = useAppServices();
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <ThemeProvider>
+      <NavigationTheme>
+        <ToastProvider>
+          <ScreenBannerContext value={offlineBanner}>
+            <SessionProvider store={session} redirects={redirects}>
+              <RootNavigator />
+              <RealtimeConnection reachability={reachability} />
+            </SessionProvider>
+          </ScreenBannerContext>
+        </ToastProvider>
+      </NavigationTheme>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { DeviceParts } from '../device-parts';
+import { configureConnectivity, subscribeToConnectivity } from './connectivity';
+import { DatePicker } from './DatePicker';
+import { getCurrentLocation } from './location';
+import { configureNotifications, notifications } from './notifications';
+import { pickPhoto } from './pick-photo';
+import { Slider } from './Slider';
+import { TimePicker } from './TimePicker';
+import { tokenStore } from './token-store';
+
+/** Configures the native modules. Call it once, before the first render. */
+export function createPhoneParts(): DeviceParts {
+  configureConnectivity();
+  configureNotifications();
+  return {
+    tokenStore,
+    storage: AsyncStorage,
+    notifications,
+    pickPhoto,
+    getCurrentLocation,
+    subscribeToConnectivity,
+    DatePicker,
+    TimePicker,
+    Slider,
+  };
+}

@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '@/theme/create-styles';
+import { space } from '@/theme/tokens';
+import { CountBadge } from '@/ui/CountBadge';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+import { getTabControlProps, type TabItem } from './tab-item';
+
+const BAR_HEIGHT = 72;
+const ICON_CIRCLE_SIZE = 34;
+
+function useBottomOffset(): number {
+  return Math.max(useSafeAreaInsets().bottom, space.lg);
+}
+
+/** The distance from the window's bottom edge to the top of the bar. */
+export function useTabBarClearance(): number {
+  return useBottomOffset() + BAR_HEIGHT;
+}
+
+export function FloatingTabBar({ items }: { items: TabItem[] }): ReactNode {
+  const styles = useStyles();
+  const bottom = useBottomOffset();
+  return (
+    <View role="navigation" aria-label="Main" style={[styles.container, { bottom }]}>
+      <View role="tablist" style={styles.bar}>
+        {items.map((item) => (
+          <Touchable key={item.name} {...getTabControlProps(item)} style={styles.tab}>
+            <View style={[styles.iconCircle, item.isSelected && styles.selectedIconCircle]}>
+              <Icon name={item.icon} tone={item.isSelected ? 'onPrimary' : 'muted'} />
+              {item.waitingCount > 0 && (
+                <View style={styles.count}>
+                  <CountBadge count={item.waitingCount} />
+                </View>
+              )}
+            </View>
+            <Text
+              variant={item.isSelected ? 'pill' : 'captionStrong'}
+              tone={item.isSelected ? 'neutral' : 'muted'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
+              {item.label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, floatingShadow, layout, radius }) => ({
+  container: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: layout.formMaxWidth,
+    height: BAR_HEIGHT,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: floatingShadow,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radius.sheet,
+  },
+  iconCircle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: ICON_CIRCLE_SIZE,
+    height: ICON_CIRCLE_SIZE,
+    borderRadius: ICON_CIRCLE_SIZE / 2,
+    backgroundColor: colors.card,
+  },
+  selectedIconCircle: { backgroundColor: colors.primary },
+  count: {
+    position: 'absolute',
+    top: -space.sm,
+    left: space.xxl,
+    padding: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+}));

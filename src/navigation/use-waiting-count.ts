@@ -1,0 +1,34 @@
+import {
+  listAvailableActions,
+  MINUTE_MS,
+  toBookingState,
+  type Booking,
+  type Instant,
+  type Role,
+} from '@kerbside/core';
+import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { useApi } from '@/api/api-context';
+import { createListOptions, createQueryOptions } from '@/api/query-options';
+import { useServerNow } from '@/api/server-clock';
+
+function isAwaitingLearner(booking: Booking, now: Instant): boolean {
+  const actions = listAvailableActions(toBookingState(booking), 'learner', now);
+  return actions.includes('accept-suggestion') || actions.includes('accept-move');
+}
+
+/** The number of bookings that wait for this person's answer. Shares its queries with the tabs. */
+export function useWaitingCount(role: Role): number {
+  const api = useApi();
+  const now = useServerNow(MINUTE_MS);
+  const isLearner = role === 'learner';
+  const dashboard = useQuery(createQueryOptions(api, 'getDashboard', isLearner ? skipToken : {}));
+  const bookings = useInfiniteQuery(
+    createListOptions(api, 'listBookings', isLearner ? { query: {} } : skipToken),
+  );
+
+  const waitingBookings = isLearner
+    ? bookings.data?.pages[0]?.items.filter((booking) => isAwaitingLearner(booking, now))
+    : dashboard.data?.requests;
+  return waitingBookings?.length ?? 0;
+}
