@@ -1,8 +1,24 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
+  resolve: { conditions: ['source', 'node'] },
   ssr: { resolve: { conditions: ['source', 'node'] } },
   test: {
-    projects: [{ extends: true, test: { name: 'core', include: ['core/src/**/*.test.ts'] } }],
+    // Each server test file holds up to a dozen of PostgreSQL's default 100 connections.
+    maxWorkers: 3,
+    projects: [
+      { extends: true, test: { name: 'core', include: ['core/src/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['server/{src,test,scripts}/**/*.test.ts'],
+          globalSetup: 'server/test/global-setup.ts',
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+          expect: { poll: { timeout: 20_000 } },
+        },
+      },
+    ],
   },
 });

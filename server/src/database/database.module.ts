@@ -1,0 +1,50 @@
+import { Module, type DynamicModule, type OnModuleInit } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { DataSource, MigrationExecutor } from 'typeorm';
+import { SettingsError, type Settings } from '../runtime/settings.ts';
+import { createDataSourceOptions } from './data-source.ts';
+import { Database } from './database.ts';
+
+const STATEMENT_TIMEOUT_MS = 15_000;
+// Releases the row locks of a server that lost its network in the middle of a transaction.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+// Prepared statements belong to a connection, so idle connections are worth keeping.
+const IDLE_CONNECTION_TIMEOUT_MS = 600_000;
+
+@Module({})
+export class DatabaseModule implements OnModuleInit {
+  constructor(private readonly dataSource: DataSource) {}
+
+  static register(settings: Settings): DynamicModule {
+    const typeOrmModule = TypeOrmModule.forRoot({
+      ...createDataSourceOptions(settings.databaseUrl),
+      poolSize: settings.databasePoolSize,
+      toRetry: () => false,
+      extra: {
+        statement_timeout: STATEMENT_TIMEOUT_MS,
+        idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+        idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+        keepAlive: true,
+        keepAliveInitialDelayMillis: 10_000,
+        // JIT compilation takes far longer than any query that this server runs.
+        options: '-c jit=off',
+      },
+    });
+    return {
+      module: DatabaseModule,
+      global: true,
+      imports: [typeOrmModule],
+      providers: [Database],
+      exports: [Database],
+    };
+  }
+
+  async onModuleInit(): Promise<void> {
+    const pending = await new MigrationExecutor(this.dataSource).getPendingMigrations();
+    if (pending.length > 0) {
+      throw new SettingsError(
+        `The database at DATABASE_URL has ${pending.length} pending migration(s). Run "npm run migrate".`,
+      );
+    }
+  }
+}

@@ -1,0 +1,17 @@
+import { Accounts1799000000001 } from './01-accounts.ts';
+import { Instructors1799000000002 } from './02-instructors.ts';
+import { Verification1799000000003 } from './03-verification.ts';
+import { Places1799000000004 } from './04-places.ts';
+import { Bookings1799000000005 } from './05-bookings.ts';
+import { Reviews1799000000006 } from './06-reviews.ts';
+import { Progress1799000000007 } from './07-progress.ts';
+
+export const migrations = [
+  Accounts1799000000001,
+  Instructors1799000000002,
+  Verification1799000000003,
+  Places1799000000004,
+  Bookings1799000000005,
+  Reviews1799000000006,
+  Progress1799000000007,
+];

@@ -1,0 +1,47 @@
+import { SERVER_TIME_HEADER } from '@kerbside/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { Runtime } from '../runtime/runtime.module.ts';
+
+export const MAX_BODY_KB = 64;
+// Long enough for a 10 MB upload on a slow mobile connection.
+const REQUEST_TIMEOUT_MS = 180_000;
+const PREFLIGHT_MAX_AGE_S = 86_400;
+
+export function createHttpAdapter({ settings, clock, logger }: Runtime): FastifyAdapter {
+  const adapter = new FastifyAdapter({
+    bodyLimit: MAX_BODY_KB * 1024,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustProxy ?? false,
+  });
+  const fastify = adapter.getInstance();
+  fastify.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, clock.now());
+    if (!reply.hasHeader('Cache-Control')) reply.header('Cache-Control', 'no-store');
+    done();
+  });
+  fastify.addHook('onResponse', (request, reply, done) => {
+    // The route pattern is logged, because a URL can hold a postcode, a position or a secret.
+    logger.info(
+      {
+        method: request.method,
+        route: request.routeOptions.url,
+        status: reply.statusCode,
+        durationMs: Math.round(reply.elapsedTime),
+      },
+      'Request completed',
+    );
+    done();
+  });
+  return adapter;
+}
+
+export function configureHttp(app: NestFastifyApplication): void {
+  app.useSecurityHeaders({ crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  // Any origin may call the API: it takes bearer tokens only, which a browser never adds by itself.
+  app.enableCors({
+    origin: '*',
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER, 'Retry-After'],
+    maxAge: PREFLIGHT_MAX_AGE_S,
+  });
+}

@@ -1,0 +1,12 @@
+import { EARTH_RADIUS_KM, type Coordinates } from '@kerbside/core';
+
+/** Returns Earth-centred x, y and z in kilometres, the form that the `cube` index stores. */
+export function toEarthPoint({ lat, lng }: Coordinates): number[] {
+  const latRadians = (lat * Math.PI) / 180;
+  const lngRadians = (lng * Math.PI) / 180;
+  return [
+    EARTH_RADIUS_KM * Math.cos(latRadians) * Math.cos(lngRadians),
+    EARTH_RADIUS_KM * Math.cos(latRadians) * Math.sin(lngRadians),
+    EARTH_RADIUS_KM * Math.sin(latRadians),
+  ];
+}

@@ -1,0 +1,21 @@
+import type { Instant } from '@kerbside/core';
+import { Column, Entity, ForeignKey, PrimaryGeneratedColumn } from 'typeorm';
+import { InstantColumn } from '../database/columns.ts';
+import { UserEntity } from '../users/user.entity.ts';
+import type { CalendarEntry } from './calendar-invitation.ts';
+
+/** An outbox row: one push or email that is not yet sent. Its job holds only the row's id. */
+@Entity('deliveries')
+export class DeliveryEntity {
+  @PrimaryGeneratedColumn('uuid') id!: string;
+  @Column('text') channel!: 'push' | 'mail';
+  /** The id of the matching socket event. */
+  @Column('uuid') eventId!: string;
+  @Column('uuid') @ForeignKey(() => UserEntity) userId!: string;
+  @Column('uuid', { nullable: true }) aboutUserId!: string | null;
+  @Column('uuid', { nullable: true }) bookingId!: string | null;
+  @Column('text') title!: string;
+  @Column('text') body!: string;
+  @Column('jsonb', { nullable: true }) calendar!: CalendarEntry | null;
+  @InstantColumn() createdAt!: Instant;
+}

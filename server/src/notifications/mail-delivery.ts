@@ -1,0 +1,64 @@
+import { buildRouteUrl, type MailBody } from '@kerbside/core';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { renderBrandedEmail } from '../branding/branded-page.ts';
+import { Database } from '../database/database.ts';
+import { JobsService, type JobDefinition } from '../jobs/jobs.service.ts';
+import { Mailer } from '../mail/mailer.ts';
+import { InjectSettings } from '../runtime/runtime.module.ts';
+import type { Settings } from '../runtime/settings.ts';
+import { UserEntity } from '../users/user.entity.ts';
+import { createCalendarInvitation } from './calendar-invitation.ts';
+import { DeliveryEntity } from './delivery.entity.ts';
+
+export const sendMailJob: JobDefinition<{ deliveryId: string }> = {
+  name: 'send_mail',
+  queue: 'mail',
+};
+
+const FOOTER = 'You can choose which emails you get in the Kerbside app, under Settings.';
+
+@Injectable()
+export class MailDelivery implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly jobs: JobsService,
+    private readonly mailer: Mailer,
+    @InjectSettings() private readonly settings: Settings,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobs.register(sendMailJob, ({ deliveryId }) => this.sendDelivery(deliveryId));
+  }
+
+  private async sendDelivery(id: string): Promise<void> {
+    const { manager } = this.database;
+    const delivery = await manager.findOneBy(DeliveryEntity, { id });
+    if (!delivery) return;
+    const { email } = await manager.findOneByOrFail(UserEntity, { id: delivery.userId });
+    if (email) {
+      const outcome = await this.mailer.sendMail(
+        email,
+        delivery.title,
+        this.renderBody(delivery, email),
+      );
+      if (outcome === 'failed') throw new Error(`Sending delivery ${id} failed`);
+    }
+    await manager.delete(DeliveryEntity, id);
+  }
+
+  private renderBody(delivery: DeliveryEntity, recipientEmail: string): MailBody {
+    const { title, body, bookingId, calendar, createdAt } = delivery;
+    const page = { heading: title, paragraphs: [body], footer: FOOTER };
+    if (!bookingId) return renderBrandedEmail(page);
+
+    const { publicUrl, mailFrom } = this.settings;
+    const bookingUrl = publicUrl + buildRouteUrl('openBooking', { params: { id: bookingId } });
+    const parts = renderBrandedEmail({
+      ...page,
+      action: { label: 'Open in Kerbside', url: bookingUrl },
+    });
+    if (!calendar) return parts;
+    const options = { bookingId, bookingUrl, mailFrom, recipientEmail, createdAt };
+    return { ...parts, calendar: createCalendarInvitation(calendar, options) };
+  }
+}

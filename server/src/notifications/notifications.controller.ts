@@ -1,0 +1,56 @@
+import { getAccountNotificationText, routes } from '@kerbside/core';
+import { Controller, Header } from '@nestjs/common';
+import { renderBrandedHtml } from '../branding/branded-page.ts';
+import { Database } from '../database/database.ts';
+import { Endpoint, Input, type EndpointInput } from '../http/endpoint.ts';
+import { RateLimiter } from '../rate-limits/rate-limiter.ts';
+import { CurrentUser, type Principal } from '../sessions/principal.ts';
+import { NotificationsService } from './notifications.service.ts';
+import { PushTokensService } from './push-tokens.service.ts';
+
+@Controller()
+export class NotificationsController {
+  constructor(
+    private readonly database: Database,
+    private readonly notifications: NotificationsService,
+    private readonly pushTokens: PushTokensService,
+    private readonly rateLimiter: RateLimiter,
+  ) {}
+
+  @Endpoint(routes.savePushToken)
+  savePushToken(
+    @CurrentUser() user: Principal,
+    @Input() { body }: EndpointInput<typeof routes.savePushToken>,
+  ): Promise<void> {
+    return this.pushTokens.saveToken(user, body.token);
+  }
+
+  @Endpoint(routes.deletePushToken)
+  deletePushToken(
+    @CurrentUser() user: Principal,
+    @Input() { body }: EndpointInput<typeof routes.deletePushToken>,
+  ): Promise<void> {
+    return this.pushTokens.deleteToken(user.id, body.token);
+  }
+
+  @Endpoint(routes.sendTestNotification)
+  async sendTestNotification(@CurrentUser() user: Principal): Promise<void> {
+    await this.rateLimiter.consume('testNotificationsPerUser', user.id);
+    const text = getAccountNotificationText({ kind: 'test' });
+    await this.notifications.notify(this.database.manager, [
+      { userId: user.id, event: 'account.updated', text, emailCategory: 'booking' },
+    ]);
+  }
+
+  /** Mail clients do not follow custom URL schemes, so emails link to this page. */
+  @Endpoint(routes.openBooking)
+  @Header('Content-Type', 'text/html; charset=utf-8')
+  openBooking(@Input() { params }: EndpointInput<typeof routes.openBooking>): string {
+    return renderBrandedHtml({
+      heading: 'Open this lesson',
+      paragraphs: ['The details are in the Kerbside app.'],
+      action: { label: 'Open Kerbside', url: `kerbside://bookings/${params.id}` },
+      footer: 'Nothing happened? Open this link on the phone where you use Kerbside.',
+    });
+  }
+}

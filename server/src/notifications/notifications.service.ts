@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import type { Clock, EventName, NotificationText, PushSender } from '@kerbside/core';
+import { Injectable } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import { Database, defineStatement } from '../database/database.ts';
+import { EVENT_CHANNEL, type ChannelMessage } from '../events/event-channel.ts';
+import { InjectClock, InjectPushSender } from '../runtime/runtime.module.ts';
+import type { CalendarEntry } from './calendar-invitation.ts';
+import { sendMailJob } from './mail-delivery.ts';
+import { sendPushJob } from './push-delivery.ts';
+
+/** `booking` and `reminder` emails follow the user's settings; `account` emails are always sent. */
+export type EmailCategory = 'booking' | 'reminder' | 'account';
+
+export interface Notification {
+  userId: string;
+  event: EventName;
+  bookingId?: string;
+  /** Without `text` the user's devices only refetch: no banner, push or email. */
+  text?: NotificationText;
+  /** The other user whom `text` names or quotes, so that deleting that account can redact it. */
+  aboutUserId?: string;
+  /** Omit to send no email. */
+  emailCategory?: EmailCategory;
+  /** Attached to the email; requires `bookingId`. */
+  calendar?: CalendarEntry;
+}
+
+const notifyStatement = defineStatement(
+  'notify_users',
+  `WITH queued AS (
+     INSERT INTO deliveries
+       (channel, event_id, user_id, about_user_id, booking_id, title, body, calendar, created_at)
+     SELECT channel, "eventId", "userId", "aboutUserId", "bookingId", text->>'title', text->>'body',
+       calendar, $3
+     FROM json_to_recordset($2) AS notification ("eventId" uuid, "userId" uuid, "aboutUserId" uuid,
+       "bookingId" uuid, text json, "emailCategory" text, calendar jsonb)
+     CROSS JOIN unnest(ARRAY['push', 'mail']) AS channel
+     WHERE (
+       SELECT CASE
+         WHEN deleted_at IS NOT NULL THEN false
+         WHEN channel = 'push' THEN $4
+         WHEN email_confirmed_at IS NULL THEN false
+         WHEN "emailCategory" = 'booking' THEN booking_emails_enabled
+         WHEN "emailCategory" = 'reminder' THEN reminder_emails_enabled
+         ELSE "emailCategory" = 'account' END
+       FROM users WHERE id = "userId")
+     RETURNING id, channel
+   )
+   SELECT
+     (SELECT count(pg_notify('${EVENT_CHANNEL}', message)) FROM unnest($1::text[]) AS message),
+     (SELECT count(graphile_worker.add_job(
+        CASE channel WHEN 'push' THEN '${sendPushJob.name}' ELSE '${sendMailJob.name}' END,
+        json_build_object('deliveryId', id)))
+      FROM queued)`,
+);
+
+@Injectable()
+export class NotificationsService {
+  constructor(
+    private readonly database: Database,
+    @InjectClock() private readonly clock: Clock,
+    @InjectPushSender() private readonly pushSender: PushSender | null,
+  ) {}
+
+  /** Publishes socket events and queues push and email, all on the commit of `manager`. */
+  async notify(manager: EntityManager, notifications: Notification[]): Promise<void> {
+    if (notifications.length === 0) return;
+    const events = notifications.map((notification) => ({
+      ...notification,
+      eventId: randomUUID(),
+    }));
+    const messages = events.map(({ userId, event, eventId, bookingId, text }): ChannelMessage => ({
+      userId,
+      frame: { event, data: { id: eventId, bookingId, ...text } },
+    }));
+    const values = [
+      messages.map((message) => JSON.stringify(message)),
+      JSON.stringify(events.filter(({ text }) => text)),
+      new Date(this.clock.now()),
+      this.pushSender !== null,
+    ];
+    await this.database.query(notifyStatement, values, manager);
+  }
+}

@@ -1,0 +1,28 @@
+import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { createTestDatabase, type TestDatabase } from './postgres.ts';
+import {
+  DEFAULT_NOW,
+  startTestServer,
+  type TestServer,
+  type TestServerOptions,
+} from './test-server.ts';
+
+/** Gives a test file its own server and database. The result is populated in `beforeAll`. */
+export function useTestServer(options: TestServerOptions = {}): TestServer {
+  const server: Partial<TestServer> = {};
+  let database: TestDatabase | undefined;
+
+  beforeAll(async () => {
+    database = await createTestDatabase(inject('templateDatabase'));
+    Object.assign(server, await startTestServer({ ...options, databaseUrl: database.url }));
+  });
+  beforeEach(() => server.clock?.set(options.now ?? DEFAULT_NOW));
+  afterAll(async () => {
+    try {
+      await server.close?.();
+    } finally {
+      await database?.drop();
+    }
+  });
+  return server as TestServer;
+}
