@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
+import { SettingsError } from '../src/runtime/settings.ts';
 
 const ADMIN_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432';
 
@@ -9,13 +10,13 @@ export interface TestDatabase {
   drop(): Promise<void>;
 }
 
-function getDatabaseUrl(name: string): string {
+export function getDatabaseUrl(name: string): string {
   const url = new URL(ADMIN_URL);
   url.pathname = name;
   return url.href;
 }
 
-async function runAdminCommand(sql: string): Promise<void> {
+export async function runAdminCommand(sql: string): Promise<unknown[]> {
   const client = new pg.Client({
     connectionString: getDatabaseUrl('postgres'),
     connectionTimeoutMillis: 10_000,
@@ -23,14 +24,14 @@ async function runAdminCommand(sql: string): Promise<void> {
   try {
     await client.connect();
   } catch (cause) {
-    throw new Error(
+    throw new SettingsError(
       `Cannot connect to PostgreSQL at ${new URL(ADMIN_URL).host}. Start PostgreSQL 14 or later, ` +
         'or set DATABASE_URL to a server where the user may create databases.',
       { cause },
     );
   }
   try {
-    await client.query(sql);
+    return (await client.query(sql)).rows;
   } finally {
     await client.end();
   }

@@ -1,0 +1,80 @@
+import { DAY_MS, toPublicCoordinates, type Instant } from '@kerbside/core';
+import type { EntityManager } from 'typeorm';
+import { BlockEntity } from '../../server/src/blocks/block.entity.ts';
+import { toEarthPoint } from '../../server/src/instructors/earth-point.ts';
+import { InstructorProfileEntity } from '../../server/src/instructors/instructor-profile.entity.ts';
+import { loadTownIndex } from '../../server/src/postcodes/bundled-data.ts';
+import { generateToken } from '../../server/src/sessions/tokens.ts';
+import { UploadEntity } from '../../server/src/uploads/upload.entity.ts';
+import { BadgeSubmissionEntity } from '../../server/src/verification/badge-submission.entity.ts';
+import { LOOPBACK_HOST, PORTS } from '../ports.ts';
+import type { DemoInstructor } from './people.ts';
+import { createId } from './random.ts';
+
+/** Inserts the profile, badge submission and blocks of an existing user. */
+export async function insertInstructor(
+  manager: EntityManager,
+  instructor: DemoInstructor,
+  { badgeImage, now }: { badgeImage: Buffer; now: Instant },
+): Promise<void> {
+  const { id: instructorId, name, badgeNumber, badgeExpiry, base } = instructor;
+  const isVerified = instructor.verifyStatus === 'verified';
+  const sponsorSchool = instructor.sponsorSchool || null;
+  const type = sponsorSchool ? 'PDI' : 'ADI';
+  const publicBase = toPublicCoordinates(base);
+  const badgeUploadId = createId();
+  const reviewToken = generateToken();
+  const submittedAt = now - (isVerified ? 30 : 1) * DAY_MS;
+
+  await manager.insert(UploadEntity, {
+    id: badgeUploadId,
+    ownerId: instructorId,
+    kind: 'badge',
+    content: badgeImage,
+    createdAt: submittedAt,
+  });
+  await manager.insert(InstructorProfileEntity, {
+    userId: instructorId,
+    verifyStatus: instructor.verifyStatus,
+    gearbox: instructor.gearbox,
+    car: instructor.car,
+    bio: instructor.bio,
+    radiusKm: instructor.radiusKm,
+    pricePerHourPence: instructor.pricePerHourPence,
+    packagePrices: instructor.packagePrices,
+    rules: instructor.rules,
+    basePostcode: instructor.postcode,
+    baseLat: base.lat,
+    baseLng: base.lng,
+    town: loadTownIndex().findNearest(base).name,
+    publicLat: publicBase.lat,
+    publicLng: publicBase.lng,
+    position: toEarthPoint(publicBase),
+    draftType: type,
+    draftSponsorSchool: sponsorSchool,
+    draftBadgeNumber: badgeNumber,
+    draftBadgeExpiry: badgeExpiry,
+    draftBadgeUploadId: badgeUploadId,
+    ...(isVerified && {
+      approvedName: name,
+      approvedType: type,
+      approvedSponsorSchool: sponsorSchool,
+      approvedBadgeNumber: Number(badgeNumber),
+      approvedBadgeExpiry: badgeExpiry,
+    }),
+  });
+  await manager.insert(BadgeSubmissionEntity, {
+    instructorId,
+    name,
+    type,
+    sponsorSchool,
+    badgeNumber,
+    badgeExpiry,
+    badgeUploadId,
+    reviewToken,
+    reviewUrl: `http://${LOOPBACK_HOST}:${PORTS.API_PORT}/review/badges/${reviewToken}`,
+    status: isVerified ? 'approved' : 'pending',
+    submittedAt,
+  });
+  await manager.insert(BlockEntity, instructor.blocks);
+}
