@@ -1,0 +1,36 @@
+import type { BrowserContext } from '@playwright/test';
+
+const LOOPBACK_URL = /^(https?:\/\/(127\.0\.0\.1|localhost)[:/]|blob:|data:)/;
+/** Chromium itself logs these for an API refusal and for a request made while offline. */
+const EXPECTED_API_FAILURE = /status of 4\d\d|ERR_INTERNET_DISCONNECTED/;
+
+/** Collects console errors, uncaught exceptions and requests to other hosts. */
+export class BrowserErrors {
+  private readonly messages: string[] = [];
+  private readonly allowedPatterns: RegExp[] = [];
+
+  watchContext(context: BrowserContext, apiUrl: string): void {
+    const apiHost = new URL(apiUrl).host;
+    context.on('console', (message) => {
+      if (message.type() !== 'error') return;
+      const text = `${message.text()} (${message.location().url})`;
+      if (!(text.includes(apiHost) && EXPECTED_API_FAILURE.test(text))) this.messages.push(text);
+    });
+    context.on('weberror', (error) => this.messages.push(String(error.error().stack)));
+    context.on('request', (request) => {
+      if (!LOOPBACK_URL.test(request.url()))
+        this.messages.push(`External request: ${request.url()}`);
+    });
+  }
+
+  /** Accepts errors that the test provokes on purpose. */
+  allowPattern(pattern: RegExp): void {
+    this.allowedPatterns.push(pattern);
+  }
+
+  listUnexpected(): string[] {
+    return this.messages.filter(
+      (text) => !this.allowedPatterns.some((pattern) => pattern.test(text)),
+    );
+  }
+}
