@@ -95,6 +95,8 @@ export interface DeviceParts {
   /** Requests the location permission, so call it only in response to a tap. */
   getCurrentLocation: () => Promise<LocationResult>;
   subscribeToConnectivity: (listener: (isConnected: boolean) => void) => Unsubscribe;
+  /** Reports whether a screen reader is running, now and after each change. */
+  subscribeToScreenReader: (listener: (isEnabled: boolean) => void) => Unsubscribe;
   DatePicker: ComponentType<DatePickerProps>;
   TimePicker: ComponentType<TimePickerProps>;
   Slider: ComponentType<SliderProps>;

@@ -32,6 +32,8 @@ export const browserParts: DeviceParts = {
   pickPhoto: pickPhotoAsBlob,
   getCurrentLocation,
   subscribeToConnectivity,
+  // A browser cannot detect a screen reader.
+  subscribeToScreenReader: () => () => undefined,
   DatePicker,
   TimePicker,
   Slider,

@@ -6,6 +6,7 @@ import { DatePicker } from './DatePicker';
 import { getCurrentLocation } from './location';
 import { configureNotifications, notifications } from './notifications';
 import { pickPhoto } from './pick-photo';
+import { subscribeToScreenReader } from './screen-reader';
 import { Slider } from './Slider';
 import { TimePicker } from './TimePicker';
 import { tokenStore } from './token-store';
@@ -21,6 +22,7 @@ export function createPhoneParts(): DeviceParts {
     pickPhoto,
     getCurrentLocation,
     subscribeToConnectivity,
+    subscribeToScreenReader,
     DatePicker,
     TimePicker,
     Slider,
