@@ -21,7 +21,7 @@ const blockPeriodSchema = z.object({
   isAllDay: z.boolean(),
   startDate: z.string(),
   startTime: z.string(),
-  /** Inclusive when `isAllDay` is true. */
+  /** The last date that the block covers; an end at midnight is '24:00' on it. */
   endDate: z.string(),
   endTime: z.string(),
 });
@@ -30,17 +30,12 @@ const blockPeriodSchema = z.object({
 export type BlockPeriod = z.infer<typeof blockPeriodSchema>;
 
 export function toBlockPeriod({ start, end }: TimeRange): BlockPeriod {
-  const startDate = toLondonDate(start);
-  if (getLondonMinuteOfDay(start) === 0 && getLondonMinuteOfDay(end) === 0) {
-    return { isAllDay: true, startDate, endDate: toLondonDate(end - 1), ...DEFAULT_TIMES };
-  }
-  return {
-    isAllDay: false,
-    startDate,
-    startTime: formatTime(start),
-    endDate: toLondonDate(end),
-    endTime: formatTime(end),
-  };
+  const dates = { startDate: toLondonDate(start), endDate: toLondonDate(end - 1) };
+  const startTime = formatTime(start);
+  const endTime = formatTimeOfDay(getLondonMinuteOfDay(end) || MINUTES_PER_DAY);
+  return startTime === '00:00' && endTime === '24:00'
+    ? { isAllDay: true, ...dates, ...DEFAULT_TIMES }
+    : { isAllDay: false, ...dates, startTime, endTime };
 }
 
 function getPeriodStart({ isAllDay, startDate, startTime }: BlockPeriod): Instant {
@@ -59,7 +54,7 @@ export function moveBlockPeriod(
 ): BlockPeriod {
   const endMinute =
     parseTimeOfDay(period.endTime) + parseTimeOfDay(startTime) - parseTimeOfDay(period.startTime);
-  const carryDays = Math.floor(endMinute / MINUTES_PER_DAY);
+  const carryDays = Math.ceil(endMinute / MINUTES_PER_DAY) - 1;
   return {
     ...period,
     startDate,
@@ -67,14 +62,6 @@ export function moveBlockPeriod(
     endDate: addDays(period.endDate, countDaysBetween(period.startDate, startDate) + carryDays),
     endTime: formatTimeOfDay(endMinute - carryDays * MINUTES_PER_DAY),
   };
-}
-
-/** A timed block that ends at midnight does not cover its end date, so all day excludes it too. */
-export function setBlockAllDay(period: BlockPeriod, isAllDay: boolean): BlockPeriod {
-  if (isAllDay && period.endTime === '00:00' && period.endDate > period.startDate) {
-    return { ...period, ...DEFAULT_TIMES, isAllDay, endDate: addDays(period.endDate, -1) };
-  }
-  return { ...period, isAllDay };
 }
 
 /** Converts the form's values to a request body, which `blockBodySchema` validates. */

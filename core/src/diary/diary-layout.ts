@@ -55,17 +55,15 @@ export interface DiaryLayout {
   visibleSpan: DaySpan;
 }
 
+export function listWeekOccurrences(block: Block, weekStart: LondonDate): BlockOccurrence[] {
+  const timing = { ...block, startAt: toInstant(block.startAt), endAt: toInstant(block.endAt) };
+  const ranges = listBlockOccurrences(timing, getLondonDayRange(weekStart, 7));
+  return ranges.map((range) => ({ type: 'block', block, range }));
+}
+
 /** Returns the week's occurrences from the lowest stacking level to the highest. */
 function listOccurrences({ weekStart, blocks, entries }: DiaryWeek): Occurrence[] {
-  const weekRange = getLondonDayRange(weekStart, 7);
-  const blockOccurrences = blocks.flatMap((block) => {
-    const timing = { ...block, startAt: toInstant(block.startAt), endAt: toInstant(block.endAt) };
-    return listBlockOccurrences(timing, weekRange).map((range): BlockOccurrence => ({
-      type: 'block',
-      block,
-      range,
-    }));
-  });
+  const blockOccurrences = blocks.flatMap((block) => listWeekOccurrences(block, weekStart));
   const lessonOccurrences = entries.map((entry): LessonOccurrence => {
     const range = getLessonRange(toInstant(entry.startAt), entry.durationMin);
     const overlapsBlock = blockOccurrences.some((block) =>

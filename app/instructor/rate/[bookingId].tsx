@@ -1,0 +1,1 @@
+export { RateLessonScreen as default } from '@/screens/students/rating/RateLessonScreen';

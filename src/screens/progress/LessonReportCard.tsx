@@ -1,0 +1,54 @@
+import {
+  formatHours,
+  isUnaided,
+  SKILL_LEVEL_LABELS,
+  type LessonReport,
+  type Role,
+} from '@kerbside/core';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/ui/Card';
+import { Pill } from '@/ui/Pill';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+
+import { formatHistoryDate } from './progress-text';
+
+export function LessonReportCard({
+  report,
+  viewer,
+}: {
+  report: LessonReport;
+  viewer: Role;
+}): ReactNode {
+  const { lesson, notes, ratings } = report;
+  const occasion = lesson ? formatHours(lesson.durationMin / 60) : 'Between lessons';
+  return (
+    <Card gap="sm">
+      <Row justify="space-between" gap="xs" wrap>
+        <Text variant="cardTitle" headingLevel={2}>
+          {formatHistoryDate(report.occurredAt)}
+        </Text>
+        <Text variant="meta" tone="muted">
+          {viewer === 'learner' ? `${report.instructorName} · ${occasion}` : occasion}
+        </Text>
+      </Row>
+      {notes.map((note, index) => (
+        <Text key={index} selectable>
+          {note}
+        </Text>
+      ))}
+      {ratings.length > 0 && (
+        <Row gap="xs" wrap>
+          {ratings.map(({ skill, level }) => (
+            <Pill
+              key={skill.id}
+              tone={isUnaided(level) ? 'success' : 'neutral'}
+              label={`${skill.name} · ${SKILL_LEVEL_LABELS[level]}`}
+            />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}

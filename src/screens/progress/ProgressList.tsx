@@ -1,0 +1,90 @@
+import { getSkillLevels, type Progress, type Role, type Skill } from '@kerbside/core';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+
+import { ListScreen } from '@/ui/ListScreen';
+import type { ScreenFrameProps } from '@/ui/ScreenFrame';
+import { Segments } from '@/ui/Segments';
+
+import { InstructorHistoryCard } from './InstructorHistoryCard';
+import { LessonHistoryCard } from './LessonHistoryCard';
+import { LessonReportCard } from './LessonReportCard';
+import {
+  listProgressRows,
+  PROGRESS_TABS,
+  type ProgressRow,
+  type ProgressTab,
+  type SkillGroup,
+} from './progress-rows';
+import { SkillGroupCard } from './SkillGroupCard';
+
+interface ProgressListProps extends ScreenFrameProps {
+  progress: Progress;
+  viewer: Role;
+  /** Shown above the tabs. */
+  summary: ReactNode;
+  emptyNotes: ReactNode;
+  emptyHistory?: ReactNode;
+  onSkillPress: (skill: Skill) => void;
+}
+
+/** One learner's skills, notes and lessons: the Progress tab, and an instructor's student screen. */
+export function ProgressList({
+  progress,
+  viewer,
+  summary,
+  emptyNotes,
+  emptyHistory,
+  onSkillPress,
+  ...frameProps
+}: ProgressListProps): ReactNode {
+  const [tab, setTab] = useState<ProgressTab>('skills');
+  const levels = useMemo(() => getSkillLevels(progress.entries), [progress.entries]);
+  const rows = useMemo(() => listProgressRows(progress, tab, viewer), [progress, tab, viewer]);
+  // Fixed at mount, so that a new rating does not collapse the group being read.
+  const [latestSkillId] = useState(() => [...levels.keys()].at(0));
+  const [expandedByGroup, setExpandedByGroup] = useState<Record<string, boolean>>({});
+
+  function isExpanded({ name, skills }: SkillGroup): boolean {
+    return expandedByGroup[name] ?? skills.some(({ id }) => id === latestSkillId);
+  }
+
+  function renderRow(row: ProgressRow): ReactElement {
+    switch (row.type) {
+      case 'group':
+        return (
+          <SkillGroupCard
+            group={row.group}
+            levels={levels}
+            isExpanded={isExpanded(row.group)}
+            onToggle={() =>
+              setExpandedByGroup({ ...expandedByGroup, [row.group.name]: !isExpanded(row.group) })
+            }
+            onSkillPress={onSkillPress}
+          />
+        );
+      case 'report':
+        return <LessonReportCard report={row.report} viewer={viewer} />;
+      case 'instructors':
+        return <InstructorHistoryCard histories={row.histories} />;
+      case 'lesson':
+        return <LessonHistoryCard lesson={row.lesson} viewer={viewer} />;
+    }
+  }
+
+  return (
+    <ListScreen
+      {...frameProps}
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={({ item }) => renderRow(item)}
+      listHeader={
+        <>
+          {summary}
+          <Segments label="Progress" options={PROGRESS_TABS} value={tab} onChange={setTab} />
+        </>
+      }
+      empty={tab === 'notes' ? emptyNotes : emptyHistory}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import {
+  listInstructorHistories,
+  listLessonReports,
+  SKILL_GROUPS,
+  type InstructorHistory,
+  type LessonReport,
+  type LessonSummary,
+  type Progress,
+  type Role,
+} from '@kerbside/core';
+
+export type SkillGroup = (typeof SKILL_GROUPS)[number];
+
+export const PROGRESS_TABS = [
+  { value: 'skills', label: 'Skills' },
+  { value: 'notes', label: 'Lesson notes' },
+  { value: 'history', label: 'History' },
+] as const;
+
+export type ProgressTab = (typeof PROGRESS_TABS)[number]['value'];
+
+export type ProgressRow = { key: string } & (
+  | { type: 'group'; group: SkillGroup }
+  | { type: 'report'; report: LessonReport }
+  | { type: 'instructors'; histories: InstructorHistory[] }
+  | { type: 'lesson'; lesson: LessonSummary }
+);
+
+function listHistoryRows(lessons: LessonSummary[], viewer: Role): ProgressRow[] {
+  const lessonRows = lessons.map((lesson): ProgressRow => ({
+    type: 'lesson',
+    key: lesson.id,
+    lesson,
+  }));
+  const histories = viewer === 'learner' ? listInstructorHistories(lessons) : [];
+  if (histories.length === 0) return lessonRows;
+  return [{ type: 'instructors', key: 'instructors', histories }, ...lessonRows];
+}
+
+export function listProgressRows(
+  progress: Progress,
+  tab: ProgressTab,
+  viewer: Role,
+): ProgressRow[] {
+  switch (tab) {
+    case 'skills':
+      return SKILL_GROUPS.map((group) => ({ type: 'group', key: group.name, group }));
+    case 'notes':
+      return listLessonReports(progress).map((report) => ({
+        type: 'report',
+        key: `report/${report.key}`,
+        report,
+      }));
+    case 'history':
+      return listHistoryRows(progress.lessons, viewer);
+  }
+}

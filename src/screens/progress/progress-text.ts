@@ -1,0 +1,37 @@
+import {
+  formatCount,
+  formatDate,
+  formatHours,
+  SKILL_LEVEL_LABELS,
+  toLondonDate,
+  type DrivingTotals,
+  type SkillLevel,
+} from '@kerbside/core';
+
+import { getServerNow } from '@/api/server-clock';
+
+export const SKILL_LEVEL_DESCRIPTIONS: Record<SkillLevel, string> = {
+  1: 'Explained, and tried with full instructions',
+  2: 'Improving with some help',
+  3: 'Needs only the odd reminder',
+  4: 'Done reliably with no help',
+  5: 'Adapts it to new situations and can say why',
+};
+
+export function getLevelLabel(level: SkillLevel | undefined): string {
+  return level ? SKILL_LEVEL_LABELS[level] : 'Not started';
+}
+
+export function formatDrivingTotals({ lessonCount, hoursDriven }: DrivingTotals): string {
+  if (lessonCount === 0) return 'No lessons completed yet';
+  return `${formatCount(lessonCount, 'lesson')} · ${formatHours(hoursDriven)} driven`;
+}
+
+/** 'Tue 12 Jan', or 'Tue 15 Dec 2026' in another year. */
+export function formatHistoryDate(instant: string): string {
+  const date = toLondonDate(instant);
+  const year = date.slice(0, 4);
+  return toLondonDate(getServerNow()).startsWith(year)
+    ? formatDate(date)
+    : `${formatDate(date)} ${year}`;
+}

@@ -1,0 +1,74 @@
+import { SKILL_LEVEL_LABELS, SKILL_LEVELS, type Skill, type SkillLevel } from '@kerbside/core';
+import type { ReactNode } from 'react';
+
+import { createStyles } from '@/theme/create-styles';
+import { playHaptic } from '@/ui/haptics';
+import { Row } from '@/ui/Row';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { Tile } from '@/ui/Tile';
+
+interface LevelPickerProps {
+  skill: Skill;
+  previousLevel: SkillLevel | undefined;
+  value: SkillLevel | undefined;
+  /** A second tap on the chosen level passes undefined. */
+  onChange: (level: SkillLevel | undefined) => void;
+}
+
+export function LevelPicker({
+  skill,
+  previousLevel,
+  value,
+  onChange,
+}: LevelPickerProps): ReactNode {
+  const styles = useStyles();
+  const previousLabel = previousLevel
+    ? `Last: ${SKILL_LEVEL_LABELS[previousLevel]}`
+    : 'Not started';
+
+  function toggleLevel(level: SkillLevel): void {
+    playHaptic('selection');
+    onChange(level === value ? undefined : level);
+  }
+
+  return (
+    <Stack gap="sm">
+      <Row>
+        <Text variant="bodyStrong" flex>
+          {skill.name}
+        </Text>
+        <Text
+          variant={value ? 'metaStrong' : 'meta'}
+          tone={value ? 'success' : 'muted'}
+          align="right"
+          style={styles.status}
+        >
+          {value ? SKILL_LEVEL_LABELS[value] : previousLabel}
+        </Text>
+      </Row>
+      <Row role="radiogroup" aria-label={skill.name}>
+        {SKILL_LEVELS.map((level) => (
+          <Tile
+            key={level}
+            label={String(level)}
+            aria-label={`${level}, ${SKILL_LEVEL_LABELS[level]}`}
+            selected={level === value}
+            onPress={() => toggleLevel(level)}
+            style={[
+              styles.level,
+              level === previousLevel && level !== value && styles.previousLevel,
+            ]}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  // A fixed width keeps the name from rewrapping, and the buttons from moving, after a tap.
+  status: { width: '40%' },
+  level: { flexBasis: 0 },
+  previousLevel: { borderColor: colors.muted, borderStyle: 'dashed' },
+}));
