@@ -1,3 +1,6 @@
+// JSON, because app.config.js reads the same values.
+import baseBrandColors from './brand-colors.json';
+
 export type ColorScheme = 'light' | 'dark';
 
 /** A status colour. `trainee` is the pink of a PDI's badge. */
@@ -11,9 +14,7 @@ export interface ToneColors {
 
 /** Colours that are identical in both schemes. */
 export const brandColors = {
-  navy: '#0E1729',
-  green: '#3DDC84',
-  sand: '#F5F0E8',
+  ...baseBrandColors,
   white: '#FFFFFF',
   avatars: ['#BFE8CF', '#F7D9AE', '#F8CFE2', '#C9DAF8', '#DDD3F7', '#C2E7EA'],
 } as const;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
-import { layout, radius, space } from '@/theme/tokens';
+import { layout, opacity, radius, space } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -10,13 +10,16 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface SettingsRowProps {
+export interface SettingsRowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
   label: string;
   description?: string;
   icon?: IconName;
   tone?: Tone;
   value?: string;
   trailing?: ReactNode;
+  /** For a row that acts at once instead of opening something. */
+  hideChevron?: boolean;
+  disabled?: boolean;
   onPress?: () => void;
 }
 
@@ -27,7 +30,10 @@ export function SettingsRow({
   tone,
   value,
   trailing,
+  hideChevron,
+  disabled,
   onPress,
+  ...accessibilityProps
 }: SettingsRowProps): ReactNode {
   const content = (
     <>
@@ -53,9 +59,14 @@ export function SettingsRow({
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      {...accessibilityProps}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.row, disabled && styles.disabled]}
+    >
       {content}
-      <Icon name="chevron-forward" size={16} tone="muted" />
+      {!hideChevron && <Icon name="chevron-forward" size={16} tone="muted" />}
     </Touchable>
   );
 }
@@ -71,4 +82,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   value: { maxWidth: '40%' },
+  disabled: { opacity: opacity.disabled },
 });

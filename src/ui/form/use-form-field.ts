@@ -7,23 +7,27 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 
-export interface FormBinding<Values extends FieldValues, Output> {
+export interface FormBinding<
+  Values extends FieldValues,
+  Output,
+  Name extends FieldPath<Values> = FieldPath<Values>,
+> {
   form: UseFormReturn<Values, unknown, Output>;
-  name: FieldPath<Values>;
+  name: Name;
 }
 
-interface FormField<Values extends FieldValues> {
-  value: FieldPathValue<Values, FieldPath<Values>>;
+interface FormField<Value> {
+  value: Value;
   error: string | undefined;
   submitCount: number;
   onChange: (value: unknown) => void;
   registerInput: RefCallBack;
 }
 
-export function useFormField<Values extends FieldValues, Output>({
+export function useFormField<Values extends FieldValues, Output, Name extends FieldPath<Values>>({
   form,
   name,
-}: FormBinding<Values, Output>): FormField<Values> {
+}: FormBinding<Values, Output, Name>): FormField<FieldPathValue<Values, Name>> {
   const { field, fieldState, formState } = useController({ control: form.control, name });
   return {
     value: field.value,

@@ -61,14 +61,14 @@ export const verifyCodeBodySchema = z.object({
   role: roleSchema.optional(),
 });
 
-export const updateMeBodySchema = z
-  .object({
-    name: nameSchema,
-    phone: phoneSchema,
-    hasProvisionalLicence: z.boolean('Choose Yes or Not yet'),
-    bookingEmailsEnabled: z.boolean(),
-    reminderEmailsEnabled: z.boolean(),
-  })
+export const learnerDetailsSchema = z.object({
+  name: nameSchema,
+  phone: phoneSchema,
+  hasProvisionalLicence: z.boolean('Choose Yes or Not yet'),
+});
+
+export const updateMeBodySchema = learnerDetailsSchema
+  .extend({ bookingEmailsEnabled: z.boolean(), reminderEmailsEnabled: z.boolean() })
   .partial();
 
 export const setPasswordBodySchema = z.object({

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { useSession, useUser } from '@/auth/session-context';
+import { ConfirmEmailSheet } from '@/screens/auth/ConfirmEmailSheet';
+import { useAppearance } from '@/theme/ThemeProvider';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
+import { RowGroup } from '@/ui/RowGroup';
+import { Screen } from '@/ui/Screen';
+import { SettingsRow } from '@/ui/SettingsRow';
+
+import { APPEARANCE_OPTIONS, AppearanceSheet } from './AppearanceSheet';
+import { InstructorSettings } from './InstructorSettings';
+import { LearnerSettings } from './LearnerSettings';
+
+export function SettingsScreen(): ReactNode {
+  const user = useUser();
+  const { signOut } = useSession();
+  const { appearance } = useAppearance();
+  const [sheet, setSheet] = useState<'email' | 'appearance' | 'signOut' | null>(null);
+  const closeSheet = (): void => setSheet(null);
+
+  return (
+    <Screen title="Settings" gap="xl">
+      {user.role === 'learner' ? <LearnerSettings /> : <InstructorSettings />}
+
+      <RowGroup title="App">
+        <SettingsRow
+          icon="notifications-outline"
+          tone="info"
+          label="Notifications"
+          onPress={() => router.push('/settings/notifications')}
+        />
+        <SettingsRow
+          icon="contrast-outline"
+          tone="info"
+          label="Appearance"
+          value={APPEARANCE_OPTIONS.find((option) => option.value === appearance)?.label}
+          onPress={() => setSheet('appearance')}
+        />
+        <SettingsRow
+          icon="shield-checkmark-outline"
+          tone="info"
+          label="About and privacy"
+          onPress={() => router.push('/about')}
+        />
+      </RowGroup>
+
+      <RowGroup title="Account">
+        {user.emailConfirmed ? (
+          <SettingsRow icon="mail-outline" label="Email" value="Confirmed" />
+        ) : (
+          <SettingsRow
+            icon="mail-unread-outline"
+            tone="warning"
+            label="Confirm your email"
+            description="Until you do, we can’t email you about lessons."
+            onPress={() => setSheet('email')}
+          />
+        )}
+        <SettingsRow
+          icon="key-outline"
+          label={user.hasPassword ? 'Change password' : 'Set a password'}
+          onPress={() => router.push('/settings/password')}
+        />
+        <SettingsRow icon="log-out-outline" label="Sign out" onPress={() => setSheet('signOut')} />
+        <SettingsRow
+          icon="trash-outline"
+          tone="danger"
+          label="Delete account"
+          onPress={() => router.push('/settings/delete-account')}
+        />
+      </RowGroup>
+
+      {sheet === 'email' && <ConfirmEmailSheet onClose={closeSheet} />}
+      {sheet === 'appearance' && <AppearanceSheet onClose={closeSheet} />}
+      {sheet === 'signOut' && (
+        <ConfirmSheet
+          title="Sign out?"
+          message="Your lessons stay booked. This phone stops showing them, and stops getting notifications."
+          confirmLabel="Sign out"
+          cancelLabel="Stay signed in"
+          onConfirm={signOut}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+
+interface SubmitButtonProps {
+  label: string;
+  submission: { submit: () => void; isSubmitting: boolean; errorMessage: string | null };
+}
+
+/** A form's main action, under any failure that belongs to no field. */
+export function SubmitButton({ label, submission }: SubmitButtonProps): ReactNode {
+  return (
+    <>
+      {submission.errorMessage ? <Notice tone="danger" message={submission.errorMessage} /> : null}
+      <Button label={label} loading={submission.isSubmitting} onPress={submission.submit} />
+    </>
+  );
+}
