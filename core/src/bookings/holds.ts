@@ -1,3 +1,4 @@
+import { getOtherRole, type Role } from '../roles.ts';
 import { getLessonRange } from '../slots/free-slots.ts';
 import type { Instant, TimeRange } from '../time/instant.ts';
 import type { BookingState, BookingStatus } from './booking.ts';
@@ -48,4 +49,18 @@ export function getEffectiveStatus(booking: HoldFields, now: Instant): BookingSt
 
 export function hasOpenMove(booking: HoldFields, now: Instant): boolean {
   return booking.moveRespondBy !== null && now < booking.moveRespondBy;
+}
+
+/** True for a lesson that was accepted and not cancelled, whether or not it has taken place. */
+export function isLessonScheduled(status: BookingStatus): boolean {
+  return status === 'accepted' || status === 'completed' || status === 'no_show';
+}
+
+/** Returns who must respond to the open request, suggestion or move, or null if none is open. */
+export function getRespondent(booking: BookingState, now: Instant): Role | null {
+  if (booking.moveRequestedBy && hasOpenMove(booking, now))
+    return getOtherRole(booking.moveRequestedBy);
+  const status = getEffectiveStatus(booking, now);
+  if (status === 'requested') return 'instructor';
+  return status === 'suggested' ? 'learner' : null;
 }

@@ -50,6 +50,10 @@ export function getRequestTotal(
   return getLessonPrice(prices.pricePerHourPence, choice.durationMin);
 }
 
+export function formatPriceChange(totalPence: number): string {
+  return `The price has changed to ${formatPrice(totalPence)}`;
+}
+
 function resolvePackage(body: CreateBookingBody, context: RequestContext): PackageRecord | null {
   const { learnerId, lessonPackage } = context;
   if (body.packageHours) {
@@ -100,8 +104,7 @@ export function createBookingRequest(
   assertSlotFree({ schedule, actor: 'learner', now, startAt, durationMin });
   const totalPence = getRequestTotal(instructor, body);
   if (totalPence !== body.expectedPricePence) {
-    const message = `The price has changed to ${formatPrice(totalPence)}`;
-    throw new Refusal('price_changed', message, 'expectedPricePence');
+    throw new Refusal('price_changed', formatPriceChange(totalPence), 'expectedPricePence');
   }
   assertWithinRequestLimits(context.usage);
 

@@ -10,6 +10,7 @@ import {
 import { areRangesOverlapping, type Instant } from '../time/instant.ts';
 
 export const SLOT_UNAVAILABLE_MESSAGE = 'Slot no longer free';
+export const LEARNER_OVERLAP_MESSAGE = 'You already have a lesson at that time';
 
 export interface SlotCheck {
   schedule: Schedule;
@@ -28,7 +29,7 @@ export function assertSlotFree({ schedule, actor, now, startAt, durationMin }: S
     isSlotFree({ ...schedule, learnerLessons: [] }, startAt, { now, durationMin });
   // An instructor is never told about the learner's lessons with other instructors.
   if (actor === 'learner' && isOnlyLearnerBusy) {
-    throw new Refusal('learner_overlap', 'You already have a lesson at that time', 'startAt');
+    throw new Refusal('learner_overlap', LEARNER_OVERLAP_MESSAGE, 'startAt');
   }
   throw new Refusal('slot_unavailable', SLOT_UNAVAILABLE_MESSAGE, 'startAt');
 }

@@ -31,6 +31,10 @@ const WORDING: Record<BookingNotificationKind, (fields: WordingFields) => Notifi
     title: `${firstName} accepted your lesson`,
     body: `${time} · ${value}.`,
   }),
+  confirmed: ({ firstName, time, value }) => ({
+    title: `Lesson with ${firstName} confirmed`,
+    body: `${time} · ${value}.`,
+  }),
   declined: ({ firstName, time, reason }) => ({
     title: `${firstName} declined your request`,
     body: `${time}.${reason}`,

@@ -2,6 +2,7 @@
 export type BookingNotificationKind =
   | 'requested'
   | 'accepted'
+  | 'confirmed'
   | 'declined'
   | 'suggested'
   | 'suggestion_accepted'

@@ -18,6 +18,8 @@ export interface PackageRecord {
   createdAt: Instant;
 }
 
+export const PACKAGE_HOURS_MESSAGE = 'Not enough package hours';
+
 type PackageBalance = Pick<PackageRecord, 'hours' | 'hoursUsed' | 'pricePence'>;
 
 /** While `requested`, a package's status follows that of its first lesson. */
@@ -41,6 +43,10 @@ export function getUnusedValue(lessonPackage: PackageBalance): number {
   return getPackageShare(lessonPackage, getHoursLeft(lessonPackage) * 60);
 }
 
+export function hasHoursFor(lessonPackage: PackageBalance, durationMin: number): boolean {
+  return getHoursLeft(lessonPackage) >= durationMin / 60;
+}
+
 /** The shortest lesson is one hour, so a remainder of half an hour cannot be booked. */
 export function leavesUnusableRemainder(
   lessonPackage: PackageBalance,
@@ -56,10 +62,10 @@ export function deductPackageHours(
   if (!isPackageOpen(lessonPackage)) {
     throw new Refusal('invalid_state', 'This package is not active', 'packageId');
   }
-  const hoursUsed = lessonPackage.hoursUsed + durationMin / 60;
-  if (hoursUsed > lessonPackage.hours) {
-    throw new Refusal('package_hours', 'Not enough package hours', 'packageId');
+  if (!hasHoursFor(lessonPackage, durationMin)) {
+    throw new Refusal('package_hours', PACKAGE_HOURS_MESSAGE, 'packageId');
   }
+  const hoursUsed = lessonPackage.hoursUsed + durationMin / 60;
   return {
     ...lessonPackage,
     hoursUsed,

@@ -36,6 +36,15 @@ export interface Schedule {
   badgeExpiry: LondonDate | null;
 }
 
+/** Offers and accepts no time. It serves the actions that only release a hold. */
+export const EMPTY_SCHEDULE: Schedule = {
+  rules: [],
+  blocks: [],
+  instructorLessons: [],
+  learnerLessons: [],
+  badgeExpiry: null,
+};
+
 export interface SlotOptions {
   now: Instant;
   durationMin: number;

@@ -1,15 +1,9 @@
-import type {
-  BookingRecord,
-  BookingStatus,
-  Instant,
-  LessonDuration,
-  LessonGearbox,
-  Role,
-} from '@kerbside/core';
+import type { BookingStatus, Instant, LessonDuration, LessonGearbox, Role } from '@kerbside/core';
 import { Column, Entity, Exclusion, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { InstantColumn } from '../database/columns.ts';
 import { PackageEntity } from '../packages/package.entity.ts';
 import { UserEntity } from '../users/user.entity.ts';
+import { OPEN_BOOKING_CONDITION, type BookingRow } from './booking-row.ts';
 
 @Entity('bookings')
 @Exclusion(
@@ -20,7 +14,17 @@ import { UserEntity } from '../users/user.entity.ts';
 @Index(['learnerId', 'startAt'])
 @Index(['learnerId', 'idempotencyKey'], { unique: true, where: 'idempotency_key IS NOT NULL' })
 @Index(['packageId'], { where: 'package_id IS NOT NULL' })
-export class BookingEntity implements BookingRecord {
+@Index('bookings_instructor_open_idx', ['instructorId', 'startAt'], {
+  where: OPEN_BOOKING_CONDITION,
+})
+@Index('bookings_learner_open_idx', ['learnerId'], { where: OPEN_BOOKING_CONDITION })
+@Index('bookings_accepted_pair_idx', ['instructorId', 'learnerId'], {
+  where: 'accepted_at IS NOT NULL',
+})
+@Index(['instructorId', 'deadlineAt'], { where: 'deadline_at IS NOT NULL' })
+@Index(['deadlineAt'], { where: 'deadline_at IS NOT NULL' })
+@Index(['remindAt'], { where: 'remind_at IS NOT NULL' })
+export class BookingEntity implements BookingRow {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @Column('uuid') @ForeignKey(() => UserEntity) learnerId!: string;
   @Column('uuid') @ForeignKey(() => UserEntity) instructorId!: string;
@@ -57,6 +61,10 @@ export class BookingEntity implements BookingRecord {
 
   /** The times that the booking holds, buffer included. */
   @Column('tstzmultirange', { default: '{}', select: false }) held!: string;
+  /** When the expiry job must next change the booking. */
+  @InstantColumn({ nullable: true }) deadlineAt!: Instant | null;
+  /** When the booking's reminder is due; null once it is sent. */
+  @InstantColumn({ nullable: true }) remindAt!: Instant | null;
   @Column('text', { nullable: true }) idempotencyKey!: string | null;
   @Column('text', { nullable: true }) requestHash!: string | null;
 }

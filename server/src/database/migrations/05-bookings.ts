@@ -63,6 +63,8 @@ export class Bookings1799000000005 implements MigrationInterface {
         calendar_sequence integer NOT NULL DEFAULT 0,
         created_at timestamptz NOT NULL,
         held tstzmultirange NOT NULL DEFAULT '{}',
+        deadline_at timestamptz,
+        remind_at timestamptz,
         idempotency_key text,
         request_hash text,
         CONSTRAINT bookings_held_excl
@@ -73,6 +75,15 @@ export class Bookings1799000000005 implements MigrationInterface {
       CREATE UNIQUE INDEX ON bookings (learner_id, idempotency_key)
         WHERE idempotency_key IS NOT NULL;
       CREATE INDEX ON bookings (package_id) WHERE package_id IS NOT NULL;
+      CREATE INDEX bookings_instructor_open_idx ON bookings (instructor_id, start_at)
+        WHERE status IN ('requested', 'suggested', 'accepted');
+      CREATE INDEX bookings_learner_open_idx ON bookings (learner_id)
+        WHERE status IN ('requested', 'suggested', 'accepted');
+      CREATE INDEX bookings_accepted_pair_idx ON bookings (instructor_id, learner_id)
+        WHERE accepted_at IS NOT NULL;
+      CREATE INDEX ON bookings (instructor_id, deadline_at) WHERE deadline_at IS NOT NULL;
+      CREATE INDEX ON bookings (deadline_at) WHERE deadline_at IS NOT NULL;
+      CREATE INDEX ON bookings (remind_at) WHERE remind_at IS NOT NULL;
     `);
   }
 

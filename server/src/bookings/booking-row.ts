@@ -1,0 +1,33 @@
+import {
+  getNextDeadline,
+  getReminder,
+  LESSON_BUFFER_MS,
+  listHolds,
+  toIso,
+  type BookingRecord,
+  type Instant,
+} from '@kerbside/core';
+
+/** The predicate of the partial indexes on `bookings`. A query must repeat it to use them. */
+export const OPEN_BOOKING_CONDITION = "status IN ('requested', 'suggested', 'accepted')";
+
+/** A booking with the columns that exist only for the exclusion constraint and the jobs. */
+export interface BookingRow extends BookingRecord {
+  held: string;
+  deadlineAt: Instant | null;
+  remindAt: Instant | null;
+}
+
+export function toBookingRow(booking: BookingRecord, now: Instant): BookingRow {
+  // A buffer after each hold keeps any two lessons one buffer apart.
+  const ranges = listHolds(booking).map(
+    ({ start, end }) => `[${toIso(start)},${toIso(end + LESSON_BUFFER_MS)})`,
+  );
+  const reminder = getReminder(booking);
+  return {
+    ...booking,
+    held: `{${ranges.join(',')}}`,
+    deadlineAt: getNextDeadline(booking),
+    remindAt: reminder && reminder.sendAt > now ? reminder.sendAt : null,
+  };
+}
