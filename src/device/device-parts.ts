@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { MapViewProps } from './map/map-view';
+
 export type Unsubscribe = () => void;
 
 export interface TokenStore {
@@ -100,6 +102,8 @@ export interface DeviceParts {
   DatePicker: ComponentType<DatePickerProps>;
   TimePicker: ComponentType<TimePickerProps>;
   Slider: ComponentType<SliderProps>;
+  /** Null when the build has no Google Maps key. */
+  MapView: ComponentType<MapViewProps> | null;
   /** Absent on a phone, where the window has no title. */
   setWindowTitle?: (title: string) => void;
 }

@@ -2,6 +2,7 @@ import type { DeviceParts, PhotoResult, PhotoSource, Unsubscribe } from '@/devic
 import { getCurrentLocation } from '@/device/phone/location';
 import { pickPhoto } from '@/device/phone/pick-photo';
 
+import { MapView } from '../map/MapView';
 import { DatePicker } from './DatePicker';
 import { notifications } from './notifications';
 import { Slider } from './Slider';
@@ -37,6 +38,7 @@ export const browserParts: DeviceParts = {
   DatePicker,
   TimePicker,
   Slider,
+  MapView,
   setWindowTitle: (title) => {
     document.title = title;
   },

@@ -4,6 +4,7 @@ import type { DeviceParts } from '../device-parts';
 import { configureConnectivity, subscribeToConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { getCurrentLocation } from './location';
+import { hasGoogleMapsKey, MapView } from './MapView';
 import { configureNotifications, notifications } from './notifications';
 import { pickPhoto } from './pick-photo';
 import { subscribeToScreenReader } from './screen-reader';
@@ -26,5 +27,6 @@ export function createPhoneParts(): DeviceParts {
     DatePicker,
     TimePicker,
     Slider,
+    MapView: hasGoogleMapsKey() ? MapView : null,
   };
 }

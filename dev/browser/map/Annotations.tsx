@@ -1,0 +1,71 @@
+import type { Point } from '@kerbside/core';
+import type { ReactNode } from 'react';
+
+import { PICKUP_MARKER_SIZE, type PlacedPin } from '@/device/map/map-layout';
+import { mapColorsByScheme } from '@/theme/map-colors';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { placeLabels } from './labels';
+import { toViewportPoint, type Viewport } from './viewport';
+
+interface AnnotationsProps {
+  viewport: Viewport;
+  pickupPoint: Point;
+  /** Their boxes are relative to the viewport. */
+  placedPins: readonly PlacedPin[];
+}
+
+/** Town and outcode names, and a line from each displaced pin to its true position. */
+export function Annotations({ viewport, pickupPoint, placedPins }: AnnotationsProps): ReactNode {
+  const { scheme, fonts } = useTheme();
+  const colors = mapColorsByScheme[scheme];
+  const textStyles = {
+    city: { fontFamily: fonts.display, fill: colors.label },
+    town: { fontFamily: fonts.semibold, fill: colors.label },
+    outcode: { fontFamily: fonts.regular, fill: colors.minorLabel },
+  };
+  const markerBoxes = [
+    { ...pickupPoint, width: PICKUP_MARKER_SIZE },
+    ...placedPins.map(({ box }) => box),
+  ];
+  const labels = placeLabels(
+    viewport,
+    markerBoxes.map((box) => ({ ...box, height: PICKUP_MARKER_SIZE })),
+  );
+
+  return (
+    <svg aria-hidden width="100%" height="100%" style={{ position: 'absolute' }}>
+      <g
+        textAnchor="middle"
+        stroke={colors.labelHalo}
+        strokeWidth={3}
+        strokeLinejoin="round"
+        paintOrder="stroke"
+      >
+        {labels.map(({ text, kind, x, y, height }, index) => (
+          <text
+            key={index}
+            x={x}
+            y={y}
+            fontSize={height}
+            dominantBaseline="central"
+            {...textStyles[kind]}
+          >
+            {text}
+          </text>
+        ))}
+      </g>
+      {placedPins
+        .filter(({ isDisplaced }) => isDisplaced)
+        .map(({ pin, box }) => {
+          const { x, y } = toViewportPoint(pin, viewport);
+          return (
+            <g key={pin.id} stroke={colors.minorLabel} fill={colors.minorLabel} strokeWidth={1.5}>
+              <line x1={x} y1={y} x2={box.x} y2={box.y} />
+              <circle cx={x} cy={y} r={2} />
+            </g>
+          );
+        })}
+    </svg>
+  );
+}
