@@ -22,6 +22,7 @@ const TITLES_BY_ROUTE: Record<string, string> = {
   'instructor/students': 'Students',
   'instructor/students/[id]': 'Student',
   'instructor/settings': 'Settings',
+  'instructor/reviews': 'Your reviews',
   'instructor/hours': 'Weekly hours',
   'instructor/rate/[bookingId]': 'Rate skills',
   'instructor/setup/profile': 'Your profile',

@@ -1,0 +1,1 @@
+export { InstructorScreen as default } from '@/screens/instructor/InstructorScreen';

@@ -1,0 +1,73 @@
+import {
+  BOOKING_HORIZON_DAYS,
+  type LessonDuration,
+  type PublicInstructor,
+  type RouteResponse,
+  type SearchQuery,
+  type SearchResult,
+} from '@kerbside/core';
+import {
+  keepPreviousData,
+  skipToken,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { isQueryOf, type ListData } from './query-options';
+import { useApiList, useApiQuery } from './use-api-query';
+
+/** Keeps the previous results on screen while a changed `query` loads. */
+export function useInstructorSearch(
+  query: SearchQuery | null,
+): UseInfiniteQueryResult<SearchResult[]> {
+  return useApiList('searchInstructors', query ? { query } : skipToken, {
+    placeholderData: query ? keepPreviousData : undefined,
+  });
+}
+
+export function useInstructor(id: string): UseQueryResult<PublicInstructor> {
+  return useApiQuery('getInstructor', { params: { id } });
+}
+
+/** Returns the instructor's row from the most recently fetched search that has one. */
+export function useCachedSearchResult(id: string): SearchResult | undefined {
+  const queryClient = useQueryClient();
+  return useMemo(
+    () =>
+      queryClient
+        .getQueryCache()
+        .findAll({ predicate: (query) => isQueryOf(['searchInstructors'], query) })
+        .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+        .map(({ queryKey }) => queryClient.getQueryData<ListData<'searchInstructors'>>(queryKey))
+        .flatMap((data) => data?.pages ?? [])
+        .flatMap((page) => page.items)
+        .find((result) => result.id === id),
+    [queryClient, id],
+  );
+}
+
+interface SlotsRequest {
+  instructorId: string;
+  durationMin: LessonDuration;
+  days?: number;
+  /** Ignores this booking's own holds. */
+  forBookingId?: string;
+}
+
+function selectStarts({ starts }: RouteResponse<'listSlots'>): string[] {
+  return starts;
+}
+
+export function useSlots({
+  instructorId,
+  days = BOOKING_HORIZON_DAYS,
+  ...query
+}: SlotsRequest): UseQueryResult<string[]> {
+  return useApiQuery(
+    'listSlots',
+    { params: { id: instructorId }, query: { ...query, days } },
+    { select: selectStarts },
+  );
+}

@@ -1,0 +1,96 @@
+import {
+  formatMiles,
+  formatRelativeDateTime,
+  formatShortPrice,
+  GEARBOX_LABELS,
+  type Instant,
+  type InstructorSummary,
+  type SearchResult,
+} from '@kerbside/core';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PhotoAvatar } from '@/components/PhotoAvatar';
+import { describeRating } from '@/screens/instructor/rating';
+import { RatingLine } from '@/screens/instructor/RatingLine';
+import { TypePill } from '@/screens/instructor/TypePill';
+import { Card } from '@/ui/Card';
+import { Divider } from '@/ui/Divider';
+import { Icon } from '@/ui/Icon';
+import { IconLine } from '@/ui/IconLine';
+import { Pill } from '@/ui/Pill';
+import { Row } from '@/ui/Row';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { useWindowClass } from '@/ui/use-window-class';
+
+const OUTSIDE_AREA_LABEL = 'Outside usual area';
+
+interface InstructorCardProps {
+  /** A preview has no search position, so it omits the fields that depend on one. */
+  instructor: Omit<InstructorSummary, 'id' | 'lat' | 'lng'> & Partial<SearchResult>;
+  now: Instant;
+  onPress?: () => void;
+}
+
+export function InstructorCard({ instructor, now, onPress }: InstructorCardProps): ReactNode {
+  const { isCompact } = useWindowClass();
+  const { name, type, distanceKm, nextFreeAt } = instructor;
+  const price = formatShortPrice(instructor.pricePerHourPence);
+  const isOutsideArea = instructor.coversPickup === false;
+  const details = [
+    GEARBOX_LABELS[instructor.gearbox],
+    distanceKm === undefined ? instructor.town : formatMiles(distanceKm),
+  ];
+  const availability = nextFreeAt
+    ? `Next free ${formatRelativeDateTime(nextFreeAt, now)}`
+    : 'Fully booked for now';
+  const summary = [name, type, `${price} an hour`, describeRating(instructor), ...details];
+  const accessibleName = [...summary, availability, isOutsideArea && OUTSIDE_AREA_LABEL]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Card testID="instructor-card" aria-label={onPress && accessibleName} onPress={onPress}>
+      <Row gap="md">
+        <PhotoAvatar name={name} photoUrl={instructor.photoUrl} size={isCompact ? 46 : 56} />
+        <Stack flex style={styles.summary}>
+          <Row wrap gap="none" style={styles.nameRow}>
+            <Text variant="cardTitle">{name}</Text>
+            <TypePill type={type} />
+          </Row>
+          <RatingLine instructor={instructor} details={details} />
+        </Stack>
+        <Stack align="flex-end">
+          <Text variant="price">{price}</Text>
+          <Text variant="meta" tone="muted">
+            an hour
+          </Text>
+        </Stack>
+      </Row>
+      {nextFreeAt !== undefined && (
+        <>
+          <Divider />
+          <Row>
+            <Row flex wrap gap="xs" justify="space-between">
+              <IconLine
+                icon="time-outline"
+                variant="metaStrong"
+                tone={nextFreeAt ? 'success' : 'muted'}
+              >
+                {availability}
+              </IconLine>
+              {isOutsideArea && <Pill tone="warning" label={OUTSIDE_AREA_LABEL} />}
+            </Row>
+            <Icon name="chevron-forward" size={16} tone="muted" />
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { rowGap: 2 },
+  nameRow: { columnGap: 6, rowGap: 2 },
+});
