@@ -1,0 +1,60 @@
+import {
+  formatBookingValue,
+  formatDate,
+  formatHours,
+  formatTime,
+  GEARBOX_LABELS,
+  getLessonEnd,
+  toLondonDate,
+} from '@kerbside/core';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/ui/Card';
+import { Divider } from '@/ui/Divider';
+import { Row } from '@/ui/Row';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+
+import { getCurrentStatus, getOpenProposal, isAborted, type LessonView } from './lesson-status';
+import { LessonStatusRow } from './LessonStatusRow';
+
+const PAYMENT_NOTES = {
+  learner: 'Paid directly to your instructor',
+  instructor: 'Paid directly to you',
+};
+
+export function LessonHeadline({ view }: { view: LessonView }): ReactNode {
+  const { booking, viewer, now } = view;
+  const { durationMin, gearbox } = booking;
+  const proposal = getOpenProposal(booking, now);
+  const startAt = proposal?.kind === 'suggestion' ? proposal.startAt : booking.startAt;
+  const date = toLondonDate(startAt);
+  const isCurrentYear = date.slice(0, 4) === toLondonDate(now).slice(0, 4);
+  const length = formatHours(durationMin / 60);
+
+  return (
+    <Card variant="navy">
+      <LessonStatusRow view={view} />
+      <Stack>
+        <Text variant="section">{formatDate(date, isCurrentYear ? 'long' : 'withYear')}</Text>
+        <Text variant="hero">
+          {formatTime(startAt)}–{formatTime(getLessonEnd({ startAt, durationMin }))}
+        </Text>
+        <Text variant="detail" tone="muted">
+          {gearbox ? `${length} · ${GEARBOX_LABELS[gearbox]}` : length}
+        </Text>
+      </Stack>
+      <Divider />
+      <Row justify="space-between" gap="xs" wrap>
+        <Text variant={booking.package ? 'cardTitle' : 'price'}>{formatBookingValue(booking)}</Text>
+        {!isAborted(getCurrentStatus(booking, now)) && (
+          <Text variant="meta" tone="muted">
+            {booking.package?.isFirstLesson === false
+              ? 'Covered by the package'
+              : PAYMENT_NOTES[viewer]}
+          </Text>
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  cancelBodySchema,
+  formatLessonTime,
+  LIMITS,
+  requiredReasonSchema,
+  type Role,
+} from '@kerbside/core';
+import type { ReactNode } from 'react';
+import type { z } from 'zod';
+
+import { useIsOffline } from '@/api/reachability';
+import { useFormSubmit } from '@/api/use-form-submit';
+import { FormTextField } from '@/ui/form/FormTextField';
+import { useZodForm } from '@/ui/form/use-zod-form';
+import { Notice } from '@/ui/Notice';
+import { Sheet } from '@/ui/Sheet';
+
+import { getCancellationTerms } from './cancellation-terms';
+import type { ActionSheetProps } from './lesson-actions-context';
+import { useBookingAction } from './use-booking-action';
+
+type CancelBody = z.infer<typeof cancelBodySchema>;
+
+const SCHEMAS_BY_ROLE: Record<Role, z.ZodType<CancelBody, CancelBody>> = {
+  learner: cancelBodySchema,
+  instructor: cancelBodySchema.extend({ reason: requiredReasonSchema }),
+};
+
+export function CancelSheet({ onClose, ...view }: ActionSheetProps): ReactNode {
+  const { booking, viewer } = view;
+  const isOffline = useIsOffline();
+  const form = useZodForm(SCHEMAS_BY_ROLE[viewer], { reason: '' });
+  const cancel = useBookingAction('cancel', viewer, { onSuccess: onClose });
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, (body) =>
+    cancel.mutateAsync({ params: { id: booking.id }, body }),
+  );
+  const { title, confirmLabel, keepLabel, notice } = getCancellationTerms(view);
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={formatLessonTime(booking.suggestedStartAt ?? booking.startAt, booking.durationMin)}
+      isDirty={form.formState.isDirty}
+      error={errorMessage}
+      action={{
+        label: confirmLabel,
+        variant: 'danger',
+        loading: isSubmitting,
+        disabled: isOffline,
+        onPress: submit,
+      }}
+      cancelLabel={keepLabel}
+      onClose={onClose}
+    >
+      <Notice {...notice} />
+      <FormTextField
+        form={form}
+        name="reason"
+        label={viewer === 'instructor' ? 'Reason' : 'Reason (optional)'}
+        characterLimit={LIMITS.reasonLength}
+        multiline
+      />
+    </Sheet>
+  );
+}
