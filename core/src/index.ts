@@ -67,3 +67,5 @@ export * from './time/format-time.ts';
 export * from './time/instant.ts';
 export * from './time/london-calendar.ts';
 export * from './time/uk-offset.ts';
+export * from './instructors/verification-state.ts';
+export * from './slots/edit-weekly-hours.ts';

@@ -1,24 +1,50 @@
 import { Module, StandardSchemaSerializerInterceptor, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR } from '@nestjs/core';
+import { AuthModule } from './auth/auth.module.ts';
+import { BlocksModule } from './blocks/blocks.module.ts';
+import { BookingsModule } from './bookings/bookings.module.ts';
+import { DashboardModule } from './dashboard/dashboard.module.ts';
 import { DatabaseModule } from './database/database.module.ts';
+import { DiaryModule } from './diary/diary.module.ts';
 import { EventsModule } from './events/events.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { AccessGuard } from './http/access.guard.ts';
 import { ErrorFilter } from './http/error.filter.ts';
 import { JobsModule } from './jobs/jobs.module.ts';
 import { NotificationsModule } from './notifications/notifications.module.ts';
+import { PackagesModule } from './packages/packages.module.ts';
+import { PlacesModule } from './places/places.module.ts';
+import { PostcodesModule } from './postcodes/postcodes.module.ts';
+import { ProgressModule } from './progress/progress.module.ts';
 import { RateLimitsModule } from './rate-limits/rate-limits.module.ts';
+import { ReviewsModule } from './reviews/reviews.module.ts';
 import { RuntimeModule, type Runtime } from './runtime/runtime.module.ts';
+import { SearchModule } from './search/search.module.ts';
 import { SessionsModule } from './sessions/sessions.module.ts';
+import { UploadsModule } from './uploads/uploads.module.ts';
+import { UsersModule } from './users/users.module.ts';
 
 @Module({
   imports: [
+    AuthModule,
+    BlocksModule,
+    BookingsModule,
+    DashboardModule,
+    DiaryModule,
     EventsModule,
     HealthModule,
     JobsModule,
     NotificationsModule,
+    PackagesModule,
+    PlacesModule,
+    PostcodesModule,
+    ProgressModule,
     RateLimitsModule,
+    ReviewsModule,
+    SearchModule,
     SessionsModule,
+    UploadsModule,
+    UsersModule,
   ],
   providers: [
     { provide: APP_GUARD, useClass: AccessGuard },

@@ -7,6 +7,7 @@ import { PushTokenEntity } from '../notifications/push-token.entity.ts';
 import { PackageEntity } from '../packages/package.entity.ts';
 import { PlaceEntity } from '../places/place.entity.ts';
 import { ProgressEntryEntity } from '../progress/progress-entry.entity.ts';
+import { StudentEntity } from '../progress/student.entity.ts';
 import { RateLimitEntity } from '../rate-limits/rate-limit.entity.ts';
 import { ReviewReportEntity } from '../reviews/review-report.entity.ts';
 import { ReviewEntity } from '../reviews/review.entity.ts';
@@ -25,6 +26,7 @@ export const entities = [
   PackageEntity,
   PlaceEntity,
   ProgressEntryEntity,
+  StudentEntity,
   RateLimitEntity,
   ReviewReportEntity,
   ReviewEntity,

@@ -13,7 +13,15 @@ import { UserEntity } from '../users/user.entity.ts';
 /** Created with the account and deleted with it. */
 @Entity('instructor_profiles')
 @Index(['position'], { spatial: true, where: "verify_status = 'verified'" })
+@Index(['photoUploadId'])
+@Index(['draftBadgeUploadId'])
 @Index(['approvedBadgeNumber'], { unique: true, where: "verify_status = 'verified'" })
+@Index('instructor_profiles_price_idx', ['pricePerHourPence', 'publicLat', 'publicLng'], {
+  where: "verify_status = 'verified'",
+})
+@Index('instructor_profiles_rating_idx', ['ratingAvg', 'reviewCount', 'publicLat', 'publicLng'], {
+  where: "verify_status = 'verified'",
+})
 export class InstructorProfileEntity {
   @PrimaryColumn('uuid') @ForeignKey(() => UserEntity) userId!: string;
 

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import type { Town } from '@kerbside/core';
 import { parse } from 'csv-parse/sync';
 import { PostcodeTable } from './postcode-table.ts';
-import { TownIndex, type TownRow } from './town-index.ts';
+import { TownIndex } from './town-index.ts';
 
 const DATA_DIRECTORY = new URL('../../data/', import.meta.url);
 
@@ -23,9 +24,9 @@ export function loadTownIndex(): TownIndex {
   return townIndex;
 }
 
-function readTowns(): TownRow[] {
+function readTowns(): Town[] {
   const csv = readFileSync(new URL('towns.csv', DATA_DIRECTORY));
-  return parse<Record<keyof TownRow, string>>(csv, { columns: true }).map((record) => ({
+  return parse<Record<keyof Town, string>>(csv, { columns: true }).map((record) => ({
     ...record,
     lat: Number(record.lat),
     lng: Number(record.lng),

@@ -1,4 +1,5 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
+import { getOutcode } from '@kerbside/core';
 
 /** A full postcode ("LS6 3HN") or an outcode ("LS6"), with its position. */
 export interface PostcodeRow {
@@ -53,7 +54,7 @@ export class PostcodeTable {
     for (;;) {
       const offset = Math.floor(random() * this.lines.length);
       const row = parseLine(this.readLineAt(offset).text);
-      if (row.postcode !== getOutcode(row.postcode)) return row;
+      if (row.postcode.includes(' ')) return row;
     }
   }
 
@@ -85,10 +86,6 @@ export class PostcodeTable {
     const start = this.lines.lastIndexOf(NEWLINE, end - 1) + 1;
     return { text: this.lines.toString('latin1', start, end), start, end };
   }
-}
-
-export function getOutcode(postcode: string): string {
-  return postcode.replace(/ .*/, '');
 }
 
 function parseLine(line: string): PostcodeRow {

@@ -24,7 +24,7 @@ describe('searchByPrefix', () => {
 
   it('narrows namesakes by region', () => {
     const towns = loadTownIndex().searchByPrefix('Newport, Isle of Wight', 5);
-    expect(towns.map((town) => town.id)).toEqual(['newport-isle-of-wight']);
+    expect(towns.map((town) => town.townId)).toEqual(['newport-isle-of-wight']);
   });
 
   it('finds nothing for punctuation alone', () => {
@@ -51,7 +51,12 @@ describe('findNearest', () => {
     const pointsArbitrary = fc.array(pointArbitrary, { minLength: 1, size: 'medium' });
     fc.assert(
       fc.property(pointsArbitrary, pointArbitrary, (points, origin) => {
-        const towns = points.map((point) => ({ id: 'id', name: 'Town', region: '', ...point }));
+        const towns = points.map((point) => ({
+          townId: 'town',
+          name: 'Town',
+          region: '',
+          ...point,
+        }));
         const getDistance = ({ lat, lng }: typeof origin) =>
           Math.hypot(lat - origin.lat, (lng - origin.lng) * Math.cos((origin.lat * Math.PI) / 180));
         expect(getDistance(new TownIndex(towns).findNearest(origin))).toBeCloseTo(

@@ -1,52 +1,40 @@
-export interface TownRow {
-  id: string;
-  name: string;
-  region: string;
-  lat: number;
-  lng: number;
-}
+import { toSearchKey, type Coordinates, type Town } from '@kerbside/core';
 
 interface SearchableTown {
-  town: TownRow;
+  town: Town;
   nameKey: string;
   /** Name and region together, so that "Newport, Isle of Wight" finds one Newport. */
   fullKey: string;
 }
 
-/** Reduces text to lower-case letters and digits, with "Saint" spelt as "St". */
-function toSearchKey(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/\bsaint(?=[\s-])/g, 'st')
-    .replace(/&/g, 'and')
-    .replace(/[^a-z0-9]/g, '');
+function toTownKey(text: string): string {
+  return toSearchKey(text.replace(/\bsaint(?=[\s-])/gi, 'St').replaceAll('&', 'and'));
 }
 
 export class TownIndex {
-  private readonly townsById: Map<string, TownRow>;
-  private readonly townsByLatitude: TownRow[];
+  private readonly townsById: Map<string, Town>;
+  private readonly townsByLatitude: Town[];
   /** Shortest name first, which puts an exact match ahead of longer names that share its prefix. */
   private readonly searchableTowns: SearchableTown[];
 
-  constructor(towns: readonly TownRow[]) {
-    this.townsById = new Map(towns.map((town) => [town.id, town]));
+  constructor(towns: readonly Town[]) {
+    this.townsById = new Map(towns.map((town) => [town.townId, town]));
     this.townsByLatitude = towns.toSorted((left, right) => left.lat - right.lat);
     this.searchableTowns = towns
       .map((town) => {
-        const nameKey = toSearchKey(town.name);
-        return { town, nameKey, fullKey: nameKey + toSearchKey(town.region) };
+        const nameKey = toTownKey(town.name);
+        return { town, nameKey, fullKey: nameKey + toTownKey(town.region) };
       })
       .sort((left, right) => left.nameKey.length - right.nameKey.length);
   }
 
-  findById(id: string): TownRow | null {
+  findById(id: string): Town | null {
     return this.townsById.get(id) ?? null;
   }
 
   /** Finds towns whose name starts with `query`, ignoring case, accents, spaces and punctuation. */
-  searchByPrefix(query: string, limit: number): TownRow[] {
-    const prefix = toSearchKey(query);
+  searchByPrefix(query: string, limit: number): Town[] {
+    const prefix = toTownKey(query);
     if (prefix === '') return [];
     const nameMatches = this.searchableTowns.filter(({ nameKey }) => nameKey.startsWith(prefix));
     const matches =
@@ -57,10 +45,10 @@ export class TownIndex {
   }
 
   /** Scans north and south from `lat` until latitude alone rules out any closer town. */
-  findNearest({ lat, lng }: { lat: number; lng: number }): TownRow {
+  findNearest({ lat, lng }: Coordinates): Town {
     const longitudeScale = Math.cos((lat * Math.PI) / 180);
     const northIndex = this.findFirstIndexNorthOf(lat);
-    let nearest: TownRow | undefined;
+    let nearest: Town | undefined;
     let nearestSquaredDegrees = Infinity;
 
     for (const step of [1, -1]) {

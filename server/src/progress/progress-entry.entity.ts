@@ -1,5 +1,5 @@
 import type { Instant, ProgressEntry } from '@kerbside/core';
-import { Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
+import { Column, Entity, ForeignKey, Generated, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { BookingEntity } from '../bookings/booking.entity.ts';
 import { InstantColumn } from '../database/columns.ts';
 import { UserEntity } from '../users/user.entity.ts';
@@ -15,4 +15,6 @@ export class ProgressEntryEntity {
   @Column('smallint', { nullable: true }) level!: ProgressEntry['level'];
   @Column('text', { default: '' }) note!: string;
   @InstantColumn() createdAt!: Instant;
+  /** Orders entries that share `createdAt`. */
+  @Column('bigint', { select: false }) @Generated('increment') sequence!: string;
 }

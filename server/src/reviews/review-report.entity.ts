@@ -11,5 +11,6 @@ export class ReviewReportEntity {
   @Column('uuid') @ForeignKey(() => ReviewEntity, { onDelete: 'CASCADE' }) reviewId!: string;
   @Column('uuid') @ForeignKey(() => UserEntity) reporterId!: string;
   @Column('text') reason!: string;
+  @Column('boolean', { default: false }) isResolved!: boolean;
   @InstantColumn() createdAt!: Instant;
 }

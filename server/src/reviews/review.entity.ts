@@ -13,5 +13,8 @@ export class ReviewEntity {
   @Column('uuid') @ForeignKey(() => UserEntity) instructorId!: string;
   @Column('smallint') stars!: number;
   @Column('text', { default: '' }) text!: string;
-  @InstantColumn() createdAt!: Instant;
+  /** Set by the SQL function hide_review. A hidden review counts towards no rating. */
+  @Column('boolean', { default: false }) isHidden!: boolean;
+  /** Whole milliseconds, because page cursors carry this value. */
+  @InstantColumn({ precision: 3 }) createdAt!: Instant;
 }

@@ -5,6 +5,7 @@ import { Places1799000000004 } from './04-places.ts';
 import { Bookings1799000000005 } from './05-bookings.ts';
 import { Reviews1799000000006 } from './06-reviews.ts';
 import { Progress1799000000007 } from './07-progress.ts';
+import { Search1799000000008 } from './08-search.ts';
 
 export const migrations = [
   Accounts1799000000001,
@@ -14,4 +15,5 @@ export const migrations = [
   Bookings1799000000005,
   Reviews1799000000006,
   Progress1799000000007,
+  Search1799000000008,
 ];

@@ -1,11 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readFile, rename, rm, writeFile } from 'node:fs/promises';
-import {
-  compressPostcodeLines,
-  formatPostcodeLine,
-  getOutcode,
-  PostcodeTable,
-} from '../postcode-table.ts';
+import { getOutcode } from '@kerbside/core';
+import { compressPostcodeLines, formatPostcodeLine, PostcodeTable } from '../postcode-table.ts';
 import { readDirectory } from './read-directory.ts';
 
 export interface ImportOptions {

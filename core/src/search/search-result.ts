@@ -1,0 +1,28 @@
+import type { InstructorSummary, SearchResult } from '../api/schemas/search.ts';
+import { roundDistanceKm } from '../geo/distance.ts';
+import { listFreeSlots, type Schedule, type SlotOptions } from '../slots/free-slots.ts';
+import { toIsoOrNull, type Instant } from '../time/instant.ts';
+
+export const SEARCH_PAGE_SIZE = 20;
+/** "Available this week" means a free hour that starts within this many days. */
+export const AVAILABLE_THIS_WEEK_DAYS = 7;
+export const NEXT_FREE_DURATION_MIN = 60;
+
+export type SearchMatch = InstructorSummary & { distanceKm: number; radiusKm: number };
+
+export function findNextFreeStart(
+  schedule: Schedule,
+  options: Pick<SlotOptions, 'now' | 'earliestStart' | 'latestStart'>,
+): Instant | null {
+  const slotOptions = { ...options, durationMin: NEXT_FREE_DURATION_MIN, limit: 1 };
+  return listFreeSlots(schedule, slotOptions)[0] ?? null;
+}
+
+export function toSearchResult(match: SearchMatch, nextFreeAt: Instant | null): SearchResult {
+  return {
+    ...match,
+    distanceKm: roundDistanceKm(match.distanceKm),
+    coversPickup: match.distanceKm <= match.radiusKm,
+    nextFreeAt: toIsoOrNull(nextFreeAt),
+  };
+}

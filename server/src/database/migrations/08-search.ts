@@ -1,0 +1,20 @@
+import type { MigrationInterface, QueryRunner } from 'typeorm';
+
+export class Search1799000000008 implements MigrationInterface {
+  async up(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`
+      CREATE INDEX instructor_profiles_price_idx
+        ON instructor_profiles (price_per_hour_pence, public_lat, public_lng)
+        WHERE verify_status = 'verified';
+      CREATE INDEX instructor_profiles_rating_idx
+        ON instructor_profiles (rating_avg, review_count, public_lat, public_lng)
+        WHERE verify_status = 'verified';
+    `);
+  }
+
+  async down(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(
+      'DROP INDEX instructor_profiles_price_idx, instructor_profiles_rating_idx',
+    );
+  }
+}

@@ -1,0 +1,66 @@
+import {
+  buildProgressEntries,
+  Refusal,
+  type Clock,
+  type ParsedRouteInput,
+  type Progress,
+} from '@kerbside/core';
+import { Injectable } from '@nestjs/common';
+import { BookingEntity } from '../bookings/booking.entity.ts';
+import { Database, defineStatement } from '../database/database.ts';
+import { NotificationsService } from '../notifications/notifications.service.ts';
+import { InjectClock } from '../runtime/runtime.module.ts';
+import type { Principal } from '../sessions/principal.ts';
+import { lockUserPair } from '../users/lock-user-pair.ts';
+import { ProgressEntryEntity } from './progress-entry.entity.ts';
+import { buildProgressColumns, toProgress, type ProgressRow } from './progress-query.ts';
+import { StudentEntity } from './student.entity.ts';
+import { UNKNOWN_STUDENT_MESSAGE } from './students.service.ts';
+
+const progressStatement = defineStatement<ProgressRow>(
+  'get_progress',
+  `SELECT ${buildProgressColumns('learner_id = $1')}`,
+);
+
+@Injectable()
+export class ProgressService {
+  constructor(
+    private readonly database: Database,
+    private readonly notifications: NotificationsService,
+    @InjectClock() private readonly clock: Clock,
+  ) {}
+
+  async getProgress(learnerId: string): Promise<Progress> {
+    const [row] = await this.database.query(progressStatement, [learnerId]);
+    return toProgress(row ?? { entries: null, lessons: null });
+  }
+
+  recordProgress(
+    instructor: Principal,
+    learnerId: string,
+    body: ParsedRouteInput<'recordProgress'>['body'],
+  ): Promise<void> {
+    const instructorId = instructor.id;
+    return this.database.transaction(async (manager) => {
+      if (!(await manager.existsBy(StudentEntity, { instructorId, learnerId }))) {
+        throw new Refusal('not_found', UNKNOWN_STUDENT_MESSAGE);
+      }
+      const { otherUser: learner } = await lockUserPair(manager, instructor, learnerId);
+      if (!learner) throw new Refusal('invalid_state', 'This learner has left Kerbside');
+
+      const booking = body.bookingId
+        ? await manager.findOneBy(BookingEntity, { id: body.bookingId })
+        : null;
+      const entries = buildProgressEntries(body, { instructorId, learnerId, booking });
+      const createdAt = this.clock.now();
+      await manager.insert(
+        ProgressEntryEntity,
+        entries.map((entry) => ({ ...entry, createdAt })),
+      );
+      await this.notifications.notify(
+        manager,
+        [learnerId, instructorId].map((userId) => ({ userId, event: 'account.updated' })),
+      );
+    });
+  }
+}

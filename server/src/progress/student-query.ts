@@ -1,0 +1,71 @@
+import {
+  DELETED_USER_NAMES,
+  LESSON_DURATIONS,
+  toIsoOrNull,
+  type Instant,
+  type Student,
+} from '@kerbside/core';
+import type { Keyset } from '../database/cursor.ts';
+import { defineStatement } from '../database/database.ts';
+import { buildProgressColumns, type ProgressRow } from './progress-query.ts';
+
+interface StudentRow {
+  id: string;
+  name: string | null;
+  nextLessonAt: Instant | null;
+  lastLessonAt: Instant | null;
+  minutesDriven: number;
+  packageHoursLeft: number | null;
+}
+
+// In both statements $1 is the instructor's id and $2 is the current time.
+
+/** The lower bound on start_at is implied by the last condition, but can use an index. */
+const STUDENTS_WITH_NEXT_LESSON = `
+  (SELECT * FROM students WHERE instructor_id = $1) AS student
+  LEFT JOIN (
+    SELECT learner_id, min(start_at) AS next_lesson_at FROM bookings
+    WHERE instructor_id = $1 AND status = 'accepted'
+      AND start_at > $2::timestamptz - interval '${Math.max(...LESSON_DURATIONS)} minutes'
+      AND start_at + make_interval(mins => duration_min) > $2
+    GROUP BY learner_id) AS upcoming USING (learner_id)`;
+
+const STUDENT_COLUMNS = `
+  learner_id AS id, next_lesson_at AS "nextLessonAt", last_lesson_at AS "lastLessonAt",
+  minutes_driven AS "minutesDriven", (SELECT name FROM users WHERE id = learner_id) AS name,
+  (SELECT sum(hours - hours_used) FILTER (WHERE instructor_id = $1 AND status = 'active')
+   FROM packages WHERE packages.learner_id = student.learner_id) AS "packageHoursLeft"`;
+
+/** Soonest next lesson first; then those with none booked, most recently taught first. */
+const SORT_KEY = `
+  CASE WHEN next_lesson_at IS NOT NULL THEN ARRAY[0, date_part('epoch', next_lesson_at)]
+  ELSE ARRAY[1, -coalesce(date_part('epoch', last_lesson_at), 0)] END`;
+
+/** A null limit ($5) returns every student after the keyset ($3, $4). */
+export const listStudentsStatement = defineStatement<StudentRow & Keyset>(
+  'list_students',
+  `SELECT ${STUDENT_COLUMNS}, to_json(sort_key) AS "sortKey"
+   FROM (
+     SELECT *, ${SORT_KEY} AS sort_key FROM ${STUDENTS_WITH_NEXT_LESSON}
+     WHERE (${SORT_KEY}, learner_id) > ($3::float8[], $4::uuid)
+     ORDER BY sort_key, learner_id LIMIT $5) AS student
+   ORDER BY sort_key, learner_id`,
+);
+
+export const getStudentStatement = defineStatement<StudentRow & ProgressRow>(
+  'get_student',
+  `SELECT ${STUDENT_COLUMNS}, ${buildProgressColumns('instructor_id = $1 AND learner_id = $3')}
+   FROM ${STUDENTS_WITH_NEXT_LESSON}
+   WHERE learner_id = $3`,
+);
+
+export function toStudent(row: StudentRow): Student {
+  return {
+    id: row.id,
+    name: row.name ?? DELETED_USER_NAMES.learner,
+    nextLessonAt: toIsoOrNull(row.nextLessonAt),
+    lastLessonAt: toIsoOrNull(row.lastLessonAt),
+    hoursDriven: row.minutesDriven / 60,
+    packageHoursLeft: row.packageHoursLeft,
+  };
+}
