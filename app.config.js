@@ -1,6 +1,4 @@
-const NAVY = '#0E1729';
-const SAND = '#F5F0E8';
-const GREEN = '#3DDC84';
+const { green, navy, sand } = require('./src/theme/brand-colors.json');
 
 const APPLICATION_ID = 'uk.kerbside.app';
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
@@ -23,7 +21,7 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: GREEN },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: green },
     // The offline cache holds pickup addresses, which must not be copied to a cloud backup.
     allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
@@ -33,7 +31,7 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-notifications',
-      { icon: './assets/notification-icon.png', color: GREEN, defaultChannel: 'lessons' },
+      { icon: './assets/notification-icon.png', color: green, defaultChannel: 'lessons' },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     '@react-native-community/datetimepicker',
@@ -42,8 +40,8 @@ module.exports = {
       {
         image: './assets/splash-icon.png',
         imageWidth: 120,
-        backgroundColor: SAND,
-        dark: { backgroundColor: NAVY },
+        backgroundColor: sand,
+        dark: { backgroundColor: navy },
       },
     ],
     [

@@ -4,11 +4,14 @@ import {
   routes,
   userSchema,
   type Booking,
+  type InstructorProfile,
   type RouteDefinition,
   type RouteName,
+  type User,
 } from '@kerbside/core';
-import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 
+import { cacheBookingInLists } from './booking-cache';
 import { getQueryKey, isQueryOf } from './query-options';
 
 const STATIC_ROUTES: RouteName[] = ['lookUpPostcode', 'searchTowns'];
@@ -41,25 +44,23 @@ export function invalidateAfterMutation(queryClient: QueryClient, name: RouteNam
   else if (route.access !== 'public') void invalidateAccountData(queryClient);
 }
 
-function getRecordKey(route: RouteDefinition, response: unknown): QueryKey | null {
-  switch (route.response) {
-    case userSchema:
-      return getQueryKey('getMe', {});
-    case instructorProfileSchema:
-      return getQueryKey('getInstructorProfile', {});
-    case bookingSchema:
-      return getQueryKey('getBooking', { params: { id: (response as Booking).id } });
-    default:
-      return null;
-  }
-}
-
-/** Caches the record that a mutation returned, so that the next screen need not wait for it. */
+/** Caches the record that a mutation returned, so that no screen need wait for its refetch. */
 export function cacheMutationResponse(
   queryClient: QueryClient,
   name: RouteName,
   response: unknown,
 ): void {
-  const queryKey = getRecordKey(routes[name], response);
-  if (queryKey) queryClient.setQueryData(queryKey, response);
+  const route: RouteDefinition = routes[name];
+  if (route.response === userSchema) {
+    queryClient.setQueryData(getQueryKey('getMe', {}), response as User);
+  } else if (route.response === instructorProfileSchema) {
+    queryClient.setQueryData(
+      getQueryKey('getInstructorProfile', {}),
+      response as InstructorProfile,
+    );
+  } else if (route.response === bookingSchema) {
+    const booking = response as Booking;
+    queryClient.setQueryData(getQueryKey('getBooking', { params: { id: booking.id } }), booking);
+    cacheBookingInLists(queryClient, booking);
+  }
 }

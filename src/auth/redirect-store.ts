@@ -49,7 +49,7 @@ export class RedirectStore {
     this.currentPath = path;
   }
 
-  handleSignIn(user: User, firstHref?: string): void {
+  handleSignIn(user: Pick<User, 'role' | 'name'>, firstHref?: string): void {
     const isLinkAllowed = !this.deepLink?.startsWith(`/${getOtherRole(user.role)}/`);
     const linkHref = isLinkAllowed ? this.deepLink : null;
     const destination = user.name === null ? ONBOARDING_HREFS[user.role] : linkHref;

@@ -1,5 +1,5 @@
 import {
-  listAvailableActions,
+  getRespondent,
   MINUTE_MS,
   toBookingState,
   type Booking,
@@ -13,8 +13,7 @@ import { createListOptions, createQueryOptions } from '@/api/query-options';
 import { useServerNow } from '@/api/server-clock';
 
 function isAwaitingLearner(booking: Booking, now: Instant): boolean {
-  const actions = listAvailableActions(toBookingState(booking), 'learner', now);
-  return actions.includes('accept-suggestion') || actions.includes('accept-move');
+  return getRespondent(toBookingState(booking), now) === 'learner';
 }
 
 /** The number of bookings that wait for this person's answer. Shares its queries with the tabs. */

@@ -32,7 +32,6 @@ const TITLES_BY_ROUTE: Record<string, string> = {
   'instructor/setup/preview': 'Preview',
   'settings/profile': 'Profile',
   'settings/notifications': 'Notifications',
-  'settings/email': 'Email',
   'settings/password': 'Password',
   'settings/delete-account': 'Delete account',
   '+not-found': 'Page not found',

@@ -1,0 +1,12 @@
+/** The app's tests run once as iOS and once as Android. */
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/src', '<rootDir>/test/screens'],
+    testMatch: ['**/*.test.ts?(x)'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/screens/support/native-mocks.ts'],
+  })),
+};
