@@ -1,8 +1,13 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  resolve: { conditions: ['source', 'node'] },
-  ssr: { resolve: { conditions: ['source', 'node'] } },
+  plugins: [
+    {
+      // Resolves @kerbside/core to its source, in the global setup's environment as well.
+      name: 'source-condition',
+      configEnvironment: () => ({ resolve: { conditions: ['source', 'node'] } }),
+    },
+  ],
   test: {
     // Each server test file holds up to a dozen of PostgreSQL's default 100 connections.
     maxWorkers: 3,

@@ -10,6 +10,7 @@ import { EventsModule } from './events/events.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { AccessGuard } from './http/access.guard.ts';
 import { ErrorFilter } from './http/error.filter.ts';
+import { InstructorsModule } from './instructors/instructors.module.ts';
 import { JobsModule } from './jobs/jobs.module.ts';
 import { NotificationsModule } from './notifications/notifications.module.ts';
 import { PackagesModule } from './packages/packages.module.ts';
@@ -33,6 +34,7 @@ import { UsersModule } from './users/users.module.ts';
     DiaryModule,
     EventsModule,
     HealthModule,
+    InstructorsModule,
     JobsModule,
     NotificationsModule,
     PackagesModule,

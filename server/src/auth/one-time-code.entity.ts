@@ -4,9 +4,9 @@ import { InstantColumn } from '../database/columns.ts';
 
 /** Only the newest code of an email is valid. Older rows count towards the hourly limit. */
 @Entity('one_time_codes')
-@Index(['email', 'createdAt'])
+@Index(['email'])
 export class OneTimeCodeEntity {
-  @PrimaryGeneratedColumn('uuid') id!: string;
+  @PrimaryGeneratedColumn() id!: number;
   @Column('text') email!: string;
   @Column('text') codeHash!: string;
   @Column('smallint', { default: 0 }) attemptCount!: number;

@@ -10,23 +10,25 @@ import {
   MessageBody,
   SubscribeMessage,
   WebSocketGateway,
+  WebSocketServer,
   type OnGatewayConnection,
   type OnGatewayInit,
 } from '@nestjs/websockets';
 import type { Logger } from 'pino';
-import type { WebSocket, WebSocketServer } from 'ws';
+import type { WebSocket, WebSocketServer as Server } from 'ws';
 import { InjectLogger } from '../runtime/runtime.module.ts';
 import { SessionsService } from '../sessions/sessions.service.ts';
 import { SocketRegistry } from './socket-registry.ts';
 
-export const AUTHENTICATION_TIMEOUT_MS = 5_000;
-export const HEARTBEAT_INTERVAL_MS = 25_000;
+const AUTHENTICATION_TIMEOUT_MS = 5_000;
+const HEARTBEAT_INTERVAL_MS = 25_000;
 // Distinct from a refused token, so that a slow network or a database outage signs nobody out.
-export const TIMEOUT_CLOSE_CODE = 4408;
+const TIMEOUT_CLOSE_CODE = 4408;
 const TRY_AGAIN_CLOSE_CODE = 1013;
 
 @WebSocketGateway({ path: EVENTS_PATH })
 export class EventsGateway implements OnGatewayInit, OnGatewayConnection, OnModuleDestroy {
+  @WebSocketServer() private readonly server!: Server;
   private readonly authenticationTimers = new WeakMap<WebSocket, NodeJS.Timeout>();
   private readonly awaitingPong = new WeakSet<WebSocket>();
   private heartbeatTimer?: NodeJS.Timeout;
@@ -37,13 +39,8 @@ export class EventsGateway implements OnGatewayInit, OnGatewayConnection, OnModu
     @InjectLogger() private readonly logger: Logger,
   ) {}
 
-  afterInit(server: WebSocketServer): void {
-    this.heartbeatTimer = setInterval(() => {
-      this.pingSockets(server);
-      // React Native does not expose ping frames, so the app needs a frame to detect a dead link.
-      this.registry.broadcast({ event: 'heartbeat' });
-      void this.closeEndedSessions();
-    }, HEARTBEAT_INTERVAL_MS);
+  afterInit(): void {
+    this.heartbeatTimer = setInterval(() => void this.runHeartbeat(), HEARTBEAT_INTERVAL_MS);
   }
 
   onModuleDestroy(): void {
@@ -81,8 +78,15 @@ export class EventsGateway implements OnGatewayInit, OnGatewayConnection, OnModu
     }
   }
 
-  private pingSockets(server: WebSocketServer): void {
-    for (const socket of server.clients) {
+  async runHeartbeat(): Promise<void> {
+    this.pingSockets();
+    // React Native does not expose ping frames, so the app needs a frame to detect a dead link.
+    this.registry.broadcast({ event: 'heartbeat' });
+    await this.closeEndedSessions();
+  }
+
+  private pingSockets(): void {
+    for (const socket of this.server.clients) {
       if (this.awaitingPong.has(socket)) {
         socket.terminate();
       } else {

@@ -12,6 +12,8 @@ export function createHttpAdapter({ settings, clock, logger }: Runtime): Fastify
     bodyLimit: MAX_BODY_KB * 1024,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustProxy ?? false,
+    multipart: true,
+    skipMiddie: true,
   });
   const fastify = adapter.getInstance();
   fastify.addHook('onSend', (_request, reply, _payload, done) => {

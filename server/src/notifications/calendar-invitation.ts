@@ -1,16 +1,6 @@
-import type { Instant, MailBody } from '@kerbside/core';
+import type { CalendarEntry, Instant, MailBody } from '@kerbside/core';
 import ical, { ICalAttendeeStatus, ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
 import addressparser from 'nodemailer/lib/addressparser';
-
-/** A lesson as it appears in a calendar. It holds no address. */
-export interface CalendarEntry {
-  method: 'REQUEST' | 'CANCEL';
-  /** Must rise with every change to the same booking. */
-  sequence: number;
-  summary: string;
-  startAt: Instant;
-  endAt: Instant;
-}
 
 interface InvitationOptions {
   bookingId: string;

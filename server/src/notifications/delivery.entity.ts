@@ -1,11 +1,11 @@
-import type { Instant } from '@kerbside/core';
-import { Column, Entity, ForeignKey, PrimaryGeneratedColumn } from 'typeorm';
+import type { CalendarEntry, Instant } from '@kerbside/core';
+import { Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { InstantColumn } from '../database/columns.ts';
 import { UserEntity } from '../users/user.entity.ts';
-import type { CalendarEntry } from './calendar-invitation.ts';
 
 /** An outbox row: one push or email that is not yet sent. Its job holds only the row's id. */
 @Entity('deliveries')
+@Index(['bookingId'], { where: 'is_reminder' })
 export class DeliveryEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @Column('text') channel!: 'push' | 'mail';
@@ -17,5 +17,7 @@ export class DeliveryEntity {
   @Column('text') title!: string;
   @Column('text') body!: string;
   @Column('jsonb', { nullable: true }) calendar!: CalendarEntry | null;
+  /** A reminder is dropped as soon as its booking changes. */
+  @Column('boolean') isReminder!: boolean;
   @InstantColumn() createdAt!: Instant;
 }

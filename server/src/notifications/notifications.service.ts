@@ -1,45 +1,29 @@
 import { randomUUID } from 'node:crypto';
-import type { Clock, EventName, NotificationText, PushSender } from '@kerbside/core';
+import type { Clock, Notification, PushSender } from '@kerbside/core';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Database, defineStatement } from '../database/database.ts';
 import { EVENT_CHANNEL, type ChannelMessage } from '../events/event-channel.ts';
 import { InjectClock, InjectPushSender } from '../runtime/runtime.module.ts';
-import type { CalendarEntry } from './calendar-invitation.ts';
 import { sendMailJob } from './mail-delivery.ts';
 import { sendPushJob } from './push-delivery.ts';
 
-/** `booking` and `reminder` emails follow the user's settings; `account` emails are always sent. */
-export type EmailCategory = 'booking' | 'reminder' | 'account';
-
-export interface Notification {
-  userId: string;
-  event: EventName;
-  bookingId?: string;
-  /** Without `text` the user's devices only refetch: no banner, push or email. */
-  text?: NotificationText;
-  /** The other user whom `text` names or quotes, so that deleting that account can redact it. */
-  aboutUserId?: string;
-  /** Omit to send no email. */
-  emailCategory?: EmailCategory;
-  /** Attached to the email; requires `bookingId`. */
-  calendar?: CalendarEntry;
-}
-
 const notifyStatement = defineStatement(
   'notify_users',
-  `WITH queued AS (
-     INSERT INTO deliveries
-       (channel, event_id, user_id, about_user_id, booking_id, title, body, calendar, created_at)
+  `WITH obsolete AS (
+     DELETE FROM deliveries WHERE is_reminder AND booking_id = ANY($5)
+   ), queued AS (
+     INSERT INTO deliveries (channel, event_id, user_id, about_user_id, booking_id, title, body,
+       calendar, is_reminder, created_at)
      SELECT channel, "eventId", "userId", "aboutUserId", "bookingId", text->>'title', text->>'body',
-       calendar, $3
+       calendar, "emailCategory" IS NOT DISTINCT FROM 'reminder', $3
      FROM json_to_recordset($2) AS notification ("eventId" uuid, "userId" uuid, "aboutUserId" uuid,
-       "bookingId" uuid, text json, "emailCategory" text, calendar jsonb)
+       "bookingId" uuid, text json, "emailCategory" text, "isEmailOnly" boolean, calendar jsonb)
      CROSS JOIN unnest(ARRAY['push', 'mail']) AS channel
      WHERE (
        SELECT CASE
          WHEN deleted_at IS NOT NULL THEN false
-         WHEN channel = 'push' THEN $4
+         WHEN channel = 'push' THEN $4 AND "isEmailOnly" IS NOT TRUE
          WHEN email_confirmed_at IS NULL THEN false
          WHEN "emailCategory" = 'booking' THEN booking_emails_enabled
          WHEN "emailCategory" = 'reminder' THEN reminder_emails_enabled
@@ -63,22 +47,28 @@ export class NotificationsService {
     @InjectPushSender() private readonly pushSender: PushSender | null,
   ) {}
 
-  /** Publishes socket events and queues push and email, all on the commit of `manager`. */
+  /**
+   * Publishes socket events and queues push and email, all on the commit of `manager`. Unsent
+   * reminders of the same bookings are dropped.
+   */
   async notify(manager: EntityManager, notifications: Notification[]): Promise<void> {
     if (notifications.length === 0) return;
     const events = notifications.map((notification) => ({
       ...notification,
       eventId: randomUUID(),
     }));
-    const messages = events.map(({ userId, event, eventId, bookingId, text }): ChannelMessage => ({
-      userId,
-      frame: { event, data: { id: eventId, bookingId, ...text } },
-    }));
+    const messages = events.map(
+      ({ userId, event, eventId, bookingId, text, isEmailOnly }): ChannelMessage => ({
+        userId,
+        frame: { event, data: { id: eventId, bookingId, ...(!isEmailOnly && text) } },
+      }),
+    );
     const values = [
       messages.map((message) => JSON.stringify(message)),
       JSON.stringify(events.filter(({ text }) => text)),
       new Date(this.clock.now()),
       this.pushSender !== null,
+      events.flatMap(({ bookingId }) => bookingId ?? []),
     ];
     await this.database.query(notifyStatement, values, manager);
   }

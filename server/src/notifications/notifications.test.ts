@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@kerbside/core';
+import { DAY_MS, type Notification } from '@kerbside/core';
 import { afterEach, expect, test, vi } from 'vitest';
 import { useTestServer } from '../../test/use-test-server.ts';
 import { Database } from '../database/database.ts';
-import { NotificationsService, type Notification } from './notifications.service.ts';
+import { NotificationsService } from './notifications.service.ts';
 
 const server = useTestServer({ expectsErrors: true });
 const text = { title: 'New request from Maya', body: 'Wed 9 Jan, 10:00.' };
@@ -162,4 +162,32 @@ test('the test notification uses every channel', async () => {
   });
   expect(server.push.listMessagesTo(user.id)).toHaveLength(1);
   expect(server.mail.listMessagesTo(user.email)).toHaveLength(1);
+});
+
+test('an email-only notification raises no banner and no push', async () => {
+  const user = await server.createInstructor();
+  const socket = await server.connectSocket(user.token);
+
+  await notify(user.id, { isEmailOnly: true });
+  await server.drainJobs();
+
+  expect(await socket.waitForEvent('request.created')).toEqual({ id: expect.any(String) });
+  expect(server.push.listMessagesTo(user.id)).toEqual([]);
+  expect(server.mail.listMessagesTo(user.email)).toHaveLength(1);
+});
+
+test('a later notification of a booking drops its unsent reminder', async () => {
+  const user = await server.createInstructor();
+  const bookingId = randomUUID();
+  await notify(user.id, {
+    bookingId,
+    emailCategory: 'reminder',
+    text: { title: 'Reminder', body: '' },
+  });
+
+  await notify(user.id, { bookingId });
+  await server.drainJobs();
+
+  expect(server.push.listMessagesTo(user.id)).toMatchObject([{ title: text.title }]);
+  expect(server.mail.listMessagesTo(user.email)).toMatchObject([{ subject: text.title }]);
 });

@@ -4,9 +4,10 @@ import { InstantColumn } from '../database/columns.ts';
 import { UploadEntity } from '../uploads/upload.entity.ts';
 import { UserEntity } from '../users/user.entity.ts';
 
-/** What the reviewer decides on. Only `status` and `rejectReason` ever change. */
+/** What the reviewer decides on. The submitted details never change. */
 @Entity('badge_submissions')
 @Index(['instructorId', 'sequence'])
+@Index(['badgeUploadId'])
 @Index(['instructorId', 'status'], { unique: true, where: "status IN ('pending', 'approved')" })
 export class BadgeSubmissionEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
@@ -26,5 +27,7 @@ export class BadgeSubmissionEntity {
   @Column('text', { default: 'pending' })
   status!: 'pending' | 'approved' | 'rejected' | 'revoked' | 'superseded';
   @Column('text', { nullable: true }) rejectReason!: string | null;
+  /** True from the reviewer's decision until the server has told the instructor. */
+  @Column('boolean', { default: false }) isDecisionUnannounced!: boolean;
   @InstantColumn() submittedAt!: Instant;
 }

@@ -38,14 +38,14 @@ export class Accounts1799000000001 implements MigrationInterface {
       CREATE INDEX ON push_tokens (session_id);
 
       CREATE TABLE one_time_codes (
-        id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+        id serial PRIMARY KEY,
         email text NOT NULL,
         code_hash text NOT NULL,
         attempt_count smallint NOT NULL DEFAULT 0,
         is_used boolean NOT NULL DEFAULT false,
         created_at timestamptz NOT NULL
       );
-      CREATE INDEX ON one_time_codes (email, created_at);
+      CREATE INDEX ON one_time_codes (email);
 
       CREATE TABLE rate_limits (
         key text PRIMARY KEY,
@@ -63,8 +63,10 @@ export class Accounts1799000000001 implements MigrationInterface {
         title text NOT NULL,
         body text NOT NULL,
         calendar jsonb,
+        is_reminder boolean NOT NULL,
         created_at timestamptz NOT NULL
       );
+      CREATE INDEX ON deliveries (booking_id) WHERE is_reminder;
     `);
   }
 

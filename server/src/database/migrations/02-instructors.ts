@@ -50,6 +50,8 @@ export class Instructors1799000000002 implements MigrationInterface {
         star_counts integer[] NOT NULL DEFAULT '{0,0,0,0,0}'
       );
       CREATE INDEX ON instructor_profiles USING gist (position) WHERE verify_status = 'verified';
+      CREATE INDEX ON instructor_profiles (photo_upload_id);
+      CREATE INDEX ON instructor_profiles (draft_badge_upload_id);
       CREATE UNIQUE INDEX ON instructor_profiles (approved_badge_number)
         WHERE verify_status = 'verified';
     `);

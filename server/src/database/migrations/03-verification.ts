@@ -17,9 +17,11 @@ export class Verification1799000000003 implements MigrationInterface {
         review_url text NOT NULL,
         status text NOT NULL DEFAULT 'pending',
         reject_reason text,
+        is_decision_unannounced boolean NOT NULL DEFAULT false,
         submitted_at timestamptz NOT NULL
       );
       CREATE INDEX ON badge_submissions (instructor_id, sequence);
+      CREATE INDEX ON badge_submissions (badge_upload_id);
       CREATE UNIQUE INDEX ON badge_submissions (instructor_id, status)
         WHERE status IN ('pending', 'approved');
 
@@ -63,7 +65,8 @@ export class Verification1799000000003 implements MigrationInterface {
         END IF;
         UPDATE badge_submissions SET status = 'superseded'
         WHERE instructor_id = submission.instructor_id AND status = 'approved';
-        UPDATE badge_submissions SET status = 'approved' WHERE id = submission_id;
+        UPDATE badge_submissions SET status = 'approved', is_decision_unannounced = true
+        WHERE id = submission_id;
         UPDATE instructor_profiles
         SET verify_status = 'verified', reject_reason = NULL, badge_warning_days = NULL,
           approved_name = submission.name, approved_type = submission.type,
@@ -72,8 +75,7 @@ export class Verification1799000000003 implements MigrationInterface {
           approved_badge_expiry = submission.badge_expiry
         WHERE user_id = submission.instructor_id;
         PERFORM graphile_worker.add_job(
-          'apply_badge_decision',
-          json_build_object('submissionId', submission_id, 'status', 'approved'));
+          'apply_badge_decision', json_build_object('submissionId', submission_id));
         RETURN format('Approved badge %s of %s', submission.badge_number, submission.name);
       EXCEPTION WHEN unique_violation THEN
         RAISE EXCEPTION 'Badge number % belongs to another verified account',
@@ -94,7 +96,8 @@ export class Verification1799000000003 implements MigrationInterface {
         IF length(reason) NOT BETWEEN 1 AND 300 THEN
           RAISE EXCEPTION 'reason must have 1 to 300 characters; the instructor reads it';
         END IF;
-        UPDATE badge_submissions SET status = new_status, reject_reason = reason
+        UPDATE badge_submissions
+        SET status = new_status, reject_reason = reason, is_decision_unannounced = true
         WHERE id = submission_id;
         UPDATE instructor_profiles
         SET reject_reason = reason,
@@ -106,8 +109,7 @@ export class Verification1799000000003 implements MigrationInterface {
             ELSE 'rejected' END
         WHERE user_id = submission.instructor_id;
         PERFORM graphile_worker.add_job(
-          'apply_badge_decision',
-          json_build_object('submissionId', submission_id, 'status', new_status));
+          'apply_badge_decision', json_build_object('submissionId', submission_id));
         RETURN format('%s badge %s of %s',
           initcap(new_status), submission.badge_number, submission.name);
       END $$;

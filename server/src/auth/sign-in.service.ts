@@ -1,0 +1,120 @@
+import {
+  Refusal,
+  type Clock,
+  type ParsedRouteInput,
+  type Role,
+  type RouteResponse,
+  type Session,
+} from '@kerbside/core';
+import { Injectable } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import { Database } from '../database/database.ts';
+import { InstructorProfileEntity } from '../instructors/instructor-profile.entity.ts';
+import { RateLimiter } from '../rate-limits/rate-limiter.ts';
+import { InjectClock } from '../runtime/runtime.module.ts';
+import { SessionsService } from '../sessions/sessions.service.ts';
+import { lockUser } from '../users/lock-user.ts';
+import { updateUser } from '../users/update-user.ts';
+import { toUserView } from '../users/user-view.ts';
+import { UserEntity } from '../users/user.entity.ts';
+import { rethrowEmailConflict } from './email-conflict.ts';
+import { OneTimeCodesService } from './one-time-codes.service.ts';
+import { hashPassword, verifyPassword } from './passwords.ts';
+
+function createCredentialsRefusal(): Refusal {
+  return new Refusal('wrong_credentials', 'Wrong email or password', 'password');
+}
+
+@Injectable()
+export class SignInService {
+  constructor(
+    private readonly database: Database,
+    private readonly sessions: SessionsService,
+    private readonly codes: OneTimeCodesService,
+    private readonly rateLimiter: RateLimiter,
+    @InjectClock() private readonly clock: Clock,
+  ) {}
+
+  async signUp({ email, password, role }: ParsedRouteInput<'signUp'>['body']): Promise<Session> {
+    const passwordHash = await hashPassword(password);
+    return this.database.transaction(async (manager) => {
+      const user = await this.createAccount(manager, { email, role, passwordHash });
+      const token = await this.sessions.createSession(manager, user.id, 'password');
+      return { token, user: toUserView(user) };
+    });
+  }
+
+  async signInWithPassword({
+    email,
+    password,
+  }: ParsedRouteInput<'signIn'>['body']): Promise<Session> {
+    await this.rateLimiter.consume('passwordAttemptsPerEmail', email);
+    const account = await this.database.manager.findOneBy(UserEntity, { email });
+    const passwordHash = account?.passwordHash ?? null;
+    if (!(await verifyPassword(passwordHash, password))) throw createCredentialsRefusal();
+    await this.rateLimiter.reset('passwordAttemptsPerEmail', email);
+
+    return this.database.transaction(async (manager) => {
+      // The password may have been changed or cleared while it was being verified.
+      const user = await lockUser(manager, { email });
+      if (user?.passwordHash !== passwordHash) throw createCredentialsRefusal();
+      const token = await this.sessions.createSession(manager, user.id, 'password');
+      return { token, user: toUserView(user) };
+    });
+  }
+
+  /** `bearerToken` is set when the device is already signed in. */
+  async signInWithCode(
+    { email, code, role }: ParsedRouteInput<'verifyCode'>['body'],
+    bearerToken: string | undefined,
+  ): Promise<RouteResponse<'verifyCode'>> {
+    const codeId = await this.codes.checkCode(email, code);
+    const caller = await this.sessions.findPrincipal(bearerToken);
+    await this.rateLimiter.reset('passwordAttemptsPerEmail', email);
+
+    return this.database.transaction(async (manager) => {
+      const account = await this.lockOrCreateAccount(manager, email, role);
+      await this.codes.consumeCode(manager, codeId);
+      // Anyone can sign up with an address, so its first proven owner takes the account over.
+      const isTakeover = account.emailConfirmedAt === null && caller?.id !== account.id;
+      if (isTakeover) await this.sessions.revokeSessions(manager, { userId: account.id });
+      const user = await updateUser(manager, account, {
+        emailConfirmedAt: account.emailConfirmedAt ?? this.clock.now(),
+        passwordHash: isTakeover ? null : account.passwordHash,
+      });
+      return {
+        token: await this.sessions.createSession(manager, user.id, 'code'),
+        user: toUserView(user),
+        passwordCleared: isTakeover && account.passwordHash !== null,
+      };
+    });
+  }
+
+  private async lockOrCreateAccount(
+    manager: EntityManager,
+    email: string,
+    role: Role | undefined,
+  ): Promise<UserEntity> {
+    const account = await lockUser(manager, { email });
+    if (account) return account;
+    if (!role)
+      throw new Refusal(
+        'role_required',
+        'That email has no account yet. Choose Learner or Instructor',
+        'role',
+      );
+    return this.createAccount(manager, { email, role, passwordHash: null });
+  }
+
+  private async createAccount(
+    manager: EntityManager,
+    fields: Pick<UserEntity, 'email' | 'role' | 'passwordHash'>,
+  ): Promise<UserEntity> {
+    const user = await manager
+      .save(manager.create(UserEntity, { ...fields, createdAt: this.clock.now() }))
+      .catch(rethrowEmailConflict);
+    if (user.role === 'instructor')
+      await manager.insert(InstructorProfileEntity, { userId: user.id });
+    return user;
+  }
+}
