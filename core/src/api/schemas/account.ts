@@ -68,7 +68,12 @@ export const learnerDetailsSchema = z.object({
 });
 
 export const updateMeBodySchema = learnerDetailsSchema
-  .extend({ bookingEmailsEnabled: z.boolean(), reminderEmailsEnabled: z.boolean() })
+  .extend({
+    /** Null removes the number, which is optional for an instructor. */
+    phone: phoneSchema.nullable(),
+    bookingEmailsEnabled: z.boolean(),
+    reminderEmailsEnabled: z.boolean(),
+  })
   .partial();
 
 export const setPasswordBodySchema = z.object({

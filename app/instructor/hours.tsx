@@ -1,0 +1,1 @@
+export { WeeklyHoursScreen as default } from '@/screens/setup/hours/WeeklyHoursScreen';

@@ -1,0 +1,1 @@
+export { AreaStep as default } from '@/screens/setup/steps/AreaStep';

@@ -1,0 +1,1 @@
+export { DocumentsStep as default } from '@/screens/setup/steps/DocumentsStep';

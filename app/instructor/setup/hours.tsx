@@ -1,0 +1,1 @@
+export { HoursStep as default } from '@/screens/setup/steps/HoursStep';
