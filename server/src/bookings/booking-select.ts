@@ -1,0 +1,99 @@
+import {
+  Refusal,
+  toBookingView,
+  type Booking,
+  type BookingRecord,
+  type BookingRelations,
+  type PackageRecord,
+  type Role,
+} from '@kerbside/core';
+import { defineStatement, type Statement } from '../database/database.ts';
+import { toInstantSql } from '../database/sql.ts';
+import { getUploadUrl } from '../uploads/upload-url.ts';
+import { OPEN_BOOKING_CONDITION } from './booking-row.ts';
+
+/** A booking with everything that its rules, its API view and its notifications need. */
+export interface JoinedBooking extends BookingRecord, BookingRelations {
+  lessonPackage: PackageRecord | null;
+}
+
+/** Selects the `learner` and `instructor` relations, given SQL expressions for their ids. */
+export function buildPartyColumns(learnerId: string, instructorId: string): string {
+  return `
+    (SELECT json_build_object(
+       'name', name, 'phone', phone, 'hasProvisionalLicence', has_provisional_licence)
+     FROM users WHERE users.id = ${learnerId}) AS learner,
+    (SELECT json_build_object(
+       'name', approved_name, 'phone', phone,
+       'photoUrl', '${getUploadUrl('photo', '')}' || photo_upload_id)
+     FROM users LEFT JOIN instructor_profiles ON user_id = users.id
+     WHERE users.id = ${instructorId}) AS instructor`;
+}
+
+/** Selects the `lessonPackage` relation, given an SQL expression for its id. */
+export function buildPackageColumn(packageId: string): string {
+  return `
+    (SELECT json_build_object(
+       'id', id, 'learnerId', learner_id, 'instructorId', instructor_id, 'hours', hours,
+       'pricePence', price_pence, 'hoursUsed', hours_used, 'status', status,
+       'createdAt', ${toInstantSql('created_at')})
+     FROM packages WHERE packages.id = ${packageId}) AS "lessonPackage"`;
+}
+
+/** Selects a `JoinedBooking` from a `bookings` row with the alias `booking`. */
+export const BOOKING_COLUMNS = `
+  booking.id, learner_id AS "learnerId", instructor_id AS "instructorId",
+  package_id AS "packageId", starts_package AS "startsPackage", status,
+  start_at AS "startAt", duration_min AS "durationMin",
+  price_pence AS "pricePence", value_pence AS "valuePence", note, gearbox,
+  place_id AS "placeId", pickup_label AS "pickupLabel", pickup_address AS "pickupAddress",
+  pickup_postcode AS "pickupPostcode", pickup_distance_km AS "pickupDistanceKm",
+  respond_by AS "respondBy", suggested_start_at AS "suggestedStartAt",
+  move_start_at AS "moveStartAt", move_requested_by AS "moveRequestedBy",
+  move_respond_by AS "moveRespondBy", decline_reason AS "declineReason",
+  cancel_reason AS "cancelReason", cancelled_late AS "cancelledLate",
+  accepted_at AS "acceptedAt", closed_at AS "closedAt", closed_by AS "closedBy",
+  calendar_sequence AS "calendarSequence", created_at AS "createdAt",
+  ${buildPartyColumns('booking.learner_id', 'booking.instructor_id')},
+  ${buildPackageColumn('booking.package_id')},
+  CASE WHEN status = 'completed'
+    THEN (SELECT stars FROM reviews WHERE booking_id = booking.id) END AS "reviewStars"`;
+
+/** Defines one statement for each role, so that each can use the index on its own user column. */
+export function defineRoleStatements<Row>(
+  name: string,
+  buildText: (userColumn: string) => string,
+): Record<Role, Statement<Row>> {
+  return {
+    learner: defineStatement(`${name}_of_learner`, buildText('learner_id')),
+    instructor: defineStatement(`${name}_of_instructor`, buildText('instructor_id')),
+  };
+}
+
+export const getBookingStatement = defineStatement<JoinedBooking>(
+  'get_booking',
+  `SELECT ${BOOKING_COLUMNS} FROM bookings AS booking WHERE id = $1`,
+);
+
+export const listOpenBookingsStatements = defineRoleStatements<JoinedBooking>(
+  'list_open_bookings',
+  (userColumn) => `
+    SELECT ${BOOKING_COLUMNS} FROM bookings AS booking
+    WHERE ${userColumn} = $1 AND ${OPEN_BOOKING_CONDITION} ORDER BY start_at`,
+);
+
+/** True if the instructor has ever accepted the learner. The arguments are SQL expressions. */
+export function buildReturningLearnerCondition(learnerId: string, instructorId: string): string {
+  return `EXISTS (
+    SELECT FROM bookings AS earlier
+    WHERE earlier.instructor_id = ${instructorId} AND earlier.learner_id = ${learnerId}
+      AND earlier.accepted_at IS NOT NULL)`;
+}
+
+export function toJoinedBookingView(booking: JoinedBooking, viewer: Role): Booking {
+  return toBookingView(booking, booking, viewer);
+}
+
+export function createBookingNotFoundRefusal(): Refusal {
+  return new Refusal('not_found', 'We could not find that lesson');
+}

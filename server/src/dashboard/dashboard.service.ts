@@ -1,0 +1,60 @@
+import {
+  buildDashboard,
+  getLondonDayRange,
+  toLondonDate,
+  type Clock,
+  type Dashboard,
+  type DashboardSource,
+} from '@kerbside/core';
+import { Injectable } from '@nestjs/common';
+import { OPEN_BOOKING_CONDITION } from '../bookings/booking-row.ts';
+import { BOOKING_COLUMNS, buildReturningLearnerCondition } from '../bookings/booking-select.ts';
+import { Database, defineStatement } from '../database/database.ts';
+import { toInstantSql } from '../database/sql.ts';
+import { InjectClock } from '../runtime/runtime.module.ts';
+
+const MAY_NEED_RESPONSE = `(booking.status = 'requested' OR booking.move_start_at IS NOT NULL)`;
+const REQUESTED_START = 'coalesce(booking.move_start_at, booking.start_at)';
+
+/**
+ * Reads a superset of the dashboard's bookings, which `buildDashboard` then classifies.
+ * Parameters: instructor id, start of today, end of today.
+ */
+const dashboardStatement = defineStatement<DashboardSource>(
+  'list_dashboard_bookings',
+  `SELECT ${BOOKING_COLUMNS},
+     ${MAY_NEED_RESPONSE} AND ${buildReturningLearnerCondition('booking.learner_id', '$1')}
+       AS "isReturningLearner",
+     (SELECT coalesce(json_agg(json_build_object(
+        'startAt', ${toInstantSql('start_at')}, 'durationMin', duration_min,
+        'pickupPostcode', pickup_postcode) ORDER BY start_at), '[]')
+      FROM bookings AS nearby
+      WHERE ${MAY_NEED_RESPONSE} AND instructor_id = $1 AND status = 'accepted' AND id <> booking.id
+        AND start_at > ${REQUESTED_START} - interval '25 hours'
+        AND start_at < ${REQUESTED_START} + interval '25 hours') AS "nearbyLessons"
+   FROM (
+     SELECT * FROM bookings WHERE instructor_id = $1 AND ${OPEN_BOOKING_CONDITION} AND start_at < $2
+     UNION ALL
+     SELECT * FROM bookings WHERE instructor_id = $1 AND start_at >= $2 AND (
+       start_at < $3 OR status IN ('requested', 'suggested') OR move_start_at IS NOT NULL
+       OR (status = 'cancelled' AND closed_by = 'learner' AND accepted_at IS NOT NULL)
+       OR id = (SELECT id FROM bookings
+                WHERE instructor_id = $1 AND status = 'accepted' AND start_at >= $3
+                ORDER BY start_at LIMIT 1))
+   ) AS booking`,
+);
+
+@Injectable()
+export class DashboardService {
+  constructor(
+    private readonly database: Database,
+    @InjectClock() private readonly clock: Clock,
+  ) {}
+
+  async getDashboard(instructorId: string): Promise<Dashboard> {
+    const now = this.clock.now();
+    const today = getLondonDayRange(toLondonDate(now));
+    const values = [instructorId, new Date(today.start), new Date(today.end)];
+    return buildDashboard(await this.database.query(dashboardStatement, values), now);
+  }
+}

@@ -1,0 +1,80 @@
+import {
+  addDays,
+  getLessonPrice,
+  getLondonInstant,
+  parseTimeOfDay,
+  toIso,
+  toLondonDate,
+  type Booking,
+  type CreateBookingBody,
+  type RouteName,
+} from '@kerbside/core';
+import type { TestLearner, TestUser } from './factories.ts';
+import type { TestServer } from './test-server.ts';
+
+type ScenarioServer = Pick<TestServer, 'clock' | 'createLearner' | 'createInstructor'>;
+
+const HOURLY_PRICE_PENCE = 4000;
+export const FIVE_HOUR_PACKAGE = { packageHours: 5, expectedPricePence: 19_000 } as const;
+
+/** Posts a booking action and resolves for every status. */
+export function sendAction(
+  user: TestUser,
+  route: RouteName,
+  { id }: { id: string },
+  body?: object,
+) {
+  return user.api.send(route, { params: { id }, body });
+}
+
+/** Posts a booking action and throws unless it succeeds. */
+export function callAction(
+  user: TestUser,
+  route: RouteName,
+  { id }: { id: string },
+  body?: object,
+) {
+  return user.api.call(route, { params: { id }, body } as never) as Promise<Booking>;
+}
+
+/** Creates a learner and an instructor, with shortcuts for the bookings between them. */
+export async function createBookingScenario(
+  server: ScenarioServer,
+  users: { learner?: TestLearner; instructor?: TestUser } = {},
+) {
+  const learner = users.learner ?? (await server.createLearner());
+  const instructor = users.instructor ?? (await server.createInstructor());
+  const today = toLondonDate(server.clock.now());
+
+  /** Returns the ISO instant of a London `time`, `dayOffset` days after the scenario's first day. */
+  const getStart = (dayOffset: number, time = '10:00') =>
+    toIso(getLondonInstant(addDays(today, dayOffset), parseTimeOfDay(time)));
+
+  const buildBody = (overrides: Partial<CreateBookingBody> = {}): CreateBookingBody => ({
+    instructorId: instructor.id,
+    placeId: learner.placeId,
+    startAt: getStart(7),
+    durationMin: 60,
+    expectedPricePence: overrides.packageId
+      ? 0
+      : getLessonPrice(HOURLY_PRICE_PENCE, overrides.durationMin ?? 60),
+    ...overrides,
+  });
+  const requestLesson = (overrides?: Partial<CreateBookingBody>) =>
+    learner.api.call('createBooking', { body: buildBody(overrides) });
+
+  return {
+    learner,
+    instructor,
+    getStart,
+    buildBody,
+    requestLesson,
+    sendRequest: (overrides?: Partial<CreateBookingBody>, headers?: Record<string, string>) =>
+      learner.api.send('createBooking', { body: buildBody(overrides), headers }),
+    bookLesson: async (overrides?: Partial<CreateBookingBody>) =>
+      callAction(instructor, 'acceptBooking', await requestLesson(overrides)),
+    getBooking: ({ id }: { id: string }, viewer: TestUser = learner) =>
+      viewer.api.call('getBooking', { params: { id } }),
+    getPackage: async () => (await learner.api.call('listPackages')).items[0],
+  };
+}
