@@ -5,11 +5,12 @@ import which from 'which';
 process.env.FLOWS_RUN_ID ??= String(process.pid);
 
 export default defineConfig({
-  testDir: 'test/flows',
+  testDir: 'test',
+  testMatch: '{flows,gallery}/*.spec.ts',
   outputDir: `test-results/${process.env.FLOWS_RUN_ID}`,
   globalSetup: ['./test/flows/support/set-up-database.ts', './test/flows/support/set-up-app.ts'],
   // `npm run ts` compiles these; Playwright's own compiler emits no decorator metadata.
-  build: { external: ['**/core/src/**', '**/server/{src,test}/**'] },
+  build: { external: ['**/core/src/**', '**/dev/demo/**', '**/server/{src,test}/**'] },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
