@@ -1,4 +1,4 @@
-import { DAY_MS, LESSON_BUFFER_MS, listHolds, toIso, type Instant } from '@kerbside/core';
+import { DAY_MS, type Instant } from '@kerbside/core';
 import {
   DataSource,
   type EntityManager,
@@ -7,6 +7,7 @@ import {
   type QueryDeepPartialEntity,
 } from 'typeorm';
 import { hashPassword } from '../../server/src/auth/passwords.ts';
+import { toBookingRow } from '../../server/src/bookings/booking-row.ts';
 import { BookingEntity } from '../../server/src/bookings/booking.entity.ts';
 import { createDataSourceOptions } from '../../server/src/database/data-source.ts';
 import { PackageEntity } from '../../server/src/packages/package.entity.ts';
@@ -62,20 +63,12 @@ async function insertPeople(manager: EntityManager, people: People, now: Instant
   }
 }
 
-async function insertLessons(manager: EntityManager, demo: Demo): Promise<void> {
+async function insertLessons(manager: EntityManager, demo: Demo, now: Instant): Promise<void> {
   await insertRows(manager, PackageEntity, demo.packages);
-  const bookings = demo.bookings.map((booking) => ({
-    ...booking,
-    held: `{${listHolds(booking).map(({ start, end }) => `[${toIso(start)},${toIso(end + LESSON_BUFFER_MS)})`)}}`,
-  }));
+  const bookings = demo.bookings.map((booking) => toBookingRow(booking, now));
   await insertRows(manager, BookingEntity, bookings);
   await insertRows(manager, ProgressEntryEntity, demo.progressEntries);
   await insertRows(manager, ReviewEntity, demo.reviews);
-  await manager.query(`
-    UPDATE instructor_profiles SET (rating_avg, review_count, star_counts) = (
-      SELECT coalesce(avg(stars), 0), count(*),
-        ARRAY[0, 0, count(*) FILTER (WHERE stars = 3), count(*) FILTER (WHERE stars = 4), count(*) FILTER (WHERE stars = 5)]
-      FROM reviews WHERE instructor_id = user_id)`);
 }
 
 /** Inserts the demo in one transaction, unless the database already has a user. */
@@ -86,7 +79,7 @@ export async function seedIfEmpty(databaseUrl: string, now: Instant): Promise<vo
     const demo = buildDemo(now);
     await dataSource.transaction(async (manager) => {
       await insertPeople(manager, demo.people, now);
-      await insertLessons(manager, demo);
+      await insertLessons(manager, demo, now);
     });
   } finally {
     await dataSource.destroy();

@@ -28,6 +28,8 @@ export function getIsoTime(dayOffset: number, time: string): string {
 
 interface AppOptions extends BrowserContextOptions {
   notificationPermission?: 'granted' | 'requestable' | 'denied';
+  /** Runs before the first navigation, for example to intercept requests. */
+  beforeLoad?: (page: Page) => Promise<unknown>;
 }
 
 /** Opens the app on a new device, signed in as `user` or signed out for null. */
@@ -73,21 +75,24 @@ export const test = base.extend<Fixtures>({
   openApp: async ({ browser, server, browserErrors }, provide) => {
     const baseURL = process.env.APP_URL ?? process.env.FLOWS_EXPORT_URL;
     const contexts: BrowserContext[] = [];
-    await provide(async (user, path = '/', { notificationPermission, ...options } = {}) => {
-      const context = await browser.newContext({ baseURL, ...options });
-      contexts.push(context);
-      browserErrors.watchContext(context, server.url);
-      // Metro's sockets would reload the page whenever a source file changes.
-      if (process.env.APP_URL) await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
-      const page = await context.newPage();
-      await page.addInitScript(initialiseStorage, {
-        'kerbside.api-url': server.url,
-        'kerbside.token': user?.token,
-        'kerbside.notification-permission': notificationPermission,
-      });
-      await page.goto(path);
-      return page;
-    });
+    await provide(
+      async (user, path = '/', { notificationPermission, beforeLoad, ...options } = {}) => {
+        const context = await browser.newContext({ baseURL, ...options });
+        contexts.push(context);
+        browserErrors.watchContext(context, server.url);
+        // Metro's sockets would reload the page whenever a source file changes.
+        if (process.env.APP_URL) await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
+        const page = await context.newPage();
+        await page.addInitScript(initialiseStorage, {
+          'kerbside.api-url': server.url,
+          'kerbside.token': user?.token,
+          'kerbside.notification-permission': notificationPermission,
+        });
+        await beforeLoad?.(page);
+        await page.goto(path);
+        return page;
+      },
+    );
     const unexpectedErrors = browserErrors.listUnexpected();
     await Promise.all(contexts.map((context) => context.close()));
     expect(unexpectedErrors, 'browser errors').toEqual([]);
