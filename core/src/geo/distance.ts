@@ -4,7 +4,7 @@ export interface Coordinates {
 }
 
 export const EARTH_RADIUS_KM = 6371;
-const KM_PER_MILE = 1.609344;
+export const KM_PER_MILE = 1.609344;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the haversine distance. */

@@ -1,7 +1,7 @@
 import type { Point } from '@kerbside/core';
 import type { ReactNode } from 'react';
 
-import { PICKUP_MARKER_SIZE, type PlacedPin } from '@/device/map/map-layout';
+import { PICKUP_MARKER_SIZE, type PlacedPin } from '@/device/map/place-pins';
 import { mapColorsByScheme } from '@/theme/map-colors';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -10,13 +10,20 @@ import { toViewportPoint, type Viewport } from './viewport';
 
 interface AnnotationsProps {
   viewport: Viewport;
+  /** The height at the bottom edge that stays free of labels. */
+  bottomInset: number;
   pickupPoint: Point;
   /** Their boxes are relative to the viewport. */
   placedPins: readonly PlacedPin[];
 }
 
 /** Town and outcode names, and a line from each displaced pin to its true position. */
-export function Annotations({ viewport, pickupPoint, placedPins }: AnnotationsProps): ReactNode {
+export function Annotations({
+  viewport,
+  bottomInset,
+  pickupPoint,
+  placedPins,
+}: AnnotationsProps): ReactNode {
   const { scheme, fonts } = useTheme();
   const colors = mapColorsByScheme[scheme];
   const textStyles = {
@@ -29,7 +36,7 @@ export function Annotations({ viewport, pickupPoint, placedPins }: AnnotationsPr
     ...placedPins.map(({ box }) => box),
   ];
   const labels = placeLabels(
-    viewport,
+    { ...viewport, height: viewport.height - bottomInset },
     markerBoxes.map((box) => ({ ...box, height: PICKUP_MARKER_SIZE })),
   );
 
@@ -60,7 +67,7 @@ export function Annotations({ viewport, pickupPoint, placedPins }: AnnotationsPr
         .map(({ pin, box }) => {
           const { x, y } = toViewportPoint(pin, viewport);
           return (
-            <g key={pin.id} stroke={colors.minorLabel} fill={colors.minorLabel} strokeWidth={1.5}>
+            <g key={pin.id} stroke={colors.minorLabel} fill={colors.minorLabel} opacity={0.7}>
               <line x1={x} y1={y} x2={box.x} y2={box.y} />
               <circle cx={x} cy={y} r={2} />
             </g>

@@ -2,9 +2,10 @@ import { fromMercatorPoint, toMercatorPoint, type Point } from '@kerbside/core';
 import { useState, type PointerEvent, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { MAX_ZOOM, MIN_ZOOM, placePins, type Camera, type Size } from '@/device/map/map-layout';
+import { MAX_ZOOM, MIN_ZOOM, type Camera, type Size } from '@/device/map/map-layout';
 import type { MapViewProps } from '@/device/map/map-view';
 import { PickupMarker } from '@/device/map/PickupMarker';
+import { placePins } from '@/device/map/place-pins';
 import { PricePin } from '@/device/map/PricePin';
 import { useFittedCamera } from '@/device/map/use-fitted-camera';
 import { space } from '@/theme/tokens';
@@ -15,9 +16,11 @@ import { Touchable } from '@/ui/Touchable';
 import { useWindowClass } from '@/ui/use-window-class';
 
 import { Annotations } from './Annotations';
+import { DistanceRings } from './DistanceRings';
 import { Terrain } from './Terrain';
 import { createViewport, toViewportPoint } from './viewport';
 
+const CREDIT_HEIGHT = 20;
 const WHEEL_DELTA_PER_ZOOM_LEVEL = 300;
 
 export function MapView(props: MapViewProps): ReactNode {
@@ -88,7 +91,13 @@ function DrawnMap({
         }}
       >
         <Terrain viewport={viewport} />
-        <Annotations viewport={viewport} pickupPoint={pickupPoint} placedPins={placedPins} />
+        <DistanceRings viewport={viewport} pickup={pickup} />
+        <Annotations
+          viewport={viewport}
+          bottomInset={bottomInset + CREDIT_HEIGHT}
+          pickupPoint={pickupPoint}
+          placedPins={placedPins}
+        />
       </div>
       <Text
         variant="caption"

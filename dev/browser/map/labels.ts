@@ -7,8 +7,13 @@ const CITY_POPULATION = 100_000;
 const MIN_OUTCODE_ZOOM = 10.5;
 const CHARACTER_WIDTH_EM = 0.58;
 const LABEL_SPACING = 22;
-/** The vertical offsets tried, in order, when a pin covers a label's own position. */
-const LABEL_OFFSETS = [0, 14, -14, 28, -28];
+const OFFSET_STEPS = [0, 10, -10, 20, -20, 30, -30, 40, -40];
+/** Tried nearest first when a pin covers a label's own position. */
+const LABEL_OFFSETS = OFFSET_STEPS.flatMap((x) => OFFSET_STEPS.map((y) => ({ x, y }))).sort(
+  (first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y),
+);
+/** A city is large enough to stay under a label that has moved further. */
+const MAX_OFFSETS = { city: 60, town: 30, outcode: 10 };
 const FONT_SIZES = { city: 18, town: 12, outcode: 12 };
 
 type LabelKind = keyof typeof FONT_SIZES;
@@ -36,9 +41,8 @@ function listCandidates(viewport: Viewport): MapLabel[] {
 }
 
 function isInside({ x, y, width, height }: Box, viewport: Viewport): boolean {
-  return (
-    x > width / 2 && x < viewport.width - width / 2 && y > height && y < viewport.height - height
-  );
+  const margin = (width + height) / 2;
+  return x > margin && x < viewport.width - margin && y > height && y < viewport.height - height;
 }
 
 /** Returns the labels that fit around `obstacles`. Larger towns take precedence. */
@@ -47,10 +51,14 @@ export function placeLabels(viewport: Viewport, obstacles: readonly Box[]): MapL
   const labels: MapLabel[] = [];
   for (const candidate of listCandidates(viewport)) {
     if (!isInside(candidate, viewport)) continue;
-    const label = LABEL_OFFSETS.map((offset) => ({ ...candidate, y: candidate.y + offset })).find(
-      (box) =>
-        isInside(box, viewport) && !obstacles.some((other) => areBoxesOverlapping(box, other)),
-    );
+    const label = LABEL_OFFSETS.filter(
+      ({ x, y }) => Math.hypot(x, y) <= MAX_OFFSETS[candidate.kind],
+    )
+      .map(({ x, y }) => ({ ...candidate, x: candidate.x + x, y: candidate.y + y }))
+      .find(
+        (box) =>
+          isInside(box, viewport) && !obstacles.some((other) => areBoxesOverlapping(box, other)),
+      );
     if (!label || occupied.some((other) => areBoxesOverlapping(label, other))) continue;
     labels.push(label);
     occupied.push({

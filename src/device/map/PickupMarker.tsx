@@ -5,7 +5,7 @@ import { brandColors } from '@/theme/colors';
 import { createStyles } from '@/theme/create-styles';
 import { Icon } from '@/ui/Icon';
 
-import { PICKUP_MARKER_SIZE } from './map-layout';
+import { PICKUP_MARKER_SIZE } from './place-pins';
 
 export const PICKUP_MARKER_NAME = 'Your pickup';
 
@@ -13,7 +13,7 @@ export function PickupMarker(): ReactNode {
   const styles = useStyles();
   return (
     <View accessible role="img" aria-label={PICKUP_MARKER_NAME} style={styles.marker}>
-      <Icon name="location" size={18} color={brandColors.navy} />
+      <Icon name="location" size={16} color={brandColors.navy} />
     </View>
   );
 }

@@ -34,7 +34,7 @@ const useStyles = createStyles(({ colors, radius }) => ({
   target: { justifyContent: 'center', paddingHorizontal: 2 },
   pill: {
     alignItems: 'center',
-    paddingVertical: 4,
+    paddingVertical: 3,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.borderStrong,

@@ -1,7 +1,8 @@
 import { toMercatorPoint } from '@kerbside/core';
 import fc from 'fast-check';
 
-import { areBoxesOverlapping, fitCamera, MAX_ZOOM, MIN_ZOOM, placePins } from './map-layout';
+import { areBoxesOverlapping, fitCamera, MAX_ZOOM, MIN_ZOOM } from './map-layout';
+import { placePins } from './place-pins';
 
 const PICKUP = { lat: 53.82, lng: -1.58 };
 const VIEWPORT = { width: 358, height: 400 };

@@ -6,9 +6,10 @@ import NativeMapView, { Polyline, PROVIDER_GOOGLE, type LatLng } from 'react-nat
 
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { MAX_ZOOM, MIN_ZOOM, placePins, type Camera, type Size } from '../map/map-layout';
+import { MAX_ZOOM, MIN_ZOOM, type Camera, type Size } from '../map/map-layout';
 import type { MapViewProps } from '../map/map-view';
 import { PICKUP_MARKER_NAME, PickupMarker } from '../map/PickupMarker';
+import { placePins } from '../map/place-pins';
 import { PricePin } from '../map/PricePin';
 import { useFittedCamera } from '../map/use-fitted-camera';
 import { googleMapStyles } from './google-map-style';

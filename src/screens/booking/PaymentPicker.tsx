@@ -15,6 +15,7 @@ import { Notice } from '@/ui/Notice';
 import { Segments } from '@/ui/Segments';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { useWindowClass } from '@/ui/use-window-class';
 
 import { findPackageToUse, SINGLE_LESSON, type Payment } from './payment';
 import type { BookingDraft } from './use-booking-draft';
@@ -55,6 +56,7 @@ export function PaymentPicker({
   draft,
   onChange,
 }: PaymentPickerProps): ReactNode {
+  const { isCompact } = useWindowClass();
   const { payment, durationMin } = draft;
   const tab = getPaymentTab(payment);
   const ownPackages = packages.filter(
@@ -77,7 +79,7 @@ export function PaymentPicker({
           hasOwnPackage
             ? [
                 { value: 'ownPackage', label: 'My package' },
-                { value: 'single', label: 'Single lesson' },
+                { value: 'single', label: isCompact ? 'Single' : 'Single lesson' },
                 { value: 'newPackage', label: 'New package' },
               ]
             : [

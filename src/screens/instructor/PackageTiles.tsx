@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 
 import { Grid } from '@/ui/Grid';
 import { Tile } from '@/ui/Tile';
+import { useWindowClass } from '@/ui/use-window-class';
 
 interface PackageTilesProps extends InstructorPrices {
   /** Makes the tiles radios. Without it they are buttons. */
@@ -23,6 +24,7 @@ export function PackageTiles({
   value,
   onSelect,
 }: PackageTilesProps): ReactNode {
+  const { isCompact } = useWindowClass();
   const isSelectable = value !== undefined;
   return (
     <Grid
@@ -32,12 +34,15 @@ export function PackageTiles({
     >
       {PACKAGE_HOURS.map((hours) => {
         const savingPence = getPackageSaving(pricePerHourPence, hours, packagePrices[hours]);
+        const saving = savingPence > 0 ? `Save ${formatShortPrice(savingPence)}` : undefined;
         return (
           <Tile
             key={hours}
             label={formatHours(hours)}
             figure={formatShortPrice(packagePrices[hours])}
-            badge={savingPence > 0 ? `Save ${formatShortPrice(savingPence)}` : undefined}
+            // A narrow tile has no room for the pill's padding.
+            badge={isCompact ? undefined : saving}
+            detail={isCompact ? saving : undefined}
             selected={isSelectable ? hours === value : undefined}
             onPress={() => onSelect(hours)}
           />

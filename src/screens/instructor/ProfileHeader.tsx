@@ -55,7 +55,7 @@ export function ProfileHeader({
           {car ? <IconLine icon="car-outline">{car}</IconLine> : null}
           {radiusKm ? (
             <IconLine icon="location-outline">
-              Picks up within {formatMiles(radiusKm)}, around {town}
+              Picks up within {formatMiles(radiusKm)} of their base
             </IconLine>
           ) : null}
         </Stack>

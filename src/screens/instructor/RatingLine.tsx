@@ -12,6 +12,10 @@ interface RatingLineProps {
   details: readonly string[];
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 export function RatingLine({ instructor, details }: RatingLineProps): ReactNode {
   const { ratingAvg, reviewCount } = instructor;
   const hasReviews = reviewCount > 0;
@@ -26,7 +30,7 @@ export function RatingLine({ instructor, details }: RatingLineProps): ReactNode 
           <Icon name="star" size={13} tone="amber" /> {formatRating(ratingAvg)}{' '}
         </Text>
       )}
-      {[hasReviews ? `(${reviewCount})` : 'New', ...details].join(' · ')}
+      {[hasReviews ? `(${reviewCount})` : 'New', ...details.map(preventLineBreaks)].join(' · ')}
     </Text>
   );
 }

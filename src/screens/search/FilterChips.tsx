@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { Chip } from '@/ui/Chip';
-import { ChipScroller } from '@/ui/ChipScroller';
 
 import {
   countActiveFilters,
@@ -39,7 +38,7 @@ export function FilterChips({ filters, onChange, onOpenSheet }: FilterChipsProps
   }
 
   return (
-    <ChipScroller>
+    <>
       <Chip
         icon="options-outline"
         label={activeCount > 0 ? `Filters · ${activeCount}` : 'Filters'}
@@ -49,6 +48,6 @@ export function FilterChips({ filters, onChange, onOpenSheet }: FilterChipsProps
       {GEARBOX_OPTIONS.map(({ label, value }) => renderToggle(label, 'gearbox', value))}
       {TYPE_OPTIONS.map(({ label, value }) => renderToggle(label, 'type', value))}
       {renderToggle(`Rated ${minRating}+`, 'minRating', minRating)}
-    </ChipScroller>
+    </>
   );
 }

@@ -8,7 +8,7 @@ import {
   type SearchResult,
 } from '@kerbside/core';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PhotoAvatar } from '@/components/PhotoAvatar';
 import { describeRating } from '@/screens/instructor/rating';
@@ -25,6 +25,7 @@ import { Text } from '@/ui/Text';
 import { useWindowClass } from '@/ui/use-window-class';
 
 const OUTSIDE_AREA_LABEL = 'Outside usual area';
+const SHORT_GEARBOX_LABELS = { ...GEARBOX_LABELS, both: 'Both' };
 
 interface InstructorCardProps {
   /** A preview has no search position, so it omits the fields that depend on one. */
@@ -35,32 +36,44 @@ interface InstructorCardProps {
 
 export function InstructorCard({ instructor, now, onPress }: InstructorCardProps): ReactNode {
   const { isCompact } = useWindowClass();
-  const { name, type, distanceKm, nextFreeAt } = instructor;
+  const { name, type, gearbox, distanceKm, nextFreeAt } = instructor;
   const price = formatShortPrice(instructor.pricePerHourPence);
   const isOutsideArea = instructor.coversPickup === false;
-  const details = [
-    GEARBOX_LABELS[instructor.gearbox],
-    distanceKm === undefined ? instructor.town : formatMiles(distanceKm),
-  ];
+  const location = distanceKm === undefined ? instructor.town : formatMiles(distanceKm);
+  const ratingLine = (
+    <RatingLine instructor={instructor} details={[SHORT_GEARBOX_LABELS[gearbox], location]} />
+  );
   const availability = nextFreeAt
     ? `Next free ${formatRelativeDateTime(nextFreeAt, now)}`
     : 'Fully booked for now';
-  const summary = [name, type, `${price} an hour`, describeRating(instructor), ...details];
+  const summary = [
+    name,
+    type,
+    `${price} an hour`,
+    describeRating(instructor),
+    GEARBOX_LABELS[gearbox],
+    location,
+  ];
   const accessibleName = [...summary, availability, isOutsideArea && OUTSIDE_AREA_LABEL]
     .filter(Boolean)
     .join(', ');
 
   return (
-    <Card testID="instructor-card" aria-label={onPress && accessibleName} onPress={onPress}>
+    <Card
+      gap={isCompact ? 'sm' : 'md'}
+      testID="instructor-card"
+      aria-label={onPress && accessibleName}
+      onPress={onPress}
+    >
       <Row gap="md">
         <PhotoAvatar name={name} photoUrl={instructor.photoUrl} size={isCompact ? 46 : 56} />
-        <Stack flex style={styles.summary}>
-          <Row wrap gap="none" style={styles.nameRow}>
+        <View style={styles.summary}>
+          <View style={styles.nameRow}>
             <Text variant="cardTitle">{name}</Text>
             <TypePill type={type} />
-          </Row>
-          <RatingLine instructor={instructor} details={details} />
-        </Stack>
+          </View>
+          {!isCompact && ratingLine}
+        </View>
         <Stack align="flex-end">
           <Text variant="price">{price}</Text>
           <Text variant="meta" tone="muted">
@@ -68,6 +81,7 @@ export function InstructorCard({ instructor, now, onPress }: InstructorCardProps
           </Text>
         </Stack>
       </Row>
+      {isCompact && ratingLine}
       {nextFreeAt !== undefined && (
         <>
           <Divider />
@@ -91,6 +105,12 @@ export function InstructorCard({ instructor, now, onPress }: InstructorCardProps
 }
 
 const styles = StyleSheet.create({
-  summary: { rowGap: 2 },
-  nameRow: { columnGap: 6, rowGap: 2 },
+  summary: { flex: 1, rowGap: 2 },
+  nameRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+  },
 });

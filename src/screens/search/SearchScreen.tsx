@@ -40,7 +40,7 @@ export function SearchScreen(): ReactNode {
   if (MapView && isMapShown) {
     return (
       <Screen title={TITLE} actions={viewToggle} scroll={!hasResults} gap="sm">
-        <SearchControls search={search} />
+        <SearchControls search={search} isCollapsed />
         {origin && hasResults ? (
           <ResultsMap MapView={MapView} search={search} pickup={origin} now={now} />
         ) : (

@@ -55,7 +55,8 @@ export function SlotPicker({
   title,
   detail,
 }: SlotPickerProps): ReactNode {
-  const { firstDate, lastDate } = getDateRange(range, useServerNow(MINUTE_MS));
+  const now = useServerNow(MINUTE_MS);
+  const { firstDate, lastDate } = getDateRange(range, now);
   const startsByDate = useMemo(() => groupSlotsByDate(starts), [starts]);
   const isInRange = (date: LondonDate): boolean => date >= firstDate && date <= lastDate;
   const freeDates = [...startsByDate.keys()].filter(isInRange);
@@ -100,7 +101,7 @@ export function SlotPicker({
         />
       </Row>
       <DayStrip
-        days={pageDates.map((date) => toStripDay(date, startsByDate.get(date)?.length ?? 0))}
+        days={pageDates.map((date) => toStripDay(date, startsByDate.get(date)?.length ?? 0, now))}
         selectedKey={selectedDate}
         onSelect={browseTo}
       />
