@@ -1,5 +1,6 @@
 import { Module, StandardSchemaSerializerInterceptor, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR } from '@nestjs/core';
+import { AccountDeletionModule } from './account-deletion/account-deletion.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { BlocksModule } from './blocks/blocks.module.ts';
 import { BookingsModule } from './bookings/bookings.module.ts';
@@ -24,9 +25,11 @@ import { SearchModule } from './search/search.module.ts';
 import { SessionsModule } from './sessions/sessions.module.ts';
 import { UploadsModule } from './uploads/uploads.module.ts';
 import { UsersModule } from './users/users.module.ts';
+import { VerificationModule } from './verification/verification.module.ts';
 
 @Module({
   imports: [
+    AccountDeletionModule,
     AuthModule,
     BlocksModule,
     BookingsModule,
@@ -47,6 +50,7 @@ import { UsersModule } from './users/users.module.ts';
     SessionsModule,
     UploadsModule,
     UsersModule,
+    VerificationModule,
   ],
   providers: [
     { provide: APP_GUARD, useClass: AccessGuard },

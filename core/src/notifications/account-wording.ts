@@ -12,6 +12,8 @@ export type AccountNotification =
   | { kind: 'badge_expiring'; badgeExpiry: LondonDate }
   | { kind: 'badge_expired' }
   | { kind: 'package_closed'; otherPartyName: string; lessonPackage: PackageRecord }
+  /** Replaces an unsent notification that names a user who has since deleted their account. */
+  | { kind: 'redacted' }
   | { kind: 'test' };
 
 export function getAccountNotificationText(notification: AccountNotification): NotificationText {
@@ -44,6 +46,8 @@ export function getAccountNotificationText(notification: AccountNotification): N
         body: `${unusedHours} unused, worth ${formatPrice(getUnusedValue(lessonPackage))}.`,
       };
     }
+    case 'redacted':
+      return { title: 'Your lessons have changed', body: 'Open Kerbside to see the latest.' };
     case 'test':
       return { title: 'Test notification', body: 'This is how Kerbside tells you about lessons.' };
   }

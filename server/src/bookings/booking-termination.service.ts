@@ -20,7 +20,7 @@ interface Termination {
   reason: string;
 }
 
-type FollowUp = (manager: EntityManager) => Promise<void>;
+type Preparation = (manager: EntityManager) => Promise<void>;
 
 const listInstructorIdsStatement = defineStatement<{ id: string }>(
   'list_instructors_of_learner',
@@ -35,8 +35,8 @@ export class BookingTermination {
     private readonly runner: BookingTransactionRunner,
   ) {}
 
-  /** `followUp` runs in the same transaction, after the notifications have been queued. */
-  async terminateBookings(termination: Termination, followUp: FollowUp): Promise<void> {
+  /** `prepare` runs in the same transaction, under the locks and before the cancellations. */
+  async terminateBookings(termination: Termination, prepare: Preparation): Promise<void> {
     const learnerId = termination.role === 'learner' ? termination.userId : undefined;
     let isTerminated = false;
     while (!isTerminated) {
@@ -49,10 +49,11 @@ export class BookingTermination {
           const currentIds = await this.listInstructorIds(termination, transaction.manager);
           if (currentIds.length > instructorIds.length) return false;
 
+          // Stores the notifications of passed deadlines, so that `prepare` can redact them.
+          await transaction.flushNotifications();
+          await prepare(transaction.manager);
           await cancelLiveBookings(transaction, termination);
           await closeOpenPackages(transaction, termination);
-          await transaction.flushNotifications();
-          await followUp(transaction.manager);
           return true;
         },
       );

@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import { SERVER_TIME_HEADER } from '@kerbside/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { Runtime } from '../runtime/runtime.module.ts';
@@ -12,6 +13,8 @@ export function createHttpAdapter({ settings, clock, logger }: Runtime): Fastify
     bodyLimit: MAX_BODY_KB * 1024,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustProxy ?? false,
+    // Long parameters reach the route's schema, which refuses them by field.
+    routerOptions: { maxParamLength: maxHeaderSize },
     multipart: true,
     skipMiddie: true,
   });
@@ -38,6 +41,11 @@ export function createHttpAdapter({ settings, clock, logger }: Runtime): Fastify
 }
 
 export function configureHttp(app: NestFastifyApplication): void {
+  // Many clients send a JSON content type with no body, which Fastify's parser alone refuses.
+  const parseJson = app.getHttpAdapter().getInstance().getDefaultJsonParser('error', 'error');
+  app.useBodyParser('application/json', {}, (request, body, done) =>
+    body.length === 0 ? done(null) : parseJson(request, body.toString(), done),
+  );
   app.useSecurityHeaders({ crossOriginResourcePolicy: { policy: 'cross-origin' } });
   // Any origin may call the API: it takes bearer tokens only, which a browser never adds by itself.
   app.enableCors({

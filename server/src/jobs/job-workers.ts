@@ -71,17 +71,18 @@ export class JobWorkers implements OnApplicationBootstrap, BeforeApplicationShut
           cron ? { task: name, match: cron, options: { jobKey: name } } : [],
         ),
       ),
-      // Only batched status updates are retried after a lost connection.
+      // Without batching, a status update that fails in an outage is an unhandled rejection.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       logger: new WorkerLogger(() => (level, message) => {
         this.logger[level === 'error' ? 'error' : 'debug']({ queue: queue.name }, message);
       }),
     });
+    if (this.isStopping) return runner.stop();
     this.runners.add(runner);
     void this.restartAfterExit(queue, runner);
   }
 
-  /** A runner exits by itself when a database outage outlasts its own retries. */
+  /** A runner exits by itself when a database outage prevents it from recording a job's result. */
   private async restartAfterExit(queue: Queue, runner: Runner): Promise<void> {
     await Promise.allSettled([runner.promise]);
     this.runners.delete(runner);

@@ -34,17 +34,15 @@ const server = useTestServer({
 
 async function deliverNotification(overrides: Partial<Notification>, email?: string) {
   const user = await server.createLearner({ email });
-  await server.app
-    .get(NotificationsService)
-    .notify(server.app.get(Database).manager, [
-      {
-        userId: user.id,
-        event: 'booking.updated',
-        emailCategory: 'booking',
-        text: { title: 'Title', body: 'Body' },
-        ...overrides,
-      },
-    ]);
+  await server.app.get(NotificationsService).notify(server.app.get(Database).manager, [
+    {
+      userId: user.id,
+      event: 'booking.updated',
+      emailCategory: 'booking',
+      text: { title: 'Title', body: 'Body' },
+      ...overrides,
+    },
+  ]);
   await server.drainJobs();
   return inbox.at(-1)!;
 }

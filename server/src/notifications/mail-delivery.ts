@@ -8,6 +8,7 @@ import { InjectSettings } from '../runtime/runtime.module.ts';
 import type { Settings } from '../runtime/settings.ts';
 import { UserEntity } from '../users/user.entity.ts';
 import { createCalendarInvitation } from './calendar-invitation.ts';
+import { completeDelivery } from './complete-delivery.ts';
 import { DeliveryEntity } from './delivery.entity.ts';
 
 export const sendMailJob: JobDefinition<{ deliveryId: string }> = {
@@ -43,7 +44,7 @@ export class MailDelivery implements OnModuleInit {
       );
       if (outcome === 'failed') throw new Error(`Sending delivery ${id} failed`);
     }
-    await manager.delete(DeliveryEntity, id);
+    await completeDelivery(manager, id);
   }
 
   private renderBody(delivery: DeliveryEntity, recipientEmail: string): MailBody {

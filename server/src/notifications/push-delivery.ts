@@ -6,6 +6,7 @@ import { JobsService, type JobDefinition } from '../jobs/jobs.service.ts';
 import { getErrorCode } from '../runtime/logger.ts';
 import { InjectLogger, InjectPushSender } from '../runtime/runtime.module.ts';
 import { awaitWithTimeout } from '../runtime/timeout.ts';
+import { completeDelivery } from './complete-delivery.ts';
 import { DeliveryEntity } from './delivery.entity.ts';
 
 export const sendPushJob: JobDefinition<{ deliveryId: string }> = {
@@ -39,7 +40,7 @@ export class PushDelivery implements OnModuleInit {
     const { userId, title, body, eventId, bookingId } = delivery;
     const data = { id: eventId, bookingId: bookingId ?? undefined };
     await this.callSender((sender) => sender.send(userId, title, body, data));
-    await this.database.manager.delete(DeliveryEntity, id);
+    await completeDelivery(this.database.manager, id);
   }
 
   private async callSender(call: (sender: PushSender) => Promise<void>): Promise<void> {

@@ -5,7 +5,7 @@ import { useTestServer } from '../../test/use-test-server.ts';
 import { getNetworkKey } from './client-network.ts';
 import { RATE_LIMITS, RateLimiter } from './rate-limiter.ts';
 
-const server = useTestServer({ settings: { trustProxy: 'loopback' } });
+const server = useTestServer({ settings: { trustProxy: ['127.0.0.1'] } });
 const password = 'mirror signal manoeuvre';
 
 /** Starts a second server on the same database, without TRUST_PROXY. */

@@ -1,5 +1,10 @@
 import { z } from 'zod';
 
+const networkSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must be an IP address or a CIDR range',
+);
+
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
@@ -12,7 +17,11 @@ const environmentSchema = z.object({
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535),
   HOST: z.string().default('127.0.0.1'),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(z.array(networkSchema))
+    .optional(),
   DATABASE_POOL_SIZE: z.coerce.number('must be an integer').int().min(2).default(10),
   RUN_JOBS: z.stringbool('must be true or false').default(true),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -27,8 +36,8 @@ export interface Settings {
   publicUrl: string;
   host: string;
   port: number;
-  /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
-  trustProxy?: string;
+  /** Addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
+  trustProxy?: string[];
   /** Whether this process runs job workers as well as the API. */
   runJobs: boolean;
   logLevel: z.output<typeof environmentSchema>['LOG_LEVEL'];
