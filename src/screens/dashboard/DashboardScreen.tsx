@@ -5,6 +5,7 @@ import { useServerNow } from '@/api/server-clock';
 import { QueryFallback } from '@/components/QueryFallback';
 import { LessonActionsProvider } from '@/screens/lesson/actions/LessonActionsProvider';
 import { RULE_REFRESH_INTERVAL_MS } from '@/screens/lesson/lesson-status';
+import { VerificationStatusCard } from '@/screens/setup/VerificationStatusCard';
 import { Screen } from '@/ui/Screen';
 
 import { formatDaySummary, getCurrentDashboard, listDashboardBookings } from './dashboard-view';
@@ -17,15 +18,17 @@ export function DashboardScreen(): ReactNode {
   const now = useServerNow(RULE_REFRESH_INTERVAL_MS);
   const query = useDashboard();
   const dashboard = query.data && getCurrentDashboard(query.data, now);
-  const bookingIds = dashboard ? listDashboardBookings(dashboard).map(({ id }) => id) : [];
+  const bookings = dashboard ? listDashboardBookings(dashboard) : [];
+  const layoutKey = bookings.map(({ id, status, startAt }) => [id, status, startAt]).join();
 
   return (
-    <LessonActionsProvider viewer="instructor" layoutKey={bookingIds.join()}>
+    <LessonActionsProvider viewer="instructor" layoutKey={layoutKey}>
       <Screen
         title="Dashboard"
         subtitle={formatDaySummary(dashboard?.today ?? [], now)}
         onRefresh={query.refetch}
       >
+        <VerificationStatusCard />
         <PushPermissionCard />
         {dashboard ? (
           <>

@@ -1,4 +1,4 @@
-import { formatPhone } from '@kerbside/core';
+import { formatPhone, isLessonScheduled } from '@kerbside/core';
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,8 +20,7 @@ function getCounterpartHref({ booking, viewer }: LessonView): Href | null {
   if (getCounterpart(booking, viewer).isDeleted) return null;
   if (viewer === 'learner') return getInstructorHref(booking.instructorId);
   // Only a learner who was once accepted has a student page.
-  const isStudent =
-    ['accepted', 'completed', 'no_show'].includes(booking.status) || booking.cancelledLate;
+  const isStudent = isLessonScheduled(booking.status) || booking.cancelledLate;
   return isStudent
     ? { pathname: '/instructor/students/[id]', params: { id: booking.learnerId } }
     : null;

@@ -10,7 +10,6 @@ import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import { useWindowClass } from '@/ui/use-window-class';
 
 import { CounterpartAvatar } from './CounterpartAvatar';
 import { getCounterpart, getOpenProposal, type LessonView } from './lesson-status';
@@ -19,32 +18,31 @@ import { LessonStatusRow } from './LessonStatusRow';
 
 function LessonSummary({ view }: { view: LessonView }): ReactNode {
   const { booking, viewer, now } = view;
-  const { isCompact } = useWindowClass();
   const proposal = getOpenProposal(booking, now);
   const isSuggestion = proposal?.kind === 'suggestion';
+  const startAt = isSuggestion ? proposal.startAt : booking.startAt;
   const { name } = getCounterpart(booking, viewer);
-  const price = !booking.package && (
-    <Text variant="detailStrong">{formatBookingValue(booking)}</Text>
-  );
 
   return (
     <Row gap="md">
       <CounterpartAvatar view={view} />
-      <Stack flex>
-        {isSuggestion && (
-          <Text variant="meta" tone="muted" strikethrough>
-            {formatDateTime(booking.startAt)}
+      <Row flex wrap justify="space-between" gap="xs">
+        <Stack style={styles.timeColumn}>
+          {isSuggestion && (
+            <Text variant="meta" tone="muted">
+              Was{' '}
+              <Text variant="meta" tone="muted" strikethrough>
+                {formatDateTime(booking.startAt)}
+              </Text>
+            </Text>
+          )}
+          <Text variant="cardTitle">{formatLessonTime(startAt, booking.durationMin)}</Text>
+          <Text variant="meta" tone="muted">
+            {booking.pickup?.label ? `${name} · from ${booking.pickup.label}` : name}
           </Text>
-        )}
-        <Text variant="cardTitle">
-          {formatLessonTime(isSuggestion ? proposal.startAt : booking.startAt, booking.durationMin)}
-        </Text>
-        <Text variant="meta" tone="muted">
-          {booking.pickup?.label ? `${name} · from ${booking.pickup.label}` : name}
-        </Text>
-        {isCompact && price}
-      </Stack>
-      {!isCompact && price}
+        </Stack>
+        {!booking.package && <Text variant="detailStrong">{formatBookingValue(booking)}</Text>}
+      </Row>
     </Row>
   );
 }
@@ -83,4 +81,4 @@ export function LessonCard({ view, children }: PropsWithChildren<{ view: LessonV
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: space.md } });
+const styles = StyleSheet.create({ content: { gap: space.md }, timeColumn: { maxWidth: '100%' } });

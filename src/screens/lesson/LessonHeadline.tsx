@@ -30,6 +30,8 @@ export function LessonHeadline({ view }: { view: LessonView }): ReactNode {
   const startAt = proposal?.kind === 'suggestion' ? proposal.startAt : booking.startAt;
   const date = toLondonDate(startAt);
   const isCurrentYear = date.slice(0, 4) === toLondonDate(now).slice(0, 4);
+  const hasAborted = isAborted(getCurrentStatus(booking, now));
+  const isPrepaid = booking.package?.isFirstLesson === false;
   const length = formatHours(durationMin / 60);
 
   return (
@@ -46,12 +48,15 @@ export function LessonHeadline({ view }: { view: LessonView }): ReactNode {
       </Stack>
       <Divider />
       <Row justify="space-between" gap="xs" wrap>
-        <Text variant={booking.package ? 'cardTitle' : 'price'}>{formatBookingValue(booking)}</Text>
-        {!isAborted(getCurrentStatus(booking, now)) && (
+        <Text
+          variant={booking.package ? 'cardTitle' : 'price'}
+          strikethrough={hasAborted && !booking.cancelledLate}
+        >
+          {formatBookingValue(booking)}
+        </Text>
+        {!hasAborted && !isPrepaid && (
           <Text variant="meta" tone="muted">
-            {booking.package?.isFirstLesson === false
-              ? 'Covered by the package'
-              : PAYMENT_NOTES[viewer]}
+            {PAYMENT_NOTES[viewer]}
           </Text>
         )}
       </Row>

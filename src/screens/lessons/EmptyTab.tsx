@@ -11,8 +11,9 @@ import { EmptyState } from '@/ui/EmptyState';
 interface EmptyTabProps {
   tab: LessonTab;
   hasOpenRequests: boolean;
+  hasUpcomingLessons: boolean;
   latestCompleted: Booking | undefined;
-  onShowRequests: () => void;
+  onSelectTab: (tab: LessonTab) => void;
 }
 
 const SEARCH_ACTION: ButtonProps = { label: 'Find an instructor', onPress: openSearch };
@@ -38,15 +39,27 @@ const CONTENT_BY_TAB = {
 export function EmptyTab({
   tab,
   hasOpenRequests,
+  hasUpcomingLessons,
   latestCompleted,
-  onShowRequests,
+  onSelectTab,
 }: EmptyTabProps): ReactNode {
   const isOffline = useIsOffline();
   const content = CONTENT_BY_TAB[tab];
 
   if (tab === 'upcoming' && hasOpenRequests) {
     return (
-      <EmptyState {...content} action={{ label: 'See your requests', onPress: onShowRequests }} />
+      <EmptyState
+        {...content}
+        action={{ label: 'See your requests', onPress: () => onSelectTab('requests') }}
+      />
+    );
+  }
+  if (tab !== 'upcoming' && hasUpcomingLessons) {
+    return (
+      <EmptyState
+        {...content}
+        action={{ label: 'See upcoming lessons', onPress: () => onSelectTab('upcoming') }}
+      />
     );
   }
   if (!latestCompleted) return <EmptyState {...content} action={SEARCH_ACTION} />;

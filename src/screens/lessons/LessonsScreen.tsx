@@ -119,8 +119,9 @@ export function LessonsScreen(): ReactNode {
             <EmptyTab
               tab={tab}
               hasOpenRequests={openRequestCount > 0}
+              hasUpcomingLessons={bookingsByTab.upcoming.length > 0}
               latestCompleted={latestCompleted}
-              onShowRequests={() => selectTab('requests')}
+              onSelectTab={selectTab}
             />
           ) : (
             <QueryFallback query={bookings} />

@@ -3,12 +3,14 @@ import {
   formatLessonTime,
   LIMITS,
   requiredReasonSchema,
+  SECOND_MS,
   type Role,
 } from '@kerbside/core';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
 
 import { useIsOffline } from '@/api/reachability';
+import { useServerNow } from '@/api/server-clock';
 import { useFormSubmit } from '@/api/use-form-submit';
 import { FormTextField } from '@/ui/form/FormTextField';
 import { useZodForm } from '@/ui/form/use-zod-form';
@@ -26,15 +28,16 @@ const SCHEMAS_BY_ROLE: Record<Role, z.ZodType<CancelBody, CancelBody>> = {
   instructor: cancelBodySchema.extend({ reason: requiredReasonSchema }),
 };
 
-export function CancelSheet({ onClose, ...view }: ActionSheetProps): ReactNode {
-  const { booking, viewer } = view;
+export function CancelSheet({ booking, viewer, onClose }: ActionSheetProps): ReactNode {
+  // The free period can end while the sheet is open.
+  const now = useServerNow(SECOND_MS);
   const isOffline = useIsOffline();
   const form = useZodForm(SCHEMAS_BY_ROLE[viewer], { reason: '' });
   const cancel = useBookingAction('cancel', viewer, { onSuccess: onClose });
   const { submit, isSubmitting, errorMessage } = useFormSubmit(form, (body) =>
     cancel.mutateAsync({ params: { id: booking.id }, body }),
   );
-  const { title, confirmLabel, keepLabel, notice } = getCancellationTerms(view);
+  const { title, confirmLabel, keepLabel, notice } = getCancellationTerms({ booking, viewer, now });
 
   return (
     <Sheet

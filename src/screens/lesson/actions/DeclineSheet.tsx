@@ -50,15 +50,14 @@ export function DeclineSheet({ booking, viewer, onClose }: ActionSheetProps): Re
       onClose={onClose}
     >
       <FormChoice form={form} name="reason" label="Reason" hideLabel options={REASON_OPTIONS} />
-      {reason && (
-        <FormTextField
-          form={form}
-          name="text"
-          label={reason === 'other' ? 'Your reason' : 'Message (optional)'}
-          characterLimit={LIMITS.reasonLength}
-          multiline
-        />
-      )}
+
+      <FormTextField
+        form={form}
+        name="text"
+        label={reason === 'other' ? 'Your reason' : 'Message (optional)'}
+        characterLimit={LIMITS.reasonLength}
+        multiline
+      />
     </Sheet>
   );
 }

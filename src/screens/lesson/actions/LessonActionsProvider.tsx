@@ -1,8 +1,7 @@
-import { SECOND_MS, type Booking, type Role } from '@kerbside/core';
+import type { Booking, Role } from '@kerbside/core';
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { useBooking } from '@/api/bookings';
-import { useServerNow } from '@/api/server-clock';
 
 import { CancelSheet } from './CancelSheet';
 import { DeclineSheet } from './DeclineSheet';
@@ -25,15 +24,14 @@ interface LessonActionsProviderProps extends PropsWithChildren {
   layoutKey: string;
 }
 
-/** Follows the booking and the clock, so that a warning in the sheet is never out of date. */
+/** Follows changes to the booking, so that a warning in the sheet is never out of date. */
 function ActionSheet({
   action,
   booking,
   viewer,
   onClose,
 }: SheetRequest & { viewer: Role; onClose: () => void }): ReactNode {
-  const now = useServerNow(SECOND_MS);
-  const props = { booking: useBooking(booking.id).data ?? booking, viewer, now, onClose };
+  const props = { booking: useBooking(booking.id).data ?? booking, viewer, onClose };
   switch (action) {
     case 'decline':
       return <DeclineSheet {...props} />;

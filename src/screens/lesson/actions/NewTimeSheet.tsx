@@ -5,6 +5,7 @@ import {
   SLOT_UNAVAILABLE_MESSAGE,
 } from '@kerbside/core';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@/api/api-error';
 import { useSlots } from '@/api/instructors';
@@ -14,10 +15,10 @@ import { NearestSlots } from '@/screens/slots/NearestSlots';
 import { SlotPicker } from '@/screens/slots/SlotPicker';
 import { SlotPickerSkeleton } from '@/screens/slots/SlotPickerSkeleton';
 import { Sheet } from '@/ui/Sheet';
+import { Stack } from '@/ui/Stack';
 
 import { getCounterpart } from '../lesson-status';
 import type { ActionSheetProps } from './lesson-actions-context';
-import { listNewTimeOptions, type NewTimeAction } from './new-time-options';
 import { useBookingAction } from './use-booking-action';
 
 const WORDING = {
@@ -38,16 +39,15 @@ export function NewTimeSheet({
   action,
   booking,
   viewer,
-  now,
   onClose,
-}: ActionSheetProps & { action: NewTimeAction }): ReactNode {
+}: ActionSheetProps & { action: keyof typeof WORDING }): ReactNode {
   const { id, instructorId, durationMin } = booking;
   const isOffline = useIsOffline();
   const slots = useSlots({ instructorId, durationMin, forBookingId: id });
   const mutation = useBookingAction(action, viewer, { onSuccess: onClose });
   const [selectedStart, setSelectedStart] = useState<string | null>(null);
 
-  const starts = slots.data && listNewTimeOptions(action, slots.data, { booking, now });
+  const starts = slots.data;
   const startAt = selectedStart && starts?.includes(selectedStart) ? selectedStart : null;
   const isSelectionTaken = selectedStart !== startAt;
   const { title, buttonPrefix, getSubtitle } = WORDING[action];
@@ -83,7 +83,7 @@ export function NewTimeSheet({
       onClose={onClose}
     >
       {starts ? (
-        <>
+        <Stack gap="md" style={styles.picker}>
           <NearestSlots
             starts={starts}
             targetAt={booking.startAt}
@@ -96,10 +96,13 @@ export function NewTimeSheet({
             value={startAt}
             onChange={selectStart}
           />
-        </>
+        </Stack>
       ) : (
         <QueryFallback query={slots} skeleton={<SlotPickerSkeleton />} />
       )}
     </Sheet>
   );
 }
+
+// Fits a typical day, so that the day strip does not move when another day is selected.
+const styles = StyleSheet.create({ picker: { minHeight: 560 } });

@@ -47,17 +47,24 @@ export const RESPONSE_ACTIONS: readonly LessonAction[] = [
   'accept-move',
 ];
 
-const PLAN_CHANGE_ACTIONS: readonly LessonAction[] = ['cancel', 'move', 'reject-move', 'decline'];
+const PLAN_CHANGE_ACTIONS: readonly LessonAction[] = [
+  'cancel',
+  'move',
+  'reject-move',
+  'decline',
+  'no-show',
+];
 
 function listFollowUps({ booking, viewer, now }: LessonView): LessonAction[] {
   const hasCounterpart = !getCounterpart(booking, viewer).isDeleted;
   if (viewer === 'instructor')
     return hasCounterpart && booking.status === 'completed' ? ['rate'] : [];
 
+  const status = getCurrentStatus(booking, now);
   const followUps: LessonAction[] = [];
-  if (hasCounterpart) followUps.push('book-again');
+  if (hasCounterpart && !isAwaitingResponse(status)) followUps.push('book-again');
   if (canReviewBooking(booking)) followUps.push('review');
-  if (isAborted(getCurrentStatus(booking, now))) followUps.push('find-instructor');
+  if (isAborted(status)) followUps.push('find-instructor');
   return followUps;
 }
 

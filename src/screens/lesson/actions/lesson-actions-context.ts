@@ -5,7 +5,7 @@ import type { LessonView } from '../lesson-status';
 
 export type SheetAction = 'decline' | 'suggest' | 'move' | 'cancel' | 'no-show' | 'review';
 
-export interface ActionSheetProps extends LessonView {
+export interface ActionSheetProps extends Pick<LessonView, 'booking' | 'viewer'> {
   onClose: () => void;
 }
 
