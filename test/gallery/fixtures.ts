@@ -24,17 +24,16 @@ function interceptRequest(route: Route, network: Scene['network']) {
   if (network === 'failed') return route.fulfill(FAILURE_RESPONSE);
 }
 
-/** Returns a function that waits until the screen has its heading, its data and its images. */
-function watchLoading(page: Page): () => Promise<void> {
-  const pendingRequests = new Set<Request>();
+function trackRequests(page: Page, pendingRequests: Set<Request>): void {
   page.on('request', (request) => pendingRequests.add(request));
   page.on('requestfinished', (request) => pendingRequests.delete(request));
   page.on('requestfailed', (request) => pendingRequests.delete(request));
-  return async () => {
-    await expect(page.getByRole('heading').first()).toBeVisible();
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-    await expect.poll(() => pendingRequests.size, { intervals: [50] }).toBe(0);
-  };
+}
+
+async function waitUntilLoaded(page: Page, pendingRequests: Set<Request>): Promise<void> {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await expect.poll(() => pendingRequests.size, { intervals: [50] }).toBe(0);
 }
 
 export const test = base.extend<
@@ -66,22 +65,23 @@ export const test = base.extend<
       if (network === 'failed') browserErrors.allowPattern(/status of 500/);
 
       const url = `${path}?${new URLSearchParams(scene.query)}`;
-      const page = await openApp(
-        account ? gallery.accounts[account] : null,
-        isIntercepted ? '/about' : url,
-        { notificationPermission },
-      );
-      if (isIntercepted) {
-        await page.route(`${gallery.server.url}/**`, (route) => interceptRequest(route, network));
-        await page.goto(url);
-      }
-      const waitUntilLoaded = watchLoading(page);
+      const pendingRequests = new Set<Request>();
+      const page = await openApp(account ? gallery.accounts[account] : null, url, {
+        notificationPermission,
+        beforeLoad: async (newPage) => {
+          trackRequests(newPage, pendingRequests);
+          if (isIntercepted)
+            await newPage.route(`${gallery.server.url}/**`, (route) =>
+              interceptRequest(route, network),
+            );
+        },
+      });
 
       if (network === 'loading')
         await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor();
       else if (network === 'failed')
         await page.getByRole('button', { name: 'Try again' }).first().waitFor();
-      else await waitUntilLoaded();
+      else await waitUntilLoaded(page, pendingRequests);
 
       if (network === 'offline') {
         await page.context().setOffline(true);
@@ -89,7 +89,7 @@ export const test = base.extend<
       }
       for (const runStep of steps) await runStep(page);
       if (sheet) await expect(page.getByRole('dialog', { name: sheet })).toBeVisible();
-      if (steps.length > 0) await waitUntilLoaded();
+      if (steps.length > 0) await waitUntilLoaded(page, pendingRequests);
       // A route guard may have redirected to another screen.
       await expect(page).toHaveURL(({ pathname }) => pathname === path);
       return page;

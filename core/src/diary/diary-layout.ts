@@ -12,6 +12,7 @@ import {
   parseTimeOfDay,
   type LondonDate,
 } from '../time/london-calendar.ts';
+import { toBlockRecord } from './block-view.ts';
 import { areSpansOverlapping, getDaySpan, isWholeDay, type DaySpan } from './day-span.ts';
 
 /** The grid shows at least this span, however little the week contains. */
@@ -56,8 +57,7 @@ export interface DiaryLayout {
 }
 
 export function listWeekOccurrences(block: Block, weekStart: LondonDate): BlockOccurrence[] {
-  const timing = { ...block, startAt: toInstant(block.startAt), endAt: toInstant(block.endAt) };
-  const ranges = listBlockOccurrences(timing, getLondonDayRange(weekStart, 7));
+  const ranges = listBlockOccurrences(toBlockRecord(block), getLondonDayRange(weekStart, 7));
   return ranges.map((range) => ({ type: 'block', block, range }));
 }
 

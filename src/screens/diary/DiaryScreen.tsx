@@ -22,12 +22,11 @@ import { useIsOffline } from '@/api/reachability';
 import { useServerNow } from '@/api/server-clock';
 import { QueryFallback } from '@/components/QueryFallback';
 import { openBooking } from '@/navigation/open-booking';
-import { IconButton } from '@/ui/IconButton';
 import { Screen } from '@/ui/Screen';
-import { useWindowClass } from '@/ui/use-window-class';
 
 import { BlockSheets, type BlockSheetState } from './blocks/BlockSheets';
 import { useDiaryView } from './diary-view';
+import { DiaryActions } from './DiaryActions';
 import { GridSkeleton } from './grid/GridSkeleton';
 import { WeekGrid } from './grid/WeekGrid';
 import { WeekSwipeArea } from './grid/WeekSwipeArea';
@@ -60,7 +59,6 @@ export function DiaryScreen(): ReactNode {
   const layout = useMemo(() => week && buildDiaryLayout(week), [week]);
 
   const isOffline = useIsOffline();
-  const { isCompact, isWide } = useWindowClass();
   const [view, setView] = useDiaryView();
   const [sheet, setSheet] = useState<BlockSheetState | null>(null);
 
@@ -88,34 +86,13 @@ export function DiaryScreen(): ReactNode {
         scroll={view === 'list' || !layout}
         onRefresh={weekQuery.refetch}
         actions={
-          <>
-            {weekStart !== getWeekStart(today) && (
-              <IconButton
-                icon="today-outline"
-                label="Today"
-                showLabel={isWide}
-                onPress={() => showWeekOf(undefined)}
-              />
-            )}
-            <IconButton
-              icon={view === 'grid' ? 'list-outline' : 'grid-outline'}
-              label={view === 'grid' ? 'Show as list' : 'Show as grid'}
-              onPress={() => setView(view === 'grid' ? 'list' : 'grid')}
-            />
-            <IconButton
-              icon="time-outline"
-              label="Hours"
-              showLabel={!isCompact}
-              onPress={() => router.push('/instructor/hours')}
-            />
-            <IconButton
-              variant="primary"
-              icon="add"
-              label="Block time"
-              disabled={isOffline}
-              onPress={() => startBlock(getDefaultBlockRange(weekStart, now))}
-            />
-          </>
+          <DiaryActions
+            view={view}
+            isCurrentWeek={weekStart === getWeekStart(today)}
+            onToday={() => showWeekOf(undefined)}
+            onViewChange={setView}
+            onBlockTime={() => startBlock(getDefaultBlockRange(weekStart, now))}
+          />
         }
         toolbar={
           <WeekPager

@@ -7,7 +7,7 @@ import { useDevice } from '@/device/device-context';
 /** Seven columns leave no room for text to scale, so larger text gets the list. */
 const MAX_GRID_FONT_SCALE = 1.3;
 
-type DiaryView = 'grid' | 'list';
+export type DiaryView = 'grid' | 'list';
 
 /** The props that the grid and the list share. */
 export interface DiaryViewProps {

@@ -8,7 +8,7 @@ import {
 import type { ReactNode } from 'react';
 
 import { Card } from '@/ui/Card';
-import { Pill } from '@/ui/Pill';
+import { Divider } from '@/ui/Divider';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 
@@ -38,17 +38,17 @@ export function LessonReportCard({
           {note}
         </Text>
       ))}
-      {ratings.length > 0 && (
-        <Row gap="xs" wrap>
-          {ratings.map(({ skill, level }) => (
-            <Pill
-              key={skill.id}
-              tone={isUnaided(level) ? 'success' : 'neutral'}
-              label={`${skill.name} · ${SKILL_LEVEL_LABELS[level]}`}
-            />
-          ))}
+      {ratings.length > 0 && <Divider />}
+      {ratings.map(({ skill, level }) => (
+        <Row key={skill.id} accessible>
+          <Text variant="detail" flex>
+            {skill.name}
+          </Text>
+          <Text variant="metaStrong" tone={isUnaided(level) ? 'success' : 'muted'}>
+            {SKILL_LEVEL_LABELS[level]}
+          </Text>
         </Row>
-      )}
+      ))}
     </Card>
   );
 }

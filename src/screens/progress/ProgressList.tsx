@@ -1,4 +1,4 @@
-import { getSkillLevels, type Progress, type Role, type Skill } from '@kerbside/core';
+import { getSkillLevels, SKILL_GROUPS, type Progress, type Role, type Skill } from '@kerbside/core';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { ListScreen } from '@/ui/ListScreen';
@@ -9,6 +9,7 @@ import { InstructorHistoryCard } from './InstructorHistoryCard';
 import { LessonHistoryCard } from './LessonHistoryCard';
 import { LessonReportCard } from './LessonReportCard';
 import {
+  getCurrentGroupIndex,
   listProgressRows,
   PROGRESS_TABS,
   type ProgressRow,
@@ -39,13 +40,16 @@ export function ProgressList({
 }: ProgressListProps): ReactNode {
   const [tab, setTab] = useState<ProgressTab>('skills');
   const levels = useMemo(() => getSkillLevels(progress.entries), [progress.entries]);
-  const rows = useMemo(() => listProgressRows(progress, tab, viewer), [progress, tab, viewer]);
-  // Fixed at mount, so that a new rating does not collapse the group being read.
-  const [latestSkillId] = useState(() => [...levels.keys()].at(0));
+  // Fixed at mount, so that a new rating does not reorder the groups being read.
+  const [firstGroupIndex] = useState(() => getCurrentGroupIndex(progress));
+  const rows = useMemo(
+    () => listProgressRows(progress, tab, viewer, firstGroupIndex),
+    [progress, tab, viewer, firstGroupIndex],
+  );
   const [expandedByGroup, setExpandedByGroup] = useState<Record<string, boolean>>({});
 
-  function isExpanded({ name, skills }: SkillGroup): boolean {
-    return expandedByGroup[name] ?? skills.some(({ id }) => id === latestSkillId);
+  function isExpanded(group: SkillGroup): boolean {
+    return expandedByGroup[group.name] ?? group === SKILL_GROUPS[firstGroupIndex];
   }
 
   function renderRow(row: ProgressRow): ReactElement {

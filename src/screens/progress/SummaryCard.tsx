@@ -33,8 +33,8 @@ export function SummaryCard({ title, progress }: { title: string; progress: Prog
         />
         <Stack flex gap="xs">
           <Text variant="heading">{title}</Text>
-          <Text variant="detail" tone="muted">
-            {formatDrivingTotals(getDrivingTotals(progress.lessons))}
+          <Text variant={isCompact ? 'meta' : 'detail'} tone="muted">
+            {formatDrivingTotals(getDrivingTotals(progress.lessons), isCompact ? '\n' : undefined)}
           </Text>
         </Stack>
       </Row>

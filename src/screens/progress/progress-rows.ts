@@ -1,6 +1,7 @@
 import {
   listInstructorHistories,
   listLessonReports,
+  listRatings,
   SKILL_GROUPS,
   type InstructorHistory,
   type LessonReport,
@@ -26,6 +27,15 @@ export type ProgressRow = { key: string } & (
   | { type: 'lesson'; lesson: LessonSummary }
 );
 
+/** Returns the index of the group with the latest rating, or 0 if nothing is rated. */
+export function getCurrentGroupIndex({ entries }: Progress): number {
+  const [latestRating] = listRatings(entries);
+  return Math.max(
+    0,
+    SKILL_GROUPS.findIndex(({ skills }) => skills.some(({ id }) => id === latestRating?.skill)),
+  );
+}
+
 function listHistoryRows(lessons: LessonSummary[], viewer: Role): ProgressRow[] {
   const lessonRows = lessons.map((lesson): ProgressRow => ({
     type: 'lesson',
@@ -41,10 +51,14 @@ export function listProgressRows(
   progress: Progress,
   tab: ProgressTab,
   viewer: Role,
+  firstGroupIndex: number,
 ): ProgressRow[] {
   switch (tab) {
     case 'skills':
-      return SKILL_GROUPS.map((group) => ({ type: 'group', key: group.name, group }));
+      return [
+        ...SKILL_GROUPS.slice(firstGroupIndex),
+        ...SKILL_GROUPS.slice(0, firstGroupIndex),
+      ].map((group) => ({ type: 'group', key: group.name, group }));
     case 'notes':
       return listLessonReports(progress).map((report) => ({
         type: 'report',

@@ -22,9 +22,12 @@ export function getLevelLabel(level: SkillLevel | undefined): string {
   return level ? SKILL_LEVEL_LABELS[level] : 'Not started';
 }
 
-export function formatDrivingTotals({ lessonCount, hoursDriven }: DrivingTotals): string {
+export function formatDrivingTotals(
+  { lessonCount, hoursDriven }: DrivingTotals,
+  separator = ' · ',
+): string {
   if (lessonCount === 0) return 'No lessons completed yet';
-  return `${formatCount(lessonCount, 'lesson')} · ${formatHours(hoursDriven)} driven`;
+  return `${formatCount(lessonCount, 'lesson')}${separator}${formatHours(hoursDriven)} driven`;
 }
 
 /** 'Tue 12 Jan', or 'Tue 15 Dec 2026' in another year. */

@@ -1,4 +1,4 @@
-import type { Student } from '@kerbside/core';
+import { includesSearchText, type Student } from '@kerbside/core';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { useStudents } from '@/api/progress';
@@ -18,20 +18,10 @@ export function useStudentSearch(typedText: string): StudentSearch {
   const allStudents = useStudents();
   const needsServer = searchText !== '' && allStudents.hasNextPage && !isOffline;
   const list = useStudents(needsServer ? searchText : undefined);
-  const loadedMatches = allStudents.data?.filter(({ name }) => matchesName(name, searchText));
+  const loadedMatches = allStudents.data?.filter(({ name }) =>
+    includesSearchText(name, searchText),
+  );
 
   if (!needsServer) return { students: loadedMatches, list };
   return { students: list.data ?? (loadedMatches?.length ? loadedMatches : undefined), list };
-}
-
-/** Removes case, accents, spaces and punctuation, so that "zoe oneill" equals "Zoë O’Neill". */
-function normaliseName(name: string): string {
-  return name
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f\s'‘’.-]/g, '');
-}
-
-function matchesName(name: string, searchText: string): boolean {
-  return normaliseName(name).includes(normaliseName(searchText));
 }

@@ -56,7 +56,9 @@ export function BlockFormSheet({ range, block, onSaved, onClose }: BlockFormShee
     <Sheet
       title={block ? 'Edit block' : 'Block time'}
       subtitle={
-        block?.repeatsWeekly ? 'Changes apply to every week.' : 'Learners can’t book this time.'
+        block?.repeatsWeekly
+          ? 'This is its first week. Changes apply to every week.'
+          : 'Learners can’t book this time.'
       }
       isDirty={form.formState.isDirty}
       error={errorMessage}

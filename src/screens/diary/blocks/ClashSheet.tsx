@@ -2,7 +2,9 @@ import {
   cancelClashesBodySchema,
   formatCount,
   formatLessonTime,
-  isAwaitingResponse,
+  getClashAction,
+  toBlockRecord,
+  toBookingState,
   type Booking,
   type SavedBlock,
 } from '@kerbside/core';
@@ -24,9 +26,14 @@ interface ClashSheetProps {
   onClose: () => void;
 }
 
-function describeClash(booking: Booking): string {
-  const time = formatLessonTime(booking.suggestedStartAt ?? booking.startAt, booking.durationMin);
-  return `${isAwaitingResponse(booking.status) ? 'Request' : 'Lesson'} · ${time}`;
+function describeClash(block: SavedBlock, booking: Booking): string {
+  const { startAt, suggestedStartAt, moveStartAt, durationMin } = booking;
+  const action = getClashAction(toBlockRecord(block), toBookingState(booking));
+  if (action === 'reject-move' && moveStartAt) {
+    return `Move to ${formatLessonTime(moveStartAt, durationMin)}. The lesson keeps its present time.`;
+  }
+  const time = formatLessonTime(suggestedStartAt ?? startAt, durationMin);
+  return `${action === 'decline' ? 'Request' : 'Lesson'} · ${time}`;
 }
 
 /** Lists the bookings under a saved block. They change only if the instructor cancels them here. */
@@ -73,7 +80,7 @@ export function ClashSheet({ block, onClose }: ClashSheetProps): ReactNode {
           <CheckboxRow
             key={booking.id}
             label={booking.learner.name}
-            description={describeClash(booking)}
+            description={describeClash(block, booking)}
             value={selectedIds.includes(booking.id)}
             onChange={(isSelected) => setSelected(booking.id, isSelected)}
           />
@@ -84,7 +91,7 @@ export function ClashSheet({ block, onClose }: ClashSheetProps): ReactNode {
         name="reason"
         label="Reason"
         placeholder="I’m unwell, sorry"
-        hint="Each learner is told why, and gets any package hours back."
+        hint="Learners see this, and get package hours back."
         returnKeyType="done"
       />
     </Sheet>

@@ -2,7 +2,7 @@ import type { Block } from '@kerbside/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { layout } from '@/theme/tokens';
+import { typography } from '@/theme/typography';
 import { Icon } from '@/ui/Icon';
 import { Stack } from '@/ui/Stack';
 
@@ -10,24 +10,27 @@ import type { Frame } from './grid-metrics';
 import { Hatching } from './Hatching';
 import { selectFittingText, TileText } from './TileText';
 
-const MIN_HEIGHT_FOR_ICON = layout.touchTarget - 8;
+const PADDING = 3;
 
 export function BlockTile({ block, frame }: { block: Block; frame: Frame }): ReactNode {
-  const [firstWord] = block.note.split(/[\s,:]/, 1);
-  const label = selectFittingText([block.note], frame) ?? firstWord;
+  const lineCount = Math.floor((frame.height - PADDING) / typography.captionStrong.lineHeight);
+  // One word a line, because text wrapping would break words in a column this narrow.
+  const lines = (selectFittingText([block.note], frame) ? [block.note] : block.note.split(/\s+/))
+    .filter(Boolean)
+    .slice(0, lineCount);
   return (
     <Stack flex style={styles.tile}>
       <Hatching width={frame.width} height={frame.height} />
-      {label ? (
-        <TileText variant="captionStrong" tone="muted">
-          {label}
+      {lines.map((line, index) => (
+        <TileText key={index} variant="captionStrong" tone="muted">
+          {line}
         </TileText>
-      ) : null}
-      {block.repeatsWeekly && frame.height >= MIN_HEIGHT_FOR_ICON && (
+      ))}
+      {block.repeatsWeekly && lines.length < lineCount && (
         <Icon name="repeat" size={14} tone="muted" />
       )}
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ tile: { paddingTop: 3, paddingLeft: 3 } });
+const styles = StyleSheet.create({ tile: { paddingTop: PADDING, paddingLeft: PADDING } });

@@ -34,9 +34,12 @@ export function LessonTile({ lesson, frame, now }: LessonTileProps): ReactNode {
       <TileText variant="pill" tone={tone}>
         {name}
       </TileText>
-      <Row gap="xs" wrap>
-        {hasClash(lesson, now) && <Icon name="warning" size={12} tone="danger" />}
-        {icon && <Icon name={icon} size={12} tone={tone} />}
+      <Row gap="xs">
+        {hasClash(lesson, now) ? (
+          <Icon name="warning" size={12} tone="danger" />
+        ) : (
+          icon && <Icon name={icon} size={12} tone={tone} />
+        )}
         {detail ? (
           <TileText variant="caption" tone={tone}>
             {detail}

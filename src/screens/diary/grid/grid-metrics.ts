@@ -1,6 +1,8 @@
 import type { DaySpan } from '@kerbside/core';
 
 export const HOUR_AXIS_WIDTH = 30;
+/** Leaves room for the first hour label, which is centred on its line. */
+export const GRID_TOP_PADDING = 8;
 
 /** The gap between an item and the edge of its cell. */
 const ITEM_MARGIN = 1;
@@ -9,6 +11,7 @@ export interface GridMetrics {
   visibleSpan: DaySpan;
   hourHeight: number;
   columnWidth: number;
+  viewportHeight: number;
 }
 
 export interface Frame {
