@@ -3,8 +3,8 @@ import type { TextStyle } from 'react-native';
 import { fonts } from './fonts';
 
 export const typography = {
-  hero: { fontFamily: fonts.display, fontSize: 32, lineHeight: 37, letterSpacing: -0.4 },
-  title: { fontFamily: fonts.display, fontSize: 26, lineHeight: 32, letterSpacing: -0.2 },
+  hero: { fontFamily: fonts.display, fontSize: 32, lineHeight: 37 },
+  title: { fontFamily: fonts.display, fontSize: 26, lineHeight: 32 },
   price: { fontFamily: fonts.display, fontSize: 22, lineHeight: 27 },
   heading: { fontFamily: fonts.display, fontSize: 20, lineHeight: 25 },
   section: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22 },

@@ -34,6 +34,13 @@ export function CodeInput({
   const frameRef = useKeyboardReveal(isFocused);
   const activeIndex = Math.min(value.length, length - 1);
 
+  function handleChangeText(text: string): void {
+    const digits = text.replace(/\D/g, '');
+    // Typing or pasting after a complete, rejected code starts a new one.
+    const isRestart = Boolean(error) && value.length === length && digits.length > length;
+    onChange((isRestart ? digits.replace(value, '') : digits).slice(0, length));
+  }
+
   return (
     <Field label={label} error={error}>
       <View ref={frameRef}>
@@ -58,7 +65,7 @@ export function CodeInput({
           caretHidden
           selectionColor={colors.transparent}
           value={value}
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, length))}
+          onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[StyleSheet.absoluteFill, styles.input]}

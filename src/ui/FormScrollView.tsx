@@ -11,10 +11,8 @@ import {
 } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
-import { space } from '@/theme/tokens';
-
-/** Leaves room for the hint under a revealed input. */
-const REVEAL_MARGIN = space.xxxl;
+/** Room for the label and error above a revealed input, and for the hint below it. */
+const REVEAL_MARGINS = { top: 80, bottom: 32 };
 
 export type ScrollHandle = Pick<ScrollView, 'scrollTo' | 'scrollToEnd'>;
 
@@ -44,8 +42,12 @@ export function FormScrollView({
   const revealInput = useCallback((input: View) => {
     if (!contentRef.current) return;
     input.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const minOffset = top + height + REVEAL_MARGIN - viewportRef.current.height;
-      if (minOffset > viewportRef.current.offset) scrollRef.current?.scrollTo({ y: minOffset });
+      const viewport = viewportRef.current;
+      const minOffset = top + height + REVEAL_MARGINS.bottom - viewport.height;
+      const maxOffset = top - REVEAL_MARGINS.top;
+      scrollRef.current?.scrollTo({
+        y: Math.max(0, minOffset, Math.min(viewport.offset, maxOffset)),
+      });
     });
   }, []);
 
@@ -72,22 +74,27 @@ export function FormScrollView({
   );
 }
 
+/** Returns the function that scrolls `viewRef` into the enclosing `FormScrollView`'s viewport. */
+export function useReveal(viewRef: RefObject<View | null>): () => void {
+  const revealInput = use(RevealContext);
+  return useCallback(() => {
+    if (viewRef.current) revealInput?.(viewRef.current);
+  }, [revealInput, viewRef]);
+}
+
 /** Returns the ref of a view to scroll above the keyboard while `isFocused` is true. */
 export function useKeyboardReveal(isFocused: boolean): RefObject<View | null> {
-  const revealInput = use(RevealContext);
-  const inputRef = useRef<View>(null);
+  const viewRef = useRef<View>(null);
+  const revealView = useReveal(viewRef);
 
   useEffect(() => {
-    if (!isFocused || !revealInput) return;
-    const handleKeyboardShow = (): void => {
-      if (inputRef.current) revealInput(inputRef.current);
-    };
-    if (Keyboard.isVisible()) handleKeyboardShow();
-    const subscription = Keyboard.addListener('keyboardDidShow', handleKeyboardShow);
+    if (!isFocused) return;
+    if (Keyboard.isVisible()) revealView();
+    const subscription = Keyboard.addListener('keyboardDidShow', revealView);
     return () => subscription.remove();
-  }, [isFocused, revealInput]);
+  }, [isFocused, revealView]);
 
-  return inputRef;
+  return viewRef;
 }
 
 const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -77,7 +77,7 @@ export function Sheet({
       <FormScrollView
         alwaysBounceVertical={false}
         style={styles.viewport}
-        contentContainerStyle={styles.body}
+        contentContainerStyle={[styles.body, hasFooter && styles.bodyAboveFooter]}
       >
         {children}
       </FormScrollView>
@@ -125,5 +125,11 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingBottom: space.lg,
   },
-  footer: { gap: space.sm, paddingHorizontal: layout.gutter, paddingBottom: space.lg },
+  bodyAboveFooter: { paddingBottom: space.sm },
+  footer: {
+    gap: space.sm,
+    paddingTop: space.sm,
+    paddingHorizontal: layout.gutter,
+    paddingBottom: space.lg,
+  },
 });

@@ -23,7 +23,8 @@ export function Stack({
     <View
       {...props}
       style={[
-        { gap: space[gap], alignItems: align, justifyContent: justify },
+        { alignItems: align, justifyContent: justify },
+        gap !== 'none' && { gap: space[gap] },
         flex && styles.flex,
         style,
       ]}

@@ -65,7 +65,12 @@ export function SignInScreen(): ReactNode {
             style={styles.forgottenPassword}
           />
         </Stack>
-        <CodeRequestButton variant="secondary" icon="mail-outline" label="Send me a code instead" />
+        <CodeRequestButton
+          variant="secondary"
+          size="small"
+          icon="mail-outline"
+          label="Send me a code instead"
+        />
       </FormProvider>
       <PromptLink
         prompt="New to Kerbside?"

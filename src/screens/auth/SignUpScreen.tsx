@@ -68,6 +68,7 @@ function SignUpForm({ role }: { role: Role }): ReactNode {
       <FormProvider {...form}>
         <CodeRequestButton
           variant="secondary"
+          size="small"
           icon="mail-outline"
           label="Send me a code instead"
           params={{ role }}

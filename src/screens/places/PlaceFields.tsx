@@ -1,6 +1,6 @@
 import type { placeBodySchema } from '@kerbside/core';
 import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { Chip } from '@/ui/Chip';
@@ -15,7 +15,7 @@ import { PostcodeField } from './PostcodeField';
 /** The inputs of a pickup place, bound to the enclosing `FormProvider`. */
 export function PlaceFields({ townName }: { townName?: string }): ReactNode {
   const form = useFormContext<z.input<typeof placeBodySchema>>();
-  const label = useFormField({ form, name: 'label' });
+  const label = useWatch({ control: form.control, name: 'label' });
   const townId = useFormField({ form, name: 'townId' });
   const { registerInput, ...postcode } = useFormField({ form, name: 'postcode' });
 
@@ -52,8 +52,10 @@ export function PlaceFields({ townName }: { townName?: string }): ReactNode {
               key={shortcut.label}
               {...shortcut}
               role="button"
-              selected={shortcut.label === label.value}
-              onPress={() => label.onChange(shortcut.label)}
+              selected={shortcut.label === label}
+              onPress={() =>
+                form.setValue('label', shortcut.label, { shouldDirty: true, shouldValidate: true })
+              }
             />
           ))}
         </Row>

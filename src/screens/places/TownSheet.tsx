@@ -1,5 +1,6 @@
 import { LIMITS, type Town } from '@kerbside/core';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useTownSearch } from '@/api/places';
 import { QueryState } from '@/components/QueryState';
@@ -32,26 +33,33 @@ export function TownSheet({ onSelect, onClose }: TownSheetProps): ReactNode {
         value={text}
         onChangeText={setText}
       />
-      {text.trim() !== '' && (
-        <QueryState query={search} skeleton={<Spinner label="Searching" />}>
-          {(towns) =>
-            towns.length === 0 ? (
-              <Text tone="muted">No town by that name. Try a bigger one nearby.</Text>
-            ) : (
-              <RowGroup>
-                {towns.map((town) => (
-                  <SettingsRow
-                    key={town.townId}
-                    label={town.name}
-                    description={town.region}
-                    onPress={() => onSelect(town)}
-                  />
-                ))}
-              </RowGroup>
-            )
-          }
-        </QueryState>
-      )}
+      <View style={styles.results}>
+        {text.trim() !== '' && (
+          <QueryState query={search} skeleton={<Spinner label="Searching" />}>
+            {(towns) =>
+              towns.length === 0 ? (
+                <Text tone="muted">No town by that name. Try a bigger one nearby.</Text>
+              ) : (
+                <RowGroup>
+                  {towns.map((town) => (
+                    <SettingsRow
+                      key={town.townId}
+                      label={town.name}
+                      description={town.region}
+                      onPress={() => onSelect(town)}
+                    />
+                  ))}
+                </RowGroup>
+              )
+            }
+          </QueryState>
+        )}
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Fits a full page of results, so that the input does not move while it is typed in.
+  results: { minHeight: 604 },
+});

@@ -1,7 +1,6 @@
 import {
   formatDate,
   formatMiles,
-  formatPhone,
   formatShortPrice,
   type InstructorProfile,
   type SetupStep,
@@ -9,8 +8,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useApiQuery } from '@/api/use-api-query';
-import { useUser } from '@/auth/session-context';
+import { useInstructorProfile } from '@/api/instructor-profile';
 import { RowGroup } from '@/ui/RowGroup';
 import { SettingsRow } from '@/ui/SettingsRow';
 
@@ -21,8 +19,7 @@ function openSetupStep(step: SetupStep | 'preview'): void {
 }
 
 export function InstructorSettings(): ReactNode {
-  const { phone } = useUser();
-  const profile: Partial<InstructorProfile> = useApiQuery('getInstructorProfile', {}).data ?? {};
+  const profile: Partial<InstructorProfile> = useInstructorProfile().data ?? {};
   const { photoUrl, badgeExpiry, basePostcode, radiusKm, pricePerHourPence } = profile;
 
   return (
@@ -33,7 +30,7 @@ export function InstructorSettings(): ReactNode {
           icon="person-outline"
           tone="success"
           label="Profile"
-          description="Name, photo, car and bio"
+          description="Name, phone, photo and car"
           onPress={() => openSetupStep('profile')}
         />
         <SettingsRow
@@ -62,13 +59,6 @@ export function InstructorSettings(): ReactNode {
             pricePerHourPence ? `${formatShortPrice(pricePerHourPence)} an hour` : undefined
           }
           onPress={() => openSetupStep('hours')}
-        />
-        <SettingsRow
-          icon="call-outline"
-          tone="success"
-          label="Phone number"
-          description={phone ? formatPhone(phone) : undefined}
-          onPress={() => router.push('/settings/profile')}
         />
         <SettingsRow
           icon="star-outline"

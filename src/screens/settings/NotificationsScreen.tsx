@@ -55,7 +55,6 @@ export function NotificationsScreen(): ReactNode {
   const { permission, enablePush } = usePushPermission();
   const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
   const sendTest = useApiMutation('sendTestNotification', {
-    onSuccess: () => toast.showSuccess('Test sent'),
     onError: (error) => toast.showFailure(getErrorMessage(error)),
   });
   const isPushOff = permission === 'requestable' || permission === 'denied';
@@ -67,8 +66,8 @@ export function NotificationsScreen(): ReactNode {
       onBack={goBack}
       footer={
         <Button
-          icon="paper-plane-outline"
-          label="Send a test notification"
+          icon={sendTest.isSuccess ? 'checkmark' : 'paper-plane-outline'}
+          label={sendTest.isSuccess ? 'Sent. Send another' : 'Send a test notification'}
           disabled={isOffline}
           loading={sendTest.isPending}
           onPress={() => sendTest.mutate({})}

@@ -6,6 +6,7 @@ import { FormProvider } from 'react-hook-form';
 import { useApiMutation } from '@/api/use-api-mutation';
 import { useFormSubmit } from '@/api/use-form-submit';
 import { useUser } from '@/auth/session-context';
+import { DiscardGuard } from '@/navigation/DiscardGuard';
 import { PersonalFields } from '@/screens/onboarding/PersonalFields';
 import { SubmitButton } from '@/ui/form/SubmitButton';
 import { useZodForm } from '@/ui/form/use-zod-form';
@@ -45,6 +46,7 @@ export function ProfileScreen(): ReactNode {
       <FormProvider {...form}>
         <PersonalFields />
       </FormProvider>
+      <DiscardGuard isDirty={form.formState.isDirty && !submission.isSubmitting} />
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 
 import type { ChoiceOption, ChoiceValue } from '../choice';
 import { Field } from '../Field';
+import { useReveal } from '../FormScrollView';
 import { RadioList } from '../RadioList';
 import { Segments } from '../Segments';
 import { useFormField, type FormBinding } from './use-form-field';
@@ -24,7 +26,11 @@ export function FormChoice<Values extends FieldValues, Output>({
   options,
   variant = 'list',
 }: FormChoiceProps<Values, Output>): ReactNode {
-  const { value, error, submitCount, onChange } = useFormField({ form, name });
+  const { value, error, submitCount, onChange, registerInput } = useFormField({ form, name });
+  const groupRef = useRef<View>(null);
+  const revealGroup = useReveal(groupRef);
+  // The form focuses its first invalid field; a group of radios scrolls into view instead.
+  useImperativeHandle(registerInput, () => ({ focus: revealGroup }), [revealGroup]);
   const choiceProps = { label, options, value, onChange };
   return (
     <Field
@@ -33,11 +39,13 @@ export function FormChoice<Values extends FieldValues, Output>({
       error={error}
       submitCount={submitCount}
     >
-      {variant === 'list' ? (
-        <RadioList {...choiceProps} />
-      ) : (
-        <Segments {...choiceProps} role="radiogroup" />
-      )}
+      <View ref={groupRef} collapsable={false}>
+        {variant === 'list' ? (
+          <RadioList {...choiceProps} />
+        ) : (
+          <Segments {...choiceProps} role="radiogroup" />
+        )}
+      </View>
     </Field>
   );
 }
