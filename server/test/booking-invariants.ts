@@ -1,10 +1,13 @@
+import type { Instant } from '@kerbside/core';
 import type pg from 'pg';
 
 // Derives holds from the business columns, so it checks the `held` column instead of trusting it.
 const VIOLATIONS_SQL = `
   WITH holds AS (
     SELECT id, learner_id, instructor_id, hold_start,
-      hold_start + make_interval(mins => duration_min) AS hold_end
+      hold_start + make_interval(mins => duration_min) AS hold_end,
+      CASE WHEN status <> 'accepted' THEN respond_by > $1
+        WHEN hold_start = move_start_at THEN move_respond_by > $1 ELSE true END AS is_active
     FROM bookings, unnest(CASE status
       WHEN 'requested' THEN ARRAY[start_at]
       WHEN 'suggested' THEN ARRAY[suggested_start_at]
@@ -18,7 +21,7 @@ const VIOLATIONS_SQL = `
   UNION ALL
   SELECT 'learner overlap', first.id FROM holds AS first JOIN holds AS second USING (learner_id)
   WHERE first.id < second.id AND first.hold_start < second.hold_end
-    AND second.hold_start < first.hold_end
+    AND second.hold_start < first.hold_end AND first.is_active AND second.is_active
   UNION ALL
   SELECT 'held column', id FROM bookings LEFT JOIN (
     SELECT id, range_agg(tstzrange(hold_start, hold_end + interval '15 minutes')) AS expected
@@ -36,9 +39,13 @@ const VIOLATIONS_SQL = `
       SELECT FROM bookings
       WHERE package_id = packages.id AND starts_package AND status IN ('requested', 'suggested'))`;
 
-/** Returns one row for each booking or package that violates an invariant. */
+/**
+ * Returns one row for each booking or package that violates an invariant. A learner's overdue hold
+ * in another diary does not count: it stays stored until the next transaction on that diary.
+ */
 export async function listInvariantViolations(
   pool: pg.Pool,
+  now: Instant,
 ): Promise<{ invariant: string; id: string }[]> {
-  return (await pool.query(VIOLATIONS_SQL)).rows;
+  return (await pool.query(VIOLATIONS_SQL, [new Date(now)])).rows;
 }

@@ -5,7 +5,6 @@ import {
   parseTimeOfDay,
   toIso,
   toLondonDate,
-  type Booking,
   type CreateBookingBody,
   type RouteName,
 } from '@kerbside/core';
@@ -34,7 +33,7 @@ export function callAction(
   { id }: { id: string },
   body?: object,
 ) {
-  return user.api.call(route, { params: { id }, body } as never) as Promise<Booking>;
+  return user.api.call(route, { params: { id }, body } as never) as Promise<any>;
 }
 
 /** Creates a learner and an instructor, with shortcuts for the bookings between them. */

@@ -29,6 +29,8 @@ const ACTIONS = [
   ...['learner', 'instructor'].flatMap((role) => [
     ['cancelBooking', role, ['requested', 'accepted']],
     ['requestMove', role, ['accepted']],
+    ['requestMove', role, ['accepted']],
+    ['acceptMove', role, ['moving']],
     ['acceptMove', role, ['moving']],
     ['rejectMove', role, ['moving']],
   ]),
@@ -51,7 +53,7 @@ const stepArbitrary = fc.oneof(
     durationMin: fc.constantFrom(60, 90, 120),
     payment: fc.constantFrom('single', 'package', 'package'),
   }),
-  createStepArbitrary(24, 'action', { time: timeArbitrary, action: fc.constantFrom(...ACTIONS) }),
+  createStepArbitrary(32, 'action', { time: timeArbitrary, action: fc.constantFrom(...ACTIONS) }),
   createStepArbitrary(3, 'advanceClock', {
     hours: fc.constantFrom(1, 24, 24, 48, 192),
     runsJob: fc.boolean(),
@@ -152,7 +154,7 @@ test(
             );
             if (response) expect(response.status).toBeLessThan(500);
             if (response?.status === 200) succeededSteps.add(step.action?.[0] ?? step.kind);
-            expect(await listInvariantViolations(server.pool)).toEqual([]);
+            expect(await listInvariantViolations(server.pool, server.clock.now())).toEqual([]);
           }
         },
       ),
