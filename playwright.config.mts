@@ -4,6 +4,12 @@ import which from 'which';
 // Workers inherit the variable, so each run has one output directory and concurrent runs share none.
 process.env.FLOWS_RUN_ID ??= String(process.pid);
 
+// Chromium's headless shell opens a browser context about three times faster than the full browser.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  which.sync('chromium-headless-shell', { nothrow: true }) ??
+  which.sync('chromium');
+
 export default defineConfig({
   testDir: 'test',
   testMatch: '{flows,gallery}/*.spec.ts',
@@ -25,8 +31,11 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium'),
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
+      executablePath: chromiumPath,
+      args: [
+        '--disable-gpu',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      ],
     },
   },
 });
