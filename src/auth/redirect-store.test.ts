@@ -59,7 +59,7 @@ test('sends a new instructor to setup once', () => {
 });
 
 test('does not reopen a settings screen for whoever signs in after an expiry', () => {
-  redirects.setCurrentPath('/settings/delete-account');
+  redirects.setCurrentUrl('/settings/delete-account');
   redirects.handleExpiry();
   redirects.handleSignIn(learner);
   expect(redirects.takeNextHref('learner')).toBe('/learner/search');

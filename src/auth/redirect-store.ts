@@ -17,6 +17,10 @@ const ONBOARDING_HREFS: Record<Role, string> = {
   instructor: '/instructor/setup/profile',
 };
 
+function getProtectedPath(url: string | null): string | null {
+  return url?.match(PROTECTED_PATH_PATTERN)?.[0] ?? null;
+}
+
 function isBookingPath(path: string | null): boolean {
   return path?.startsWith('/bookings/') ?? false;
 }
@@ -41,12 +45,12 @@ export class RedirectStore {
 
   /** Keeps a `url` that was opened while signed out, if it names a protected screen. */
   captureDeepLink(url: string | null): void {
-    const path = url?.match(PROTECTED_PATH_PATTERN)?.[0];
+    const path = getProtectedPath(url);
     if (path) this.setDeepLink(path);
   }
 
-  setCurrentPath(path: string): void {
-    this.currentPath = path;
+  setCurrentUrl(url: string | null): void {
+    this.currentPath = getProtectedPath(url);
   }
 
   handleSignIn(user: Pick<User, 'role' | 'name'>, firstHref?: string): void {

@@ -17,18 +17,20 @@ import { useAppServices } from './AppServicesProvider';
 
 const offlineBanner = <OfflineBanner />;
 
+/** Mounts together with the first screen, after the fonts and the theme have loaded. */
+function SplashDismissal(): ReactNode {
+  useEffect(() => void SplashScreen.hide(), []);
+  return null;
+}
+
 export function RootLayout(): ReactNode {
   const { session, redirects, reachability } = useAppServices();
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
-  const isReady = areFontsLoaded || fontError !== null;
 
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
-
-  if (!isReady) return null;
+  if (!areFontsLoaded && !fontError) return null;
   return (
     <ThemeProvider>
+      <SplashDismissal />
       <NavigationTheme>
         <ToastProvider>
           <ScreenBannerContext value={offlineBanner}>

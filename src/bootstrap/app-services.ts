@@ -43,7 +43,8 @@ export async function restoreAppState({ device, redirects, session }: AppService
     redirects.restoreDeepLink(),
     session.restoreSession(),
   ]);
-  if (!session.getToken()) redirects.captureDeepLink(launchUrl);
+  if (session.getToken()) redirects.setCurrentUrl(launchUrl);
+  else redirects.captureDeepLink(launchUrl);
 }
 
 export function subscribeToSystemEvents({

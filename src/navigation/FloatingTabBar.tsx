@@ -25,9 +25,14 @@ export function useTabBarClearance(): number {
 
 export function FloatingTabBar({ items }: { items: TabItem[] }): ReactNode {
   const styles = useStyles();
-  const bottom = useBottomOffset();
+  const bottomOffset = useBottomOffset();
   return (
-    <View role="navigation" aria-label="Main" style={[styles.container, { bottom }]}>
+    <View
+      role="navigation"
+      aria-label="Main"
+      style={[styles.container, { paddingBottom: bottomOffset }]}
+    >
+      <View style={styles.contentMask} />
       <View role="tablist" style={styles.bar}>
         {items.map((item) => (
           <Touchable key={item.name} {...getTabControlProps(item)} style={styles.tab}>
@@ -58,15 +63,26 @@ export function FloatingTabBar({ items }: { items: TabItem[] }): ReactNode {
 const useStyles = createStyles(({ colors, floatingShadow, layout, radius }) => ({
   container: {
     position: 'absolute',
-    left: space.md,
-    right: space.md,
+    left: 0,
+    right: 0,
+    bottom: 0,
     alignItems: 'center',
+    paddingHorizontal: space.md,
     pointerEvents: 'box-none',
+  },
+  // Hides content that has scrolled below the bar's centre line.
+  contentMask: {
+    position: 'absolute',
+    top: BAR_HEIGHT / 2,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.page,
   },
   bar: {
     flexDirection: 'row',
     width: '100%',
-    maxWidth: layout.formMaxWidth,
+    maxWidth: layout.contentMaxWidth,
     height: BAR_HEIGHT,
     paddingHorizontal: space.sm,
     borderRadius: radius.pill,

@@ -1,5 +1,5 @@
 import * as ExpoNotifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type {
   LocalNotification,
@@ -19,7 +19,8 @@ export function configureNotifications(): void {
       // The app draws its own banner while it is in the foreground.
       shouldShowBanner: false,
       shouldShowList: true,
-      shouldPlaySound: true,
+      // Android ignores `shouldShowBanner`, and omits its banner only for a silent notification.
+      shouldPlaySound: Platform.OS === 'ios',
       shouldSetBadge: false,
     }),
   });
