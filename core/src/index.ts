@@ -1,3 +1,6 @@
+export * from './accounts/credentials.ts';
+export * from './accounts/deletion.ts';
+export * from './api/request-checks.ts';
 export * from './api/route-definition.ts';
 export * from './api/routes.ts';
 export * from './api/schemas/account.ts';
@@ -36,6 +39,7 @@ export * from './geo/distance.ts';
 export * from './geo/mercator.ts';
 export * from './instructors/instructor.ts';
 export * from './instructors/setup-steps.ts';
+export * from './instructors/submission.ts';
 export * from './instructors/verification-state.ts';
 export * from './limits.ts';
 export * from './money/format-money.ts';

@@ -18,7 +18,8 @@ export function isAwaitingResponse(status: BookingStatus): boolean {
 /** Returns the stored holds, including those whose deadline has passed. */
 export function listHolds(booking: HoldFields): Hold[] {
   const createHold = (startAt: Instant, expiresAt: Instant | null): Hold => ({
-    ...getLessonRange(startAt, booking.durationMin),
+    start: startAt,
+    end: getLessonRange(startAt, booking.durationMin).end,
     expiresAt,
   });
   if (isAwaitingResponse(booking.status)) {

@@ -13,6 +13,7 @@ const CLOSED_REQUEST_RETENTION_MS = 7 * DAY_MS;
  * which can expire after the time that was first requested.
  */
 export const CURRENT_BOOKINGS_LOOKBACK_MS = CLOSED_REQUEST_RETENTION_MS + DAY_MS;
+export const PAST_BOOKINGS_PAGE_SIZE = 10;
 
 /** A cancellation by the other party stays prominent until the start, so that it is not missed. */
 export function hasCancellationNotice(booking: BookingState, viewer: Role, now: Instant): boolean {

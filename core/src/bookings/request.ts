@@ -54,6 +54,16 @@ export function formatPriceChange(totalPence: number): string {
   return `The price has changed to ${formatPrice(totalPence)}`;
 }
 
+export function assertLearnerNamed(name: string | null): void {
+  if (name === null)
+    throw new Refusal('invalid_state', 'Add your name before you request a lesson');
+}
+
+/** For an idempotency key that is reused with a different body. */
+export function createIdempotencyRefusal(): Refusal {
+  return new Refusal('idempotency_conflict', 'This request was already sent with other details');
+}
+
 function resolvePackage(body: CreateBookingBody, context: RequestContext): PackageRecord | null {
   const { learnerId, lessonPackage } = context;
   if (body.packageHours) {

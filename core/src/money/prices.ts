@@ -1,5 +1,6 @@
 export const LESSON_DURATIONS = [60, 90, 120] as const;
 export type LessonDuration = (typeof LESSON_DURATIONS)[number];
+export const MAX_LESSON_MIN = Math.max(...LESSON_DURATIONS);
 
 export const PACKAGE_HOURS = [5, 10, 20] as const;
 export type PackageHours = (typeof PACKAGE_HOURS)[number];

@@ -12,10 +12,16 @@ export type SearchMatch = InstructorSummary & { distanceKm: number; radiusKm: nu
 
 export function findNextFreeStart(
   schedule: Schedule,
-  options: Pick<SlotOptions, 'now' | 'earliestStart' | 'latestStart'>,
+  { now, earliestStart, latestStart }: Pick<SlotOptions, 'now' | 'earliestStart' | 'latestStart'>,
 ): Instant | null {
-  const slotOptions = { ...options, durationMin: NEXT_FREE_DURATION_MIN, limit: 1 };
-  return listFreeSlots(schedule, slotOptions)[0] ?? null;
+  const options = {
+    now,
+    earliestStart,
+    latestStart,
+    durationMin: NEXT_FREE_DURATION_MIN,
+    limit: 1,
+  };
+  return listFreeSlots(schedule, options)[0] ?? null;
 }
 
 export function toSearchResult(match: SearchMatch, nextFreeAt: Instant | null): SearchResult {

@@ -11,6 +11,10 @@ import {
 /** The predicate of the partial indexes on `bookings`. A query must repeat it to use them. */
 export const OPEN_BOOKING_CONDITION = "status IN ('requested', 'suggested', 'accepted')";
 
+/** The predicate of the partial index on requests, suggestions and lessons with an open move. */
+export const PENDING_BOOKING_CONDITION =
+  "(status IN ('requested', 'suggested') OR move_start_at IS NOT NULL)";
+
 /** A booking with the columns that exist only for the exclusion constraint and the jobs. */
 export interface BookingRow extends BookingRecord {
   held: string;

@@ -3,7 +3,11 @@ import { Column, Entity, Exclusion, ForeignKey, Index, PrimaryGeneratedColumn } 
 import { InstantColumn } from '../database/columns.ts';
 import { PackageEntity } from '../packages/package.entity.ts';
 import { UserEntity } from '../users/user.entity.ts';
-import { OPEN_BOOKING_CONDITION, type BookingRow } from './booking-row.ts';
+import {
+  OPEN_BOOKING_CONDITION,
+  PENDING_BOOKING_CONDITION,
+  type BookingRow,
+} from './booking-row.ts';
 
 @Entity('bookings')
 @Exclusion(
@@ -17,6 +21,7 @@ import { OPEN_BOOKING_CONDITION, type BookingRow } from './booking-row.ts';
 @Index('bookings_instructor_open_idx', ['instructorId', 'startAt'], {
   where: OPEN_BOOKING_CONDITION,
 })
+@Index('bookings_pending_idx', ['instructorId'], { where: PENDING_BOOKING_CONDITION })
 @Index('bookings_learner_open_idx', ['learnerId'], { where: OPEN_BOOKING_CONDITION })
 @Index('bookings_accepted_pair_idx', ['instructorId', 'learnerId'], {
   where: 'accepted_at IS NOT NULL',

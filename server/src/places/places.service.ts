@@ -2,21 +2,27 @@ import { randomUUID } from 'node:crypto';
 import {
   assertCanAddPlace,
   chooseDefaultPlaceId,
-  Refusal,
+  createNotFoundRefusal,
   type Clock,
   type ParsedRouteInput,
   type Place,
 } from '@kerbside/core';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
-import { Database } from '../database/database.ts';
-import { locatePostcode } from '../postcodes/locate-postcode.ts';
+import { Database, defineStatement } from '../database/database.ts';
+import { loadGazetteer } from '../postcodes/bundled-data.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
 import type { Principal } from '../sessions/principal.ts';
 import { lockCurrentUser } from '../users/lock-user.ts';
 import { PlaceEntity } from './place.entity.ts';
 
-const OLDEST_FIRST = { createdAt: 'ASC', label: 'ASC', id: 'ASC' } as const;
+const listStatement = defineStatement<Place>(
+  'list_places',
+  `SELECT id, learner_id AS "learnerId", label, address, postcode, town_id AS "townId", town,
+     lat, lng, approximate, is_default AS "isDefault"
+   FROM places WHERE learner_id = $1
+   ORDER BY is_default DESC, created_at, id`,
+);
 
 @Injectable()
 export class PlacesService {
@@ -26,16 +32,13 @@ export class PlacesService {
   ) {}
 
   listPlaces(learnerId: string): Promise<Place[]> {
-    return this.database.manager.find(PlaceEntity, {
-      where: { learnerId },
-      order: { isDefault: 'DESC', ...OLDEST_FIRST },
-    });
+    return this.database.query(listStatement, [learnerId]);
   }
 
   createPlace(learner: Principal, body: ParsedRouteInput<'createPlace'>['body']): Promise<Place> {
     const place: PlaceEntity = {
       ...body,
-      ...locatePostcode(body),
+      ...loadGazetteer().locatePostcode(body),
       id: randomUUID(),
       learnerId: learner.id,
       isDefault: false,
@@ -58,10 +61,8 @@ export class PlacesService {
     return this.database.transaction(async (manager) => {
       await lockCurrentUser(manager, learner);
       const current = await getOwnPlace(manager, learner.id, id);
-      const { label, address, postcode, townId } = { ...current, ...body };
-      const hasMoved = postcode !== current.postcode || townId !== current.townId;
-      // The town chosen for the previous postcode must not position a new one.
-      const location = hasMoved ? locatePostcode({ postcode, townId: body.townId }) : {};
+      const { label, address } = { ...current, ...body };
+      const location = loadGazetteer().locateChange(current, body);
       await manager.update(PlaceEntity, id, { label, address, ...location });
       await assignDefaultPlace(manager, learner.id, { id, isDefault: body.isDefault });
       return getOwnPlace(manager, learner.id, id);
@@ -80,7 +81,7 @@ export class PlacesService {
 
 async function getOwnPlace(manager: EntityManager, learnerId: string, id: string): Promise<Place> {
   const place = await manager.findOneBy(PlaceEntity, { id, learnerId });
-  if (!place) throw new Refusal('not_found', 'We could not find that place');
+  if (!place) throw createNotFoundRefusal('place');
   return place;
 }
 
@@ -89,7 +90,10 @@ async function assignDefaultPlace(
   learnerId: string,
   change?: { id: string; isDefault?: boolean },
 ): Promise<void> {
-  const places = await manager.find(PlaceEntity, { where: { learnerId }, order: OLDEST_FIRST });
+  const places = await manager.find(PlaceEntity, {
+    where: { learnerId },
+    order: { createdAt: 'ASC' },
+  });
   const defaultId = chooseDefaultPlaceId(places, change);
   if (!defaultId) return;
   // Two statements, because PostgreSQL checks the unique index row by row.

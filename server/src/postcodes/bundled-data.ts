@@ -1,34 +1,25 @@
-import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import type { Town } from '@kerbside/core';
-import { parse } from 'csv-parse/sync';
-import { PostcodeTable } from './postcode-table.ts';
-import { TownIndex } from './town-index.ts';
+import { Gazetteer, POSTCODE_TABLE_FILE_NAME } from './gazetteer.ts';
+import type { PostcodeTable } from './postcode-table.ts';
+import type { TownIndex } from './town-index.ts';
 
-const DATA_DIRECTORY = new URL('../../data/', import.meta.url);
+const DATA_DIRECTORY = fileURLToPath(new URL('../../data/', import.meta.url));
 
-export const POSTCODE_TABLE_PATH = fileURLToPath(new URL('postcodes.csv.gz', DATA_DIRECTORY));
+export const POSTCODE_TABLE_PATH = join(DATA_DIRECTORY, POSTCODE_TABLE_FILE_NAME);
 
-let postcodeTable: PostcodeTable | undefined;
-let townIndex: TownIndex | undefined;
+let gazetteer: Gazetteer | undefined;
 
-/** Reads the bundled postcode table, once per process. */
+/** Reads the bundled data, once per process. */
+export function loadGazetteer(): Gazetteer {
+  gazetteer ??= new Gazetteer(DATA_DIRECTORY);
+  return gazetteer;
+}
+
 export function loadPostcodeTable(): PostcodeTable {
-  postcodeTable ??= new PostcodeTable(readFileSync(POSTCODE_TABLE_PATH));
-  return postcodeTable;
+  return loadGazetteer().postcodes;
 }
 
-/** Reads the bundled towns, once per process. */
 export function loadTownIndex(): TownIndex {
-  townIndex ??= new TownIndex(readTowns());
-  return townIndex;
-}
-
-function readTowns(): Town[] {
-  const csv = readFileSync(new URL('towns.csv', DATA_DIRECTORY));
-  return parse<Record<keyof Town, string>>(csv, { columns: true }).map((record) => ({
-    ...record,
-    lat: Number(record.lat),
-    lng: Number(record.lng),
-  }));
+  return loadGazetteer().towns;
 }

@@ -1,12 +1,5 @@
-import { Module, type OnModuleInit } from '@nestjs/common';
-import { loadPostcodeTable, loadTownIndex } from './bundled-data.ts';
+import { Module } from '@nestjs/common';
 import { PostcodesController } from './postcodes.controller.ts';
 
 @Module({ controllers: [PostcodesController] })
-export class PostcodesModule implements OnModuleInit {
-  /** A missing or damaged data file stops the start-up instead of failing a request. */
-  onModuleInit(): void {
-    loadPostcodeTable();
-    loadTownIndex();
-  }
-}
+export class PostcodesModule {}

@@ -1,7 +1,12 @@
 import { toSearchKey, type Coordinates, type Town } from '@kerbside/core';
 
+export interface TownRow extends Town {
+  /** ENG, SCT, WLS or NIR. */
+  country: string;
+}
+
 interface SearchableTown {
-  town: Town;
+  town: TownRow;
   nameKey: string;
   /** Name and region together, so that "Newport, Isle of Wight" finds one Newport. */
   fullKey: string;
@@ -14,10 +19,10 @@ function toTownKey(text: string): string {
 export class TownIndex {
   private readonly townsById: Map<string, Town>;
   private readonly townsByLatitude: Town[];
-  /** Shortest name first, which puts an exact match ahead of longer names that share its prefix. */
+  /** Shortest name first. */
   private readonly searchableTowns: SearchableTown[];
 
-  constructor(towns: readonly Town[]) {
+  constructor(towns: readonly TownRow[]) {
     this.townsById = new Map(towns.map((town) => [town.townId, town]));
     this.townsByLatitude = towns.toSorted((left, right) => left.lat - right.lat);
     this.searchableTowns = towns
@@ -41,7 +46,15 @@ export class TownIndex {
       nameMatches.length > 0
         ? nameMatches
         : this.searchableTowns.filter(({ fullKey }) => fullKey.startsWith(prefix));
-    return matches.slice(0, limit).map(({ town }) => town);
+    // Northern Ireland has no postcodes in the table, so most people who pick a town live there.
+    const getRank = ({ nameKey, town }: SearchableTown): number => {
+      if (nameKey === prefix) return town.country === 'NIR' ? 0 : 1;
+      return town.country === 'NIR' ? 2 : 3;
+    };
+    return matches
+      .sort((left, right) => getRank(left) - getRank(right))
+      .slice(0, limit)
+      .map(({ town }) => town);
   }
 
   /** Scans north and south from `lat` until latitude alone rules out any closer town. */

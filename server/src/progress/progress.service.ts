@@ -1,6 +1,6 @@
 import {
   buildProgressEntries,
-  Refusal,
+  createNotFoundRefusal,
   type Clock,
   type ParsedRouteInput,
   type Progress,
@@ -15,7 +15,6 @@ import { lockUserPair } from '../users/lock-user-pair.ts';
 import { ProgressEntryEntity } from './progress-entry.entity.ts';
 import { buildProgressColumns, toProgress, type ProgressRow } from './progress-query.ts';
 import { StudentEntity } from './student.entity.ts';
-import { UNKNOWN_STUDENT_MESSAGE } from './students.service.ts';
 
 const progressStatement = defineStatement<ProgressRow>(
   'get_progress',
@@ -43,15 +42,18 @@ export class ProgressService {
     const instructorId = instructor.id;
     return this.database.transaction(async (manager) => {
       if (!(await manager.existsBy(StudentEntity, { instructorId, learnerId }))) {
-        throw new Refusal('not_found', UNKNOWN_STUDENT_MESSAGE);
+        throw createNotFoundRefusal('student');
       }
       const { otherUser: learner } = await lockUserPair(manager, instructor, learnerId);
-      if (!learner) throw new Refusal('invalid_state', 'This learner has left Kerbside');
-
       const booking = body.bookingId
         ? await manager.findOneBy(BookingEntity, { id: body.bookingId })
         : null;
-      const entries = buildProgressEntries(body, { instructorId, learnerId, booking });
+      const entries = buildProgressEntries(body, {
+        instructorId,
+        learnerId,
+        isLearnerDeleted: learner === null,
+        booking,
+      });
       const createdAt = this.clock.now();
       await manager.insert(
         ProgressEntryEntity,

@@ -1,6 +1,6 @@
 import {
   DELETED_USER_NAMES,
-  LESSON_DURATIONS,
+  MAX_LESSON_MIN,
   toIsoOrNull,
   type Instant,
   type Student,
@@ -26,7 +26,7 @@ const STUDENTS_WITH_NEXT_LESSON = `
   LEFT JOIN (
     SELECT learner_id, min(start_at) AS next_lesson_at FROM bookings
     WHERE instructor_id = $1 AND status = 'accepted'
-      AND start_at > $2::timestamptz - interval '${Math.max(...LESSON_DURATIONS)} minutes'
+      AND start_at > $2::timestamptz - interval '${MAX_LESSON_MIN} minutes'
       AND start_at + make_interval(mins => duration_min) > $2
     GROUP BY learner_id) AS upcoming USING (learner_id)`;
 

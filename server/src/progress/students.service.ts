@@ -1,6 +1,6 @@
 import {
   includesSearchText,
-  Refusal,
+  createNotFoundRefusal,
   STUDENT_PAGE_SIZE,
   type Clock,
   type ParsedRouteInput,
@@ -13,8 +13,6 @@ import { Database } from '../database/database.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
 import { toProgress } from './progress-query.ts';
 import { getStudentStatement, listStudentsStatement, toStudent } from './student-query.ts';
-
-export const UNKNOWN_STUDENT_MESSAGE = 'We could not find that student';
 
 @Injectable()
 export class StudentsService {
@@ -39,7 +37,7 @@ export class StudentsService {
   async getStudent(instructorId: string, learnerId: string): Promise<StudentDetail> {
     const values = [instructorId, new Date(this.clock.now()), learnerId];
     const [row] = await this.database.query(getStudentStatement, values);
-    if (!row) throw new Refusal('not_found', UNKNOWN_STUDENT_MESSAGE);
+    if (!row) throw createNotFoundRefusal('student');
     return { ...toStudent(row), ...toProgress(row) };
   }
 }

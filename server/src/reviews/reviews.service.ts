@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   assertReviewable,
-  Refusal,
+  createNotFoundRefusal,
   REVIEW_PAGE_SIZE,
   toReviewView,
   type Clock,
@@ -53,7 +53,7 @@ export class ReviewsService {
         id: bookingId,
         learnerId: learner.id,
       });
-      if (!booking) throw new Refusal('not_found', 'We could not find that lesson');
+      if (!booking) throw createNotFoundRefusal('lesson');
       const { learnerId, instructorId, status } = booking;
       const { currentUser, otherUser } = await lockUserPair(manager, learner, instructorId);
       assertReviewable({
@@ -96,7 +96,7 @@ export class ReviewsService {
         where: { id: reviewId, isHidden: false },
         lock: { mode: 'for_key_share' },
       });
-      if (!review) throw new Refusal('not_found', 'We could not find that review');
+      if (!review) throw createNotFoundRefusal('review');
       const createdAt = this.clock.now();
       const report = { reviewId, reporterId: reporter.id, reason, isResolved: false, createdAt };
       await manager.upsert(ReviewReportEntity, report, ['reviewId', 'reporterId']);

@@ -25,62 +25,62 @@ const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
 /** Covers the error of treating the search area as flat. */
 const BOUNDING_BOX_MARGIN = 1.01;
 
-/** The chord between two points. At 80 km it is half a metre shorter than the surface distance. */
-const DISTANCE = '(position <-> $1::cube)';
-
-function buildSortKey(...expressions: string[]): string {
-  return `ARRAY[${[...expressions, DISTANCE].join(', ')}]::float8[]`;
+interface SortPlan {
+  /** The order of the index that the search walks. */
+  indexOrder: string;
+  /** A box around the search area that this index can test without reading rows. */
+  boxCondition: string;
+  /** Ascending expressions that refine `indexOrder`. The id breaks the remaining ties. */
+  sortKey: string;
 }
 
-function buildSelectSql(source: string, sortKey: string): string {
-  return `
-    SELECT ${SUMMARY_COLUMNS}, rules, approved_badge_expiry AS "badgeExpiry",
-      distance AS "distanceKm", to_json(${sortKey}) AS "sortKey"
-    FROM (${source}) AS nearby
-    WHERE distance <= greatest(radius_km, $2::float8) AND ${buildBookableCondition('$3')}
-      AND ($4::text IS NULL OR gearbox IN ($4, 'both'))
-      AND ($5::text IS NULL OR approved_type = $5)
-      AND rating_avg >= $6
-      AND (${sortKey}, user_id) > ($7::float8[], $8::uuid)`;
-}
-
-/** Walks a B-tree in sort order, testing the bounding box inside the index, until a page is full. */
-function defineSortedStatement(name: string, order: string, sortKey: string): Statement<Candidate> {
-  const source = `
-    SELECT *, ${DISTANCE} AS distance FROM instructor_profiles
-    WHERE public_lat BETWEEN $10 AND $11 AND public_lng BETWEEN $12 AND $13`;
+/**
+ * Walks an index in sort order and stops once a page, and the rows tied with its last, are found.
+ * The planner cannot tell a city from an empty area and would rather sort the whole box; the
+ * innermost LIMIT, which it cannot evaluate and which limits nothing, makes it choose the walk.
+ * `distance` is the chord, which at 80 km is half a metre shorter than the surface distance.
+ */
+function defineSearchStatement(sort: SearchSort, plan: SortPlan): Statement<Candidate> {
+  const sortKey = `ARRAY[${plan.sortKey}]::float8[]`;
   return defineStatement(
-    name,
-    `${buildSelectSql(source, sortKey)} ORDER BY ${order}, distance, id LIMIT $9`,
+    `search_by_${sort}`,
+    `WITH nearby AS (
+       SELECT *, position <-> $1::cube AS distance FROM instructor_profiles
+       WHERE verify_status = 'verified' AND ${plan.boxCondition}
+       ORDER BY ${plan.indexOrder} LIMIT (SELECT NULL::bigint)
+     ), matching AS (
+       SELECT *, ${sortKey} AS sort_key FROM nearby
+       WHERE distance <= greatest(radius_km, $2::float8) AND ${buildBookableCondition('$3')}
+         AND ($4::text IS NULL OR gearbox IN ($4, 'both'))
+         AND ($5::text IS NULL OR approved_type = $5)
+         AND rating_avg >= $6
+         AND (${sortKey}, user_id) > ($7::float8[], $8::uuid)
+       ORDER BY ${plan.indexOrder} FETCH FIRST $9 ROWS WITH TIES
+     )
+     SELECT ${SUMMARY_COLUMNS}, rules, approved_badge_expiry AS "badgeExpiry",
+       distance AS "distanceKm", to_json(sort_key) AS "sortKey"
+     FROM matching ORDER BY sort_key, user_id LIMIT $9`,
   );
 }
 
-// The planner cannot tell a city from an empty area, and would sort the whole box. A limit that it
-// cannot evaluate makes it prefer the index's nearest-first scan, which stops once a page is full.
-const NEAREST_FIRST_SOURCE = `
-  SELECT *, ${DISTANCE} AS distance FROM instructor_profiles
-  WHERE verify_status = 'verified' AND position <@ cube_enlarge($1, $10, 3)
-  ORDER BY distance LIMIT (SELECT NULL::bigint)`;
+const LAT_LNG_BOX = 'public_lat BETWEEN $10 AND $11 AND public_lng BETWEEN $12 AND $13';
 
 const STATEMENTS: Record<SearchSort, Statement<Candidate>> = {
-  // Bases are rounded, so distances tie. The index cannot order by id, hence WITH TIES.
-  distance: defineStatement(
-    'search_by_distance',
-    `SELECT * FROM (
-       ${buildSelectSql(NEAREST_FIRST_SOURCE, buildSortKey())}
-       ORDER BY distance FETCH FIRST $9 ROWS WITH TIES) AS nearest
-     ORDER BY "distanceKm", id LIMIT $9`,
-  ),
-  price: defineSortedStatement(
-    'search_by_price',
-    'price_per_hour_pence',
-    buildSortKey('price_per_hour_pence'),
-  ),
-  rating: defineSortedStatement(
-    'search_by_rating',
-    'rating_avg DESC, review_count DESC',
-    buildSortKey('-rating_avg', '-review_count'),
-  ),
+  distance: defineSearchStatement('distance', {
+    indexOrder: 'distance',
+    boxCondition: 'position <@ cube_enlarge($1, $10, 3)',
+    sortKey: 'distance',
+  }),
+  price: defineSearchStatement('price', {
+    indexOrder: 'price_per_hour_pence',
+    boxCondition: LAT_LNG_BOX,
+    sortKey: 'price_per_hour_pence, distance',
+  }),
+  rating: defineSearchStatement('rating', {
+    indexOrder: 'rating_avg DESC, review_count DESC',
+    boxCondition: LAT_LNG_BOX,
+    sortKey: '-rating_avg, -review_count, distance',
+  }),
 };
 
 function getBoundingBox(

@@ -11,10 +11,10 @@ import { defineStatement, type Database } from '../database/database.ts';
 import type { Candidate } from './candidate-query.ts';
 import {
   buildBusyTimeColumns,
-  toSchedule,
-  toScheduleBounds,
+  listInstructorLessons,
+  toBusyTimeBounds,
   type BusyTimeRow,
-} from './schedule-query.ts';
+} from './busy-times.ts';
 
 /** Most instructors are free within days, so later weeks are read only for those who are not. */
 const WINDOW_END_DAYS = [4, 14, BOOKING_HORIZON_DAYS];
@@ -39,20 +39,22 @@ export async function findNextFreeStarts(
     const latestStart = now + Math.min(windowEndDays, days) * DAY_MS;
     if (unresolvedById.size === 0 || earliestStart > latestStart) break;
     const range = { start: earliestStart, end: latestStart + NEXT_FREE_DURATION_MIN * MINUTE_MS };
-    const values = [[...unresolvedById.keys()], ...toScheduleBounds(range)];
+    const values = [[...unresolvedById.keys()], ...toBusyTimeBounds(range)];
 
-    for (const { id, blocks, instructorHolds } of await database.query(
-      busyTimesStatement,
-      values,
-    )) {
-      const candidate = unresolvedById.get(id);
+    for (const row of await database.query(busyTimesStatement, values)) {
+      const candidate = unresolvedById.get(row.id);
       if (!candidate) continue;
-      const { rules, badgeExpiry } = candidate;
-      const row = { rules, badgeExpiry, blocks, instructorHolds, learnerHolds: null };
-      const start = findNextFreeStart(toSchedule(row, now), { now, earliestStart, latestStart });
+      const schedule = {
+        rules: candidate.rules,
+        badgeExpiry: candidate.badgeExpiry,
+        blocks: row.blocks ?? [],
+        instructorLessons: listInstructorLessons(row, now),
+        learnerLessons: [],
+      };
+      const start = findNextFreeStart(schedule, { now, earliestStart, latestStart });
       if (start === null) continue;
-      startsById.set(id, start);
-      unresolvedById.delete(id);
+      startsById.set(row.id, start);
+      unresolvedById.delete(row.id);
     }
     earliestStart = latestStart + 1;
   }

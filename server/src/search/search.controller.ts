@@ -1,7 +1,8 @@
-import { routes, toIso, type PublicInstructor, type RouteResponse } from '@kerbside/core';
+import { routes, type PublicInstructor, type RouteResponse } from '@kerbside/core';
 import { Controller } from '@nestjs/common';
 import { Endpoint, Input, type EndpointInput } from '../http/endpoint.ts';
 import { CurrentUser, type Principal } from '../sessions/principal.ts';
+import { formatStarts } from './format-starts.ts';
 import { SearchService } from './search.service.ts';
 import { SlotsService } from './slots.service.ts';
 
@@ -32,6 +33,6 @@ export class SearchController {
     @Input() { params, query }: EndpointInput<typeof routes.listSlots>,
   ): Promise<RouteResponse<'listSlots'>> {
     const starts = await this.slots.listSlots(user.id, params.id, query);
-    return { starts: starts.map(toIso) };
+    return { starts: formatStarts(starts) };
   }
 }

@@ -1,9 +1,10 @@
 import {
   DAY_MS,
   INSTRUCTOR_UNAVAILABLE_MESSAGE,
-  LESSON_DURATIONS,
   listOfferedSlots,
+  MAX_LESSON_MIN,
   MINUTE_MS,
+  createNotFoundRefusal,
   Refusal,
   type BookingRecord,
   type Clock,
@@ -14,8 +15,6 @@ import { Injectable } from '@nestjs/common';
 import { Database, defineStatement } from '../database/database.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
 import { loadSchedule } from './schedule-query.ts';
-
-const MAX_LESSON_MS = Math.max(...LESSON_DURATIONS) * MINUTE_MS;
 
 type RescheduledBooking = Pick<BookingRecord, 'learnerId' | 'status' | 'startAt' | 'durationMin'>;
 
@@ -48,7 +47,7 @@ export class SlotsService {
       learnerId: booking?.learnerId ?? userId,
       excludedBookingId: forBookingId,
       now,
-      range: { start: now, end: now + days * DAY_MS + MAX_LESSON_MS },
+      range: { start: now, end: now + days * DAY_MS + MAX_LESSON_MIN * MINUTE_MS },
     });
     if (!schedule) throw new Refusal('not_found', INSTRUCTOR_UNAVAILABLE_MESSAGE);
     return listOfferedSlots(schedule, { now, durationMin, days, booking });
@@ -60,7 +59,7 @@ export class SlotsService {
     userId: string,
   ): Promise<RescheduledBooking> {
     const [booking] = await this.database.query(ownBookingStatement, [id, instructorId, userId]);
-    if (!booking) throw new Refusal('not_found', 'We could not find that lesson', 'forBookingId');
+    if (!booking) throw createNotFoundRefusal('lesson', 'forBookingId');
     return booking;
   }
 }

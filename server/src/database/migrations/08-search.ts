@@ -9,12 +9,14 @@ export class Search1799000000008 implements MigrationInterface {
       CREATE INDEX instructor_profiles_rating_idx
         ON instructor_profiles (rating_avg, review_count, public_lat, public_lng)
         WHERE verify_status = 'verified';
+      CREATE INDEX bookings_pending_idx ON bookings (instructor_id)
+        WHERE status IN ('requested', 'suggested') OR move_start_at IS NOT NULL;
     `);
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(
-      'DROP INDEX instructor_profiles_price_idx, instructor_profiles_rating_idx',
+      'DROP INDEX instructor_profiles_price_idx, instructor_profiles_rating_idx, bookings_pending_idx',
     );
   }
 }
