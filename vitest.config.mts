@@ -17,7 +17,12 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'server',
-          include: ['server/{src,test}/**/*.test.ts', 'dev/*.test.ts', 'dev/demo/*.test.ts'],
+          include: [
+            'server/{src,test}/**/*.test.ts',
+            'test/contract/*.test.ts',
+            'dev/*.test.ts',
+            'dev/demo/*.test.ts',
+          ],
           globalSetup: 'server/test/global-setup.ts',
           testTimeout: 60_000,
           hookTimeout: 60_000,
