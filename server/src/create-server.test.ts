@@ -11,7 +11,7 @@ function startServer(options: TestServerOptions = {}) {
 
 test('a server refuses to start on a database with pending migrations', async () => {
   const database = await createTestDatabase();
-  onTestFinished(async () => void (await database.drop()));
+  onTestFinished(database.drop);
 
   await expect(startTestServer({ databaseUrl: database.url })).rejects.toThrow(
     'Run "npm run migrate"',

@@ -40,6 +40,7 @@ export async function createServer({ logDestination, ...options }: ServerOptions
     {
       logger: createNestLogger(runtime.logger),
       abortOnError: false,
+      bodyParser: false,
     },
   );
   configureHttp(app);

@@ -44,6 +44,8 @@ export async function createTestDatabase(templateName = 'template0'): Promise<Te
   return {
     name,
     url: getDatabaseUrl(name),
-    drop: () => runAdminCommand(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
+    async drop() {
+      await runAdminCommand(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+    },
   };
 }

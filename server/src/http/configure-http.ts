@@ -1,8 +1,13 @@
 import { maxHeaderSize } from 'node:http';
-import { SERVER_TIME_HEADER } from '@kerbside/core';
+import { SERVER_TIME_HEADER, type ErrorBody } from '@kerbside/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { FastifyReply } from 'fastify';
 import type { Runtime } from '../runtime/runtime.module.ts';
 
+export const MALFORMED_REQUEST: ErrorBody = {
+  code: 'invalid_input',
+  message: 'The request body or URL is malformed',
+};
 export const MAX_BODY_KB = 64;
 // Long enough for a 10 MB upload on a slow mobile connection.
 const REQUEST_TIMEOUT_MS = 180_000;
@@ -17,8 +22,18 @@ export function createHttpAdapter({ settings, clock, logger }: Runtime): Fastify
     routerOptions: { maxParamLength: maxHeaderSize },
     multipart: true,
     skipMiddie: true,
+    // A URL that cannot be decoded reaches neither the hooks nor the exception filter.
+    frameworkErrors: (_error: Error, _request: unknown, reply: FastifyReply) =>
+      reply.status(400).header(SERVER_TIME_HEADER, clock.now()).send(MALFORMED_REQUEST),
   });
   const fastify = adapter.getInstance();
+  // Many clients send a JSON content type with no body, which Fastify's own parser refuses.
+  const parseJson = fastify.getDefaultJsonParser('error', 'error');
+  fastify.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
   fastify.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, clock.now());
     if (!reply.hasHeader('Cache-Control')) reply.header('Cache-Control', 'no-store');
@@ -41,11 +56,6 @@ export function createHttpAdapter({ settings, clock, logger }: Runtime): Fastify
 }
 
 export function configureHttp(app: NestFastifyApplication): void {
-  // Many clients send a JSON content type with no body, which Fastify's parser alone refuses.
-  const parseJson = app.getHttpAdapter().getInstance().getDefaultJsonParser('error', 'error');
-  app.useBodyParser('application/json', {}, (request, body, done) =>
-    body.length === 0 ? done(null) : parseJson(request, body.toString(), done),
-  );
   app.useSecurityHeaders({ crossOriginResourcePolicy: { policy: 'cross-origin' } });
   // Any origin may call the API: it takes bearer tokens only, which a browser never adds by itself.
   app.enableCors({

@@ -11,7 +11,7 @@ import type { Logger } from 'pino';
 import { isDatabaseUnavailable } from '../database/errors.ts';
 import { RateLimitRefusal } from '../rate-limits/rate-limit-refusal.ts';
 import { InjectLogger } from '../runtime/runtime.module.ts';
-import { MAX_BODY_KB } from './configure-http.ts';
+import { MALFORMED_REQUEST, MAX_BODY_KB } from './configure-http.ts';
 
 type ErrorResponse = ErrorBody & { status: number };
 
@@ -28,9 +28,7 @@ function describeHttpException(error: HttpException): ErrorResponse | undefined 
     case HttpStatus.SERVICE_UNAVAILABLE:
       return { status, code: 'unavailable', message: error.message };
     default:
-      return status < 500
-        ? { status, code: 'invalid_input', message: 'The request body or URL is malformed' }
-        : undefined;
+      return status < 500 ? { status, ...MALFORMED_REQUEST } : undefined;
   }
 }
 

@@ -52,6 +52,13 @@ test('a preflight allows the methods and headers of the app, and is cached', asy
   });
 });
 
+test('a URL that cannot be decoded gets a refusal with the server time', async () => {
+  const response = await fetch(`${server.url}/uploads/photos/%E0%A4%A`);
+
+  expect(await response.json()).toMatchObject({ code: 'invalid_input' });
+  expect(response.headers.get('x-server-time')).toBe(String(server.clock.now()));
+});
+
 test('an unknown path gets a 404 refusal', async () => {
   expect(await postRawBody('/missing', '{}')).toEqual({
     status: 404,

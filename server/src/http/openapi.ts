@@ -1,4 +1,17 @@
-import type { RouteDefinition } from '@kerbside/core';
+import {
+  blockSchema,
+  bookingSchema,
+  errorBodySchema,
+  instructorProfileSchema,
+  packageSchema,
+  placeSchema,
+  reviewSchema,
+  routes,
+  savedBlockSchema,
+  sessionSchema,
+  userSchema,
+  type RouteDefinition,
+} from '@kerbside/core';
 import type { INestApplication } from '@nestjs/common';
 import {
   ApiBearerAuth,
@@ -14,25 +27,48 @@ import {
 } from '@nestjs/swagger';
 import { z } from 'zod';
 
-const REFUSAL_SCHEMA: SchemaObject = {
-  type: 'object',
-  required: ['code', 'message'],
-  properties: {
-    code: { type: 'string' },
-    message: { type: 'string', description: 'The sentence to show to the user.' },
-    field: { type: 'string', description: 'The input that was refused.' },
-  },
+const TARGET = 'openapi-3.0';
+
+/** Models that several responses share. Any other response is named after its route. */
+const SHARED_MODELS = {
+  Block: blockSchema,
+  Booking: bookingSchema,
+  InstructorProfile: instructorProfileSchema,
+  Package: packageSchema,
+  Place: placeSchema,
+  Refusal: errorBodySchema,
+  Review: reviewSchema,
+  SavedBlock: savedBlockSchema,
+  Session: sessionSchema,
+  User: userSchema,
 };
 
-function toSchemaObject(schema: z.ZodType, io: 'input' | 'output'): SchemaObject {
-  return z.toJSONSchema(schema, { target: 'openapi-3.0', io }) as SchemaObject;
+const models = z.registry<{ id: string }>();
+for (const [id, schema] of Object.entries(SHARED_MODELS)) models.add(schema, { id });
+for (const [name, { response }] of Object.entries<RouteDefinition>(routes)) {
+  if (response && !models.has(response)) models.add(response, { id: `${name}Response` });
+}
+
+function getModelUri(id: string | undefined): string {
+  return `#/components/schemas/${id}`;
+}
+
+function toInputSchema(schema: z.ZodType): SchemaObject {
+  return z.toJSONSchema(schema, { target: TARGET, io: 'input' }) as SchemaObject;
+}
+
+function createModelSchemas(): Record<string, SchemaObject> {
+  const { schemas } = z.toJSONSchema(models, { target: TARGET, uri: getModelUri });
+  // OpenAPI 3.0 has no $id keyword.
+  for (const schema of Object.values(schemas)) delete schema.$id;
+  return schemas as Record<string, SchemaObject>;
 }
 
 function listParameters(
   schema: z.ZodType | undefined,
 ): { name: string; required: boolean; schema: SchemaObject }[] {
   if (!schema) return [];
-  const { properties = {}, required = [] } = toSchemaObject(schema, 'input');
+  const { properties = {}, required = [] } = toInputSchema(schema);
   return Object.entries(properties).map(([name, property]) => ({
     name,
     required: required.includes(name),
@@ -41,18 +77,20 @@ function listParameters(
 }
 
 export function describeRoute(route: RouteDefinition, status: number): MethodDecorator[] {
-  const response = route.response && { schema: toSchemaObject(route.response, 'output') };
+  const response = route.response && {
+    schema: { $ref: getModelUri(models.get(route.response)?.id) },
+  };
   return [
     ApiOperation({ summary: route.summary, description: `Access: ${route.access}.` }),
     ...(route.access === 'public' ? [] : [ApiBearerAuth()]),
     ...listParameters(route.params).map((parameter) => ApiParam(parameter)),
     ...listParameters(route.query).map((parameter) => ApiQuery(parameter)),
-    ...(route.body ? [ApiBody({ schema: toSchemaObject(route.body, 'input') })] : []),
+    ...(route.body ? [ApiBody({ schema: toInputSchema(route.body) })] : []),
     ApiResponse({ status, description: 'Success', ...response }),
     ApiResponse({
       status: 'default',
       description: 'Refusal',
-      schema: { $ref: '#/components/schemas/Refusal' },
+      schema: { $ref: getModelUri('Refusal') },
     }),
   ];
 }
@@ -63,6 +101,6 @@ export function createOpenApiDocument(app: INestApplication): OpenAPIObject {
     .setVersion('1')
     .addBearerAuth({ type: 'http', bearerFormat: 'opaque' })
     .build();
-  const components = { ...base.components, schemas: { Refusal: REFUSAL_SCHEMA } };
+  const components = { ...base.components, schemas: createModelSchemas() };
   return SwaggerModule.createDocument(app, { ...base, components });
 }

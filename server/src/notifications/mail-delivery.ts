@@ -16,7 +16,7 @@ export const sendMailJob: JobDefinition<{ deliveryId: string }> = {
   queue: 'mail',
 };
 
-const FOOTER = 'You can choose which emails you get in the Kerbside app, under Settings.';
+const FOOTER = 'You can turn lesson and reminder emails off in the Kerbside app, under Settings.';
 
 @Injectable()
 export class MailDelivery implements OnModuleInit {
