@@ -6,6 +6,10 @@ import { Grid } from '@/ui/Grid';
 import { Sheet } from '@/ui/Sheet';
 import { Tile } from '@/ui/Tile';
 
+function scrollToSelection(container: HTMLDivElement | null): void {
+  container?.querySelector('[aria-checked="true"]')?.scrollIntoView({ block: 'center' });
+}
+
 export function TimePicker({
   title,
   value,
@@ -18,11 +22,18 @@ export function TimePicker({
   );
   return (
     <Sheet title={title} onClose={onDismiss}>
-      <Grid role="radiogroup" aria-label="Time of day" columns={4}>
-        {times.map((time) => (
-          <Tile key={time} label={time} selected={time === value} onPress={() => onConfirm(time)} />
-        ))}
-      </Grid>
+      <div ref={scrollToSelection}>
+        <Grid role="radiogroup" aria-label="Time of day" columns={4}>
+          {times.map((time) => (
+            <Tile
+              key={time}
+              label={time}
+              selected={time === value}
+              onPress={() => onConfirm(time)}
+            />
+          ))}
+        </Grid>
+      </div>
     </Sheet>
   );
 }
