@@ -10,6 +10,8 @@ export const layout = {
   touchTarget: 44,
   fieldHeight: 50,
   buttonHeight: 52,
+  /** Limits text in pinned headers, so that a form keeps some room above the keyboard. */
+  headerMaxFontScale: 1.5,
   compactBreakpoint: 360,
   /** The window width from which the side rail replaces the tabs. */
   wideBreakpoint: 768,

@@ -14,7 +14,6 @@ const LABEL_TONES = {
   secondary: 'neutral',
   danger: 'onDanger',
   text: 'primary',
-  dangerText: 'danger',
 } satisfies Record<string, ForegroundTone>;
 
 export interface ButtonProps {
@@ -90,7 +89,6 @@ const useStyles = createStyles(({ colors, layout, opacity, radius, space }) => (
   secondary: { borderWidth: 1, borderColor: colors.borderStrong },
   danger: { backgroundColor: colors.danger },
   text: { paddingHorizontal: space.none },
-  dangerText: { paddingHorizontal: space.none },
   flex: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: opacity.disabled },
   hidden: { opacity: 0 },

@@ -5,6 +5,7 @@ import { createStyles } from '@/theme/create-styles';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useWindowClass } from './use-window-class';
 
 /** Seven cells of this width fit a 320-point phone; with larger text the strip scrolls. */
 const MIN_CELL_WIDTH = 41;
@@ -61,6 +62,7 @@ interface DayCellProps {
 function DayCell({ day, selected, onPress }: DayCellProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const { isCompact } = useWindowClass();
   const unselectedTone = day.disabled ? 'muted' : 'neutral';
   const tone = selected ? 'onPrimary' : unselectedTone;
 
@@ -84,7 +86,7 @@ function DayCell({ day, selected, onPress }: DayCellProps): ReactNode {
           variant="caption"
           tone={selected ? 'onPrimaryMuted' : 'muted'}
           align="center"
-          style={styles.caption}
+          style={isCompact && styles.compactCaption}
         >
           {day.caption}
         </Text>
@@ -108,5 +110,5 @@ const useStyles = createStyles(({ colors, radius }) => ({
   },
   disabled: { backgroundColor: colors.transparent },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-  caption: { letterSpacing: -0.5 },
+  compactCaption: { letterSpacing: -0.5 },
 }));

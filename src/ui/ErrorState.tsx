@@ -9,7 +9,6 @@ interface ErrorStateProps {
   message: string;
   icon?: IconName;
   onRetry?: () => void;
-  retrying?: boolean;
 }
 
 export function ErrorState({
@@ -17,7 +16,6 @@ export function ErrorState({
   message,
   icon = 'alert',
   onRetry,
-  retrying,
 }: ErrorStateProps): ReactNode {
   useAnnouncement(title);
   return (
@@ -31,7 +29,6 @@ export function ErrorState({
           label: 'Try again',
           icon: 'refresh',
           variant: 'secondary',
-          loading: retrying,
           onPress: onRetry,
         }
       }

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/tokens';
 
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
-import { Spinner } from './Spinner';
 import { Stack } from './Stack';
 
 type ListProps<Item> = Pick<
@@ -19,7 +18,6 @@ interface ListScreenProps<Item> extends ScreenFrameProps, ListProps<Item> {
   listFooter?: ReactNode;
   /** Shown while `data` is empty: the loading, failed or empty state. */
   empty?: ReactNode;
-  loadingMore?: boolean;
 }
 
 function ItemSeparator(): ReactNode {
@@ -36,7 +34,6 @@ export function ListScreen<Item>({
   listHeader,
   listFooter,
   empty,
-  loadingMore,
   ...frameProps
 }: ListScreenProps<Item>): ReactNode {
   return (
@@ -62,12 +59,7 @@ export function ListScreen<Item>({
             }
             ListEmptyComponent={<View>{empty}</View>}
             ListFooterComponent={
-              loadingMore || listFooter ? (
-                <View style={styles.footer}>
-                  {loadingMore && <Spinner label="Loading more" />}
-                  {listFooter}
-                </View>
-              ) : null
+              listFooter ? <View style={styles.footer}>{listFooter}</View> : null
             }
           />
         </Stack>

@@ -31,7 +31,12 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="meta" tone="muted" numberOfLines={2}>
+          <Text
+            variant="meta"
+            tone="muted"
+            maxFontSizeMultiplier={layout.headerMaxFontScale}
+            numberOfLines={2}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -18,9 +18,10 @@ export function Segments<Value extends ChoiceValue>({
   onChange,
   role = 'tablist',
 }: SegmentsProps<Value>): ReactNode {
-  const { isCompact } = useWindowClass();
+  // Three or more equal pills are too narrow for their labels in a compact window.
+  const fitsContent = useWindowClass().isCompact && options.length > 2;
   return (
-    <Row role={role} aria-label={label} wrap={isCompact} gap="none" style={styles.group}>
+    <Row role={role} aria-label={label} wrap={fitsContent} gap="none" style={styles.group}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -30,7 +31,7 @@ export function Segments<Value extends ChoiceValue>({
           disabled={option.disabled}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={isCompact ? styles.contentWidth : styles.equalWidth}
+          style={fitsContent ? styles.contentWidth : styles.equalWidth}
         />
       ))}
     </Row>

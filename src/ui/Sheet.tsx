@@ -67,7 +67,7 @@ export function Sheet({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="meta" tone="muted">
+            <Text variant="meta" tone="muted" maxFontSizeMultiplier={layout.headerMaxFontScale}>
               {subtitle}
             </Text>
           ) : null}

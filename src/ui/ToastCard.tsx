@@ -2,7 +2,6 @@ import { useEffect, type ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { createStyles } from '@/theme/create-styles';
-import { DarkThemeScope } from '@/theme/ThemeProvider';
 
 import { animateTo } from './animation';
 import { Icon } from './Icon';
@@ -33,13 +32,11 @@ export function ToastCard({ toast, onNotificationPress }: ToastCardProps): React
       role={toast.kind === 'failure' ? 'alert' : 'status'}
       style={[styles.card, isNotification ? styles.notification : styles.result, slideStyle]}
     >
-      <DarkThemeScope>
-        {isNotification ? (
-          <NotificationContent toast={toast} onNotificationPress={onNotificationPress} />
-        ) : (
-          <ResultContent toast={toast} />
-        )}
-      </DarkThemeScope>
+      {isNotification ? (
+        <NotificationContent toast={toast} onNotificationPress={onNotificationPress} />
+      ) : (
+        <ResultContent toast={toast} />
+      )}
     </Animated.View>
   );
 }

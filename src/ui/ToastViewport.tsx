@@ -2,6 +2,7 @@ import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DarkThemeScope } from '@/theme/ThemeProvider';
 import { layout, space } from '@/theme/tokens';
 
 import { createLayerStack, useIsActiveLayer } from './layer-stack';
@@ -27,13 +28,15 @@ export function ToastViewport({
       aria-label="Messages"
       style={[styles.viewport, { top: insets.top + space.sm }]}
     >
-      {toasts.map((toast) => (
-        <ToastCard
-          key={`${toast.kind}-${toast.id}`}
-          toast={toast}
-          onNotificationPress={onNotificationPress}
-        />
-      ))}
+      <DarkThemeScope>
+        {toasts.map((toast) => (
+          <ToastCard
+            key={`${toast.kind}-${toast.id}`}
+            toast={toast}
+            onNotificationPress={onNotificationPress}
+          />
+        ))}
+      </DarkThemeScope>
     </View>
   );
 }

@@ -50,7 +50,7 @@ export function OnboardingScreen(): ReactNode {
     <Screen
       narrow
       title="About you"
-      subtitle="One step, then you can see who teaches nearby."
+      subtitle="One step, then see who teaches nearby"
       gap="lg"
       footer={<SubmitButton label="Find instructors" submission={submission} />}
     >
