@@ -14,7 +14,7 @@ import { createStyles } from '@/theme/create-styles';
 import { motion, space } from '@/theme/tokens';
 
 import { animateTo } from './animation';
-import { createLayerStack, useIsActiveLayer } from './layer-stack';
+import { createLayerStack, useHasActiveLayer, useIsActiveLayer } from './layer-stack';
 import { ToastViewport } from './ToastViewport';
 import { useWindowClass } from './use-window-class';
 
@@ -42,6 +42,7 @@ export function SheetModal({
   const { isWide } = useWindowClass();
   const isActive = useIsActiveLayer(use(SiblingSheetsContext));
   const [nestedSheets] = useState(createLayerStack);
+  const hasNestedSheet = useHasActiveLayer(nestedSheets);
 
   const progress = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -62,6 +63,7 @@ export function SheetModal({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={hasNestedSheet}
       onRequestClose={onRequestClose}
     >
       <KeyboardAvoidingView

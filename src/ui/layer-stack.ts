@@ -44,3 +44,7 @@ export function useIsActiveLayer(stack: LayerStack): boolean {
   useEffect(() => stack.addLayer(id), [stack, id]);
   return useSyncExternalStore(stack.subscribe, () => stack.getActiveId() === id);
 }
+
+export function useHasActiveLayer(stack: LayerStack): boolean {
+  return useSyncExternalStore(stack.subscribe, () => stack.getActiveId() !== undefined);
+}
