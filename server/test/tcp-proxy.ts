@@ -5,10 +5,10 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 export async function startTcpProxy(targetUrl: string, defaultPort: number) {
   const target = new URL(targetUrl);
   const sockets = new Set<Socket>();
-  let isConnected = true;
+  let state: 'connected' | 'disconnected' | 'paused' = 'connected';
 
   const server = createServer((client) => {
-    if (!isConnected) return client.destroy();
+    if (state === 'disconnected') return client.destroy();
     const upstream = connect(Number(target.port || defaultPort), target.hostname);
     for (const [socket, peer] of [
       [client, upstream],
@@ -16,23 +16,32 @@ export async function startTcpProxy(targetUrl: string, defaultPort: number) {
     ] as const) {
       sockets.add(socket);
       socket.on('error', () => peer.destroy()).on('close', () => sockets.delete(socket));
-      socket.setNoDelay().pipe(peer);
+      socket.on('data', (chunk) => peer.write(chunk)).on('end', () => peer.end());
+      socket.setNoDelay();
+      if (state === 'paused') socket.pause();
     }
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const url = new URL(target);
   url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
 
+  /** Resets every connection and refuses new ones. */
   function disconnect(): void {
-    isConnected = false;
+    state = 'disconnected';
     for (const socket of sockets) socket.destroy();
   }
 
   return {
     url: url.href,
     disconnect,
+    /** Forwards nothing and reports no error, like a network that drops packets. */
+    pause(): void {
+      state = 'paused';
+      for (const socket of sockets) socket.pause();
+    },
     reconnect(): void {
-      isConnected = true;
+      state = 'connected';
+      for (const socket of sockets) socket.resume();
     },
     async close(): Promise<void> {
       disconnect();

@@ -2,12 +2,10 @@ import { Module, type DynamicModule, type OnModuleInit } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { DataSource, MigrationExecutor } from 'typeorm';
 import { SettingsError, type Settings } from '../runtime/settings.ts';
+import { CONNECTION_OPTIONS } from './connection-options.ts';
 import { createDataSourceOptions } from './data-source.ts';
 import { Database } from './database.ts';
 
-const STATEMENT_TIMEOUT_MS = 15_000;
-// Releases the row locks of a server that lost its network in the middle of a transaction.
-const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 // Prepared statements belong to a connection, so idle connections are worth keeping.
 const IDLE_CONNECTION_TIMEOUT_MS = 600_000;
 
@@ -21,11 +19,8 @@ export class DatabaseModule implements OnModuleInit {
       poolSize: settings.databasePoolSize,
       toRetry: () => false,
       extra: {
-        statement_timeout: STATEMENT_TIMEOUT_MS,
-        idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+        ...CONNECTION_OPTIONS,
         idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
-        keepAlive: true,
-        keepAliveInitialDelayMillis: 10_000,
         // JIT compilation takes far longer than any query that this server runs.
         options: '-c jit=off',
       },

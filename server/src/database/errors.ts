@@ -18,11 +18,12 @@ const NETWORK_ERROR_CODES = new Set([
   'EPIPE',
   'ETIMEDOUT',
 ]);
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)...$/;
+// SQLSTATE classes: connection exception, insufficient resources, operator intervention. Single
+// codes: a write to a read-only database, and the idle transaction timeout.
+const UNAVAILABLE_SQLSTATE = /^((08|53|57)...|25006|25P03)$/;
 // The pg driver raises these without a code.
 const CONNECTION_ERROR_MESSAGE =
-  /Connection terminated|timeout exceeded when trying to connect|is not queryable/;
+  /Connection terminated|timeout exceeded when trying to connect|is not queryable|Query read timeout/;
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (!(error instanceof Error)) return false;

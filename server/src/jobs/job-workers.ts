@@ -7,6 +7,7 @@ import {
 import { Logger as WorkerLogger, parseCronItems, run, type Runner } from 'graphile-worker';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { CONNECTION_OPTIONS } from '../database/connection-options.ts';
 import { CONNECT_TIMEOUT_MS } from '../database/data-source.ts';
 import { InjectLogger, InjectSettings } from '../runtime/runtime.module.ts';
 import type { Settings } from '../runtime/settings.ts';
@@ -40,7 +41,7 @@ export class JobWorkers implements OnApplicationBootstrap, BeforeApplicationShut
       application_name: 'kerbside-jobs',
       max: POOL_SIZE,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      keepAlive: true,
+      ...CONNECTION_OPTIONS,
     });
     const logError = (error: Error): void =>
       logger.warn({ err: error }, 'Job queue connection failed');
