@@ -41,3 +41,18 @@ test.for([
   );
   expect(rows).toEqual([{ isLocked }]);
 });
+
+test('a job that has failed for hours is retried within five minutes', async () => {
+  await server.query(
+    `SELECT graphile_worker.reschedule_jobs(ARRAY[id], run_at := now() + interval '6 hours', attempts := 10)
+     FROM graphile_worker.add_job('failing_job')`,
+  );
+
+  await server.runJob('limit_retry_delays');
+
+  const rows = await server.query(
+    `SELECT run_at < now() + interval '5 minutes' AS "isDueSoon"
+     FROM graphile_worker.jobs WHERE task_identifier = 'failing_job'`,
+  );
+  expect(rows).toEqual([{ isDueSoon: true }]);
+});

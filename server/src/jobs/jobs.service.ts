@@ -35,7 +35,7 @@ export function createTaskList(jobs: RegisteredJob[]): TaskList {
 
 const addJobStatement = defineStatement(
   'add_job',
-  'SELECT FROM graphile_worker.add_job($1, $2::json)',
+  'SELECT FROM graphile_worker.add_job($1, $2::json, run_at := now() + make_interval(secs => $3))',
 );
 
 @Injectable()
@@ -59,8 +59,10 @@ export class JobsService {
     manager: EntityManager,
     job: JobDefinition<Payload>,
     payload: Payload,
+    delaySeconds = 0,
   ): Promise<void> {
-    await this.database.query(addJobStatement, [job.name, JSON.stringify(payload ?? {})], manager);
+    const values = [job.name, JSON.stringify(payload ?? {}), delaySeconds];
+    await this.database.query(addJobStatement, values, manager);
   }
 
   listJobs(): RegisteredJob[] {

@@ -1,11 +1,11 @@
 import type { CalendarEntry, Instant } from '@kerbside/core';
-import { Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
+import { Column, Entity, ForeignKey, Generated, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { InstantColumn } from '../database/columns.ts';
 import { UserEntity } from '../users/user.entity.ts';
 
 /** An outbox row: one push or email that is not yet sent. Its job holds only the row's id. */
 @Entity('deliveries')
-@Index(['bookingId'], { where: 'is_reminder' })
+@Index(['bookingId'])
 export class DeliveryEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @Column('text') channel!: 'push' | 'mail';
@@ -20,4 +20,6 @@ export class DeliveryEntity {
   /** A reminder is dropped as soon as its booking changes. */
   @Column('boolean') isReminder!: boolean;
   @InstantColumn() createdAt!: Instant;
+  /** Orders the deliveries of one booking. */
+  @Column('bigint') @Generated('increment') sequence!: string;
 }

@@ -1,5 +1,6 @@
 import { buildRouteUrl, type MailBody } from '@kerbside/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { LessThan } from 'typeorm';
 import { renderBrandedEmail } from '../branding/branded-page.ts';
 import { Database } from '../database/database.ts';
 import { JobsService, type JobDefinition } from '../jobs/jobs.service.ts';
@@ -16,6 +17,7 @@ export const sendMailJob: JobDefinition<{ deliveryId: string }> = {
   queue: 'mail',
 };
 
+const REQUEUE_DELAY_S = 2;
 const FOOTER = 'You can turn lesson and reminder emails off in the Kerbside app, under Settings.';
 
 @Injectable()
@@ -35,6 +37,9 @@ export class MailDelivery implements OnModuleInit {
     const { manager } = this.database;
     const delivery = await manager.findOneBy(DeliveryEntity, { id });
     if (!delivery) return;
+    if (await this.hasEarlierUnsentEmail(delivery)) {
+      return this.jobs.enqueue(manager, sendMailJob, { deliveryId: id }, REQUEUE_DELAY_S);
+    }
     const { email } = await manager.findOneByOrFail(UserEntity, { id: delivery.userId });
     if (email) {
       const outcome = await this.mailer.sendMail(
@@ -45,6 +50,21 @@ export class MailDelivery implements OnModuleInit {
       if (outcome === 'failed') throw new Error(`Sending delivery ${id} failed`);
     }
     await completeDelivery(manager, id);
+  }
+
+  /** Parallel workers and retries would otherwise send a cancellation before its invitation. */
+  private async hasEarlierUnsentEmail({
+    userId,
+    bookingId,
+    sequence,
+  }: DeliveryEntity): Promise<boolean> {
+    if (!bookingId) return false;
+    return this.database.manager.existsBy(DeliveryEntity, {
+      channel: 'mail',
+      userId,
+      bookingId,
+      sequence: LessThan(sequence),
+    });
   }
 
   private renderBody(delivery: DeliveryEntity, recipientEmail: string): MailBody {

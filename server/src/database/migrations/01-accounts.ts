@@ -64,9 +64,10 @@ export class Accounts1799000000001 implements MigrationInterface {
         body text NOT NULL,
         calendar jsonb,
         is_reminder boolean NOT NULL,
-        created_at timestamptz NOT NULL
+        created_at timestamptz NOT NULL,
+        sequence bigserial
       );
-      CREATE INDEX ON deliveries (booking_id) WHERE is_reminder;
+      CREATE INDEX ON deliveries (booking_id);
     `);
   }
 
