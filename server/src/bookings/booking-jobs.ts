@@ -1,8 +1,9 @@
 import { getReminder, listBookingNotifications, type Clock } from '@kerbside/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import type { Logger } from 'pino';
 import { Database, defineStatement } from '../database/database.ts';
 import { JobsService, type JobDefinition } from '../jobs/jobs.service.ts';
-import { InjectClock } from '../runtime/runtime.module.ts';
+import { InjectClock, InjectLogger } from '../runtime/runtime.module.ts';
 import { BOOKING_COLUMNS, type JoinedBooking } from './booking-select.ts';
 import { BookingTransactionRunner } from './booking-transaction-runner.ts';
 import type { BookingTransaction } from './booking-transaction.ts';
@@ -30,6 +31,7 @@ export class BookingJobs implements OnModuleInit {
     private readonly jobs: JobsService,
     private readonly runner: BookingTransactionRunner,
     @InjectClock() private readonly clock: Clock,
+    @InjectLogger() private readonly logger: Logger,
   ) {}
 
   onModuleInit(): void {
@@ -41,19 +43,20 @@ export class BookingJobs implements OnModuleInit {
       new Date(this.clock.now()),
     ]);
     // A failure in one diary must not delay the others.
-    const errors: unknown[] = [];
+    let failureCount = 0;
     for (const { instructorId } of rows) {
       // The runner applies passed deadlines itself, as it does before every user action.
       await this.runner
         .runTransaction({ instructorIds: [instructorId] }, (transaction) =>
           queueDueReminders(transaction, instructorId),
         )
-        .catch((error) => errors.push(error));
+        .catch((error) => {
+          failureCount++;
+          this.logger.error({ err: error, instructorId }, 'Processing due bookings failed');
+        });
     }
-    if (errors.length > 0) {
-      throw new Error(`Processing failed for ${errors.length} of ${rows.length} instructors`, {
-        cause: errors[0],
-      });
+    if (failureCount > 0) {
+      throw new Error(`Processing failed for ${failureCount} of ${rows.length} instructors`);
     }
   }
 }

@@ -3,9 +3,10 @@ import {
   type BeforeApplicationShutdown,
   type OnApplicationBootstrap,
 } from '@nestjs/common';
+import type { Logger } from 'pino';
 import postgres from 'postgres';
 import { CONNECT_TIMEOUT_MS } from '../database/data-source.ts';
-import { InjectSettings } from '../runtime/runtime.module.ts';
+import { InjectLogger, InjectSettings } from '../runtime/runtime.module.ts';
 import type { Settings } from '../runtime/settings.ts';
 import { EVENT_CHANNEL, type ChannelMessage } from './event-channel.ts';
 import { SocketRegistry } from './socket-registry.ts';
@@ -16,11 +17,14 @@ const KEEP_ALIVE_S = 10;
 /** Relays committed NOTIFY messages to the sockets of this server. */
 @Injectable()
 export class EventListener implements OnApplicationBootstrap, BeforeApplicationShutdown {
+  /** False while the LISTEN connection is down, when this server's sockets get no events. */
+  isListening = false;
   private readonly client: postgres.Sql;
 
   constructor(
     private readonly registry: SocketRegistry,
     @InjectSettings() settings: Settings,
+    @InjectLogger() private readonly logger: Logger,
   ) {
     this.client = postgres(settings.databaseUrl, {
       max: 1,
@@ -35,13 +39,24 @@ export class EventListener implements OnApplicationBootstrap, BeforeApplicationS
     await this.client.listen(
       EVENT_CHANNEL,
       (payload) => this.relayMessage(JSON.parse(payload)),
-      // Runs after every reconnect. Messages sent while disconnected are lost.
-      () => this.registry.broadcast({ event: 'refetch' }),
+      () => this.handleConnect(),
+      (error) => this.handleDisconnect(error),
     );
   }
 
   async beforeApplicationShutdown(): Promise<void> {
     await this.client.end({ timeout: 0 });
+  }
+
+  private handleConnect(): void {
+    this.isListening = true;
+    // Messages sent while disconnected are lost.
+    this.registry.broadcast({ event: 'refetch' });
+  }
+
+  private handleDisconnect(error: Error): void {
+    if (this.isListening) this.logger.warn({ err: error }, 'LISTEN connection lost');
+    this.isListening = false;
   }
 
   private relayMessage(message: ChannelMessage): void {

@@ -7,6 +7,6 @@ import { SocketRegistry } from './socket-registry.ts';
 @Global()
 @Module({
   providers: [EventsService, EventsGateway, EventListener, SocketRegistry],
-  exports: [EventsService],
+  exports: [EventsService, EventListener],
 })
 export class EventsModule {}

@@ -1,34 +1,39 @@
 import { routes } from '@kerbside/core';
 import { Controller, ServiceUnavailableException } from '@nestjs/common';
 import { Database, defineStatement } from '../database/database.ts';
-import { Endpoint } from '../http/endpoint.ts';
+import { EventListener } from '../events/event-listener.ts';
+import { Endpoint, type EndpointOutput } from '../http/endpoint.ts';
 import { awaitWithTimeout } from '../runtime/timeout.ts';
 
 const CHECK_TIMEOUT_MS = 3_000;
 
-// Every job is due when it is created. `created_at` is written by PostgreSQL, hence now().
-const countStuckJobsStatement = defineStatement<{ count: number }>(
-  'count_stuck_jobs',
-  `SELECT count(*) FROM graphile_worker.jobs
+// Every job is due within seconds of its creation. PostgreSQL writes `created_at`, hence now().
+const checkDatabaseStatement = defineStatement<{ stuckJobCount: number; isWritable: boolean }>(
+  'check_database',
+  `SELECT count(*) AS "stuckJobCount", current_setting('transaction_read_only') = 'off' AS "isWritable"
+   FROM graphile_worker.jobs
    WHERE attempts < max_attempts AND least(created_at, run_at) < now() - interval '5 minutes'`,
 );
 
 @Controller()
 export class HealthController {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly listener: EventListener,
+  ) {}
 
-  /** Stuck jobs still answer 200, because phones and load balancers read a 503 as offline. */
+  /** A degraded server still answers 200, because phones and load balancers read a 503 as offline. */
   @Endpoint(routes.getHealth)
-  async getHealth(): Promise<{ status: 'ok' | 'degraded'; stuckJobCount: number }> {
-    try {
-      const [row] = await awaitWithTimeout(
-        this.database.query(countStuckJobsStatement, []),
-        CHECK_TIMEOUT_MS,
-      );
-      const stuckJobCount = row?.count ?? 0;
-      return { status: stuckJobCount === 0 ? 'ok' : 'degraded', stuckJobCount };
-    } catch (cause) {
+  async getHealth(): Promise<EndpointOutput<typeof routes.getHealth>> {
+    const check = this.database.query(checkDatabaseStatement, []);
+    const [row] = await awaitWithTimeout(check, CHECK_TIMEOUT_MS).catch((cause) => {
       throw new ServiceUnavailableException('The database is unreachable', { cause });
-    }
+    });
+    if (!row?.isWritable) throw new ServiceUnavailableException('The database is read-only');
+
+    const { stuckJobCount } = row;
+    const isRelayingEvents = this.listener.isListening;
+    const status = stuckJobCount === 0 && isRelayingEvents ? 'ok' : 'degraded';
+    return { status, stuckJobCount, isRelayingEvents };
   }
 }

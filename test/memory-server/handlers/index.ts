@@ -24,7 +24,7 @@ export const handlers: Handlers = {
   ...reviewHandlers,
   ...searchHandlers,
   ...uploadHandlers,
-  getHealth: () => ({ status: 'ok', stuckJobCount: 0 }),
+  getHealth: () => ({ status: 'ok', stuckJobCount: 0, isRelayingEvents: true }),
   openBooking: ({ params }) =>
     new Response(`<a href="kerbside://bookings/${params.id}">Open Kerbside</a>`, {
       headers: { 'content-type': 'text/html' },
