@@ -50,7 +50,7 @@ export function ClashSheet({ block, onClose }: ClashSheetProps): ReactNode {
 
   const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (body) => {
     await cancelClashes.mutateAsync({ params: { id: block.id }, body });
-    showSuccess(`${formatCount(body.bookingIds.length, 'booking')} cancelled`);
+    showSuccess('Cancelled. Each learner has been told.');
     onClose();
   });
 

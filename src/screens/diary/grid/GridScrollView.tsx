@@ -1,7 +1,6 @@
 import type { DiaryDay } from '@kerbside/core';
 import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { getMinuteOffset, GRID_TOP_PADDING, type GridMetrics } from './grid-metrics';
 import { OverflowMarkers } from './OverflowMarkers';
@@ -24,17 +23,19 @@ export function GridScrollView({
 }: GridScrollViewProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const isPositionedRef = useRef(false);
-  const isMotionReduced = useReducedMotion();
   const [scrollOffset, setScrollOffset] = useState(0);
 
-  function scrollToMinute(minute: number, animated: boolean): void {
-    scrollRef.current?.scrollTo({ y: getMinuteOffset(metrics, minute - LEAD_MINUTES), animated });
+  function scrollToMinute(minute: number): void {
+    scrollRef.current?.scrollTo({
+      y: getMinuteOffset(metrics, minute - LEAD_MINUTES),
+      animated: false,
+    });
   }
 
   function setInitialPosition(): void {
     if (isPositionedRef.current) return;
     isPositionedRef.current = true;
-    scrollToMinute(initialMinute, false);
+    scrollToMinute(initialMinute);
   }
 
   return (
@@ -56,7 +57,7 @@ export function GridScrollView({
           columnIndex={columnIndex}
           metrics={metrics}
           scrollOffset={scrollOffset}
-          onReveal={(item) => scrollToMinute(item.startMinute, !isMotionReduced)}
+          onReveal={(item) => scrollToMinute(item.startMinute)}
         />
       ))}
     </>

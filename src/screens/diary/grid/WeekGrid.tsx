@@ -8,7 +8,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
 
-import { layout as layoutTokens, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 import { Card } from '@/ui/Card';
 import { Stack } from '@/ui/Stack';
 
@@ -19,6 +19,7 @@ import {
   GRID_TOP_PADDING,
   HOUR_AXIS_WIDTH,
   listVisibleHours,
+  MIN_HOUR_HEIGHT,
   type GridMetrics,
 } from './grid-metrics';
 import { GridLegend } from './GridLegend';
@@ -39,7 +40,7 @@ function getGridMetrics(
     (viewport.height - GRID_TOP_PADDING) / listVisibleHours(visibleSpan).length;
   return {
     visibleSpan,
-    hourHeight: Math.max(layoutTokens.touchTarget, Math.floor(fittedHourHeight)),
+    hourHeight: Math.max(MIN_HOUR_HEIGHT, Math.floor(fittedHourHeight)),
     columnWidth: (viewport.width - HOUR_AXIS_WIDTH) / days.length,
     viewportHeight: viewport.height,
   };
@@ -68,7 +69,7 @@ export function WeekGrid({ layout, now, onItemPress, onGapPress }: WeekGridProps
   return (
     <Card padded={false} gap="none" style={styles.card}>
       <DayHeadings dates={layout.days.map(({ date }) => date)} today={toLondonDate(now)} />
-      <Stack flex onLayout={handleLayout}>
+      <Stack testID="week-grid" flex onLayout={handleLayout}>
         {metrics && (
           <GridScrollView
             days={layout.days}

@@ -1,11 +1,14 @@
 import type { DaySpan } from '@kerbside/core';
 
+import { layout } from '@/theme/tokens';
+
 export const HOUR_AXIS_WIDTH = 30;
 /** Leaves room for the first hour label, which is centred on its line. */
 export const GRID_TOP_PADDING = 8;
 
 /** The gap between an item and the edge of its cell. */
 const ITEM_MARGIN = 1;
+export const MIN_HOUR_HEIGHT = layout.touchTarget + ITEM_MARGIN;
 
 export interface GridMetrics {
   visibleSpan: DaySpan;
