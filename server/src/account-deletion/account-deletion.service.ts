@@ -1,9 +1,6 @@
 import {
-  getHoursLeft,
-  isAwaitingResponse,
-  isBookingLive,
-  isPackageOpen,
-  toPackageView,
+  buildDeletionPreview,
+  DELETION_CANCEL_REASON,
   type Clock,
   type DeletionPreview,
 } from '@kerbside/core';
@@ -18,8 +15,6 @@ import { SessionsService } from '../sessions/sessions.service.ts';
 import { lockCurrentUser } from '../users/lock-user.ts';
 import { eraseAccount } from './erase-account.ts';
 
-const CANCEL_REASON = 'They have deleted their Kerbside account';
-
 @Injectable()
 export class AccountDeletionService {
   constructor(
@@ -30,30 +25,18 @@ export class AccountDeletionService {
   ) {}
 
   async getPreview({ id, role }: Principal): Promise<DeletionPreview> {
-    const now = this.clock.now();
     const [openBookings, packages] = await Promise.all([
       this.database.query(listOpenBookingsStatements[role], [id]),
       this.database.query(listPackagesStatements[role], [id, null]),
     ]);
-    const liveBookings = openBookings.filter((booking) => isBookingLive(booking, now));
-    // Cancelling a live lesson restores its hours before its package is closed.
-    const unusedHoursByPackage = packages
-      .filter(isPackageOpen)
-      .map((source) => getHoursLeft(source) + toPackageView(source, now).hoursBooked)
-      .filter((hours) => hours > 0);
-    return {
-      upcomingLessonCount: liveBookings.filter(({ status }) => status === 'accepted').length,
-      openRequestCount: liveBookings.filter(({ status }) => isAwaitingResponse(status)).length,
-      activePackageCount: unusedHoursByPackage.length,
-      unusedPackageHours: unusedHoursByPackage.reduce((total, hours) => total + hours, 0),
-    };
+    return buildDeletionPreview(openBookings, packages, this.clock.now());
   }
 
   /** The erasure precedes the cancellations, so that their notifications hold no name. */
   deleteAccount(principal: Principal): Promise<void> {
     const { id: userId, role } = principal;
     return this.termination.terminateBookings(
-      { userId, role, reason: CANCEL_REASON },
+      { userId, role, reason: DELETION_CANCEL_REASON },
       async (manager) => {
         const user = await lockCurrentUser(manager, principal);
         await this.sessions.revokeSessions(manager, { userId });

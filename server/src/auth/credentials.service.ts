@@ -1,4 +1,10 @@
-import { MINUTE_MS, Refusal, type Clock, type ParsedRouteInput, type User } from '@kerbside/core';
+import {
+  createCredentialRefusal,
+  PASSWORD_RESET_WINDOW_MS,
+  type Clock,
+  type ParsedRouteInput,
+  type User,
+} from '@kerbside/core';
 import { Injectable } from '@nestjs/common';
 import { MoreThan, Not } from 'typeorm';
 import { Database } from '../database/database.ts';
@@ -11,20 +17,16 @@ import { updateUser } from '../users/update-user.ts';
 import { toUserView } from '../users/user-view.ts';
 import { UsersService } from '../users/users.service.ts';
 import { rethrowEmailConflict } from './email-conflict.ts';
-import { createExpiredCodeRefusal, OneTimeCodesService } from './one-time-codes.service.ts';
+import { OneTimeCodesService } from './one-time-codes.service.ts';
 import { hashPassword, verifyPassword } from './passwords.ts';
-
-/** How long after verifying a code a session may replace a forgotten password. */
-const PASSWORD_RESET_WINDOW_MS = 30 * MINUTE_MS;
 
 async function assertCurrentPassword(
   passwordHash: string,
   currentPassword: string | undefined,
 ): Promise<void> {
-  if (!currentPassword)
-    throw new Refusal('invalid_input', 'Enter your current password', 'currentPassword');
+  if (!currentPassword) throw createCredentialRefusal('missingCurrentPassword');
   if (!(await verifyPassword(passwordHash, currentPassword))) {
-    throw new Refusal('wrong_credentials', 'That is not your current password', 'currentPassword');
+    throw createCredentialRefusal('wrongCurrentPassword');
   }
 }
 
@@ -65,11 +67,7 @@ export class CredentialsService {
     return this.database.transaction(async (manager) => {
       const user = await lockCurrentUser(manager, principal);
       if (user.emailConfirmedAt !== null) {
-        throw new Refusal(
-          'invalid_state',
-          'Your email is confirmed and cannot be changed',
-          'email',
-        );
+        throw createCredentialRefusal('emailConfirmed');
       }
       return toUserView(await updateUser(manager, user, { email }).catch(rethrowEmailConflict));
     });
@@ -81,7 +79,7 @@ export class CredentialsService {
     return this.database.transaction(async (manager) => {
       const user = await lockCurrentUser(manager, principal);
       // The code proves only the address that it was sent to.
-      if (user.email !== email) throw createExpiredCodeRefusal();
+      if (user.email !== email) throw createCredentialRefusal('expiredCode');
       await this.codes.consumeCode(manager, codeId);
       const now = this.clock.now();
       await manager.update(SessionEntity, principal.sessionId, { codeVerifiedAt: now });

@@ -1,9 +1,9 @@
-import { Refusal } from '@kerbside/core';
+import { createCredentialRefusal } from '@kerbside/core';
 import { getViolatedConstraint } from '../database/errors.ts';
 import { USER_EMAIL_INDEX } from '../users/user.entity.ts';
 
 /** Rethrows `error`, as a `Refusal` if it reports a duplicate email. */
 export function rethrowEmailConflict(error: unknown): never {
   if (getViolatedConstraint(error) !== USER_EMAIL_INDEX) throw error;
-  throw new Refusal('email_taken', 'Email already registered', 'email');
+  throw createCredentialRefusal('emailTaken');
 }

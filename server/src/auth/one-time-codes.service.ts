@@ -1,8 +1,10 @@
 import { randomInt } from 'node:crypto';
 import {
+  createCredentialRefusal,
   HOUR_MS,
+  isCodeUsable,
   LIMITS,
-  MINUTE_MS,
+  MAX_CODE_ATTEMPTS,
   Refusal,
   SECOND_MS,
   type Clock,
@@ -19,16 +21,10 @@ import { InjectClock } from '../runtime/runtime.module.ts';
 import { OneTimeCodeEntity } from './one-time-code.entity.ts';
 import { hashPassword, verifyPassword } from './passwords.ts';
 
-const MAX_ATTEMPTS = 5;
 const MAX_CODES_PER_HOUR = 5;
-const LIFETIME_MS = LIMITS.codeLifetimeMin * MINUTE_MS;
 const RESEND_INTERVAL_MS = LIMITS.codeResendSeconds * SECOND_MS;
 
 const purgeCodesJob: JobDefinition = { name: 'purge_one_time_codes', cron: '15 * * * *' };
-
-export function createExpiredCodeRefusal(): Refusal {
-  return new Refusal('wrong_code', 'That code has expired. Ask for a new one', 'code');
-}
 
 /** `recentCodes` are those of the last hour, newest first. */
 function assertCanIssue(recentCodes: OneTimeCodeEntity[], now: Instant): void {
@@ -85,20 +81,19 @@ export class OneTimeCodesService implements OnModuleInit {
   async checkCode(email: string, code: string): Promise<number> {
     const repository = this.database.manager.getRepository(OneTimeCodeEntity);
     const latest = await repository.findOne({ where: { email }, order: { id: 'DESC' } });
-    if (!latest || latest.isUsed || this.clock.now() >= latest.createdAt + LIFETIME_MS) {
-      throw createExpiredCodeRefusal();
+    if (!latest || !isCodeUsable(latest, this.clock.now())) {
+      throw createCredentialRefusal('expiredCode');
     }
     // The attempt is counted before the comparison, so parallel guesses cannot exceed the limit.
     const { id } = latest;
     const { affected } = await repository.increment(
-      { id, attemptCount: LessThan(MAX_ATTEMPTS) },
+      { id, attemptCount: LessThan(MAX_CODE_ATTEMPTS) },
       'attemptCount',
       1,
     );
-    if (!affected)
-      throw new Refusal('wrong_code', 'Too many wrong tries. Ask for a new code', 'code');
+    if (!affected) throw createCredentialRefusal('tooManyCodeAttempts');
     if (!(await verifyPassword(latest.codeHash, code))) {
-      throw new Refusal('wrong_code', 'That code is not right. Check our latest email', 'code');
+      throw createCredentialRefusal('wrongCode');
     }
     await repository.decrement({ id }, 'attemptCount', 1);
     return id;
@@ -110,7 +105,7 @@ export class OneTimeCodesService implements OnModuleInit {
       { id, isUsed: false },
       { isUsed: true },
     );
-    if (!affected) throw createExpiredCodeRefusal();
+    if (!affected) throw createCredentialRefusal('expiredCode');
   }
 
   private storeCode(email: string, codeHash: string): Promise<OneTimeCodeEntity> {

@@ -1,5 +1,6 @@
 import {
-  Refusal,
+  createCredentialRefusal,
+  isAccountTakeover,
   type Clock,
   type ParsedRouteInput,
   type Role,
@@ -20,10 +21,6 @@ import { UserEntity } from '../users/user.entity.ts';
 import { rethrowEmailConflict } from './email-conflict.ts';
 import { OneTimeCodesService } from './one-time-codes.service.ts';
 import { hashPassword, verifyPassword } from './passwords.ts';
-
-function createCredentialsRefusal(): Refusal {
-  return new Refusal('wrong_credentials', 'Wrong email or password', 'password');
-}
 
 @Injectable()
 export class SignInService {
@@ -51,13 +48,14 @@ export class SignInService {
     await this.rateLimiter.consume('passwordAttemptsPerEmail', email);
     const account = await this.database.manager.findOneBy(UserEntity, { email });
     const passwordHash = account?.passwordHash ?? null;
-    if (!(await verifyPassword(passwordHash, password))) throw createCredentialsRefusal();
+    if (!(await verifyPassword(passwordHash, password)))
+      throw createCredentialRefusal('wrongPassword');
     await this.rateLimiter.reset('passwordAttemptsPerEmail', email);
 
     return this.database.transaction(async (manager) => {
       // The password may have been changed or cleared while it was being verified.
       const user = await lockUser(manager, { email });
-      if (user?.passwordHash !== passwordHash) throw createCredentialsRefusal();
+      if (user?.passwordHash !== passwordHash) throw createCredentialRefusal('wrongPassword');
       const token = await this.sessions.createSession(manager, user.id, 'password');
       return { token, user: toUserView(user) };
     });
@@ -75,8 +73,7 @@ export class SignInService {
     return this.database.transaction(async (manager) => {
       const account = await this.lockOrCreateAccount(manager, email, role);
       await this.codes.consumeCode(manager, codeId);
-      // Anyone can sign up with an address, so its first proven owner takes the account over.
-      const isTakeover = account.emailConfirmedAt === null && caller?.id !== account.id;
+      const isTakeover = isAccountTakeover(toUserView(account), caller?.id);
       if (isTakeover) await this.sessions.revokeSessions(manager, { userId: account.id });
       const user = await updateUser(manager, account, {
         emailConfirmedAt: account.emailConfirmedAt ?? this.clock.now(),
@@ -97,12 +94,7 @@ export class SignInService {
   ): Promise<UserEntity> {
     const account = await lockUser(manager, { email });
     if (account) return account;
-    if (!role)
-      throw new Refusal(
-        'role_required',
-        'That email has no account yet. Choose Learner or Instructor',
-        'role',
-      );
+    if (!role) throw createCredentialRefusal('roleRequired');
     return this.createAccount(manager, { email, role, passwordHash: null });
   }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   cancelBlockClash,
+  createNotFoundRefusal,
   listBlockClashes,
   Refusal,
   skipBlockOccurrence,
@@ -142,6 +143,6 @@ async function getOwnBlock(
   id: string,
 ): Promise<BlockEntity> {
   const block = await manager.findOneBy(BlockEntity, { id, instructorId });
-  if (!block) throw new Refusal('not_found', 'We could not find that block');
+  if (!block) throw createNotFoundRefusal('block');
   return block;
 }

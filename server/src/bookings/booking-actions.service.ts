@@ -1,5 +1,6 @@
 import {
   applyBookingCommand,
+  createNotFoundRefusal,
   EMPTY_SCHEDULE,
   getLessonRange,
   type Booking,
@@ -9,7 +10,7 @@ import { Injectable } from '@nestjs/common';
 import { Database, defineStatement } from '../database/database.ts';
 import { loadSchedule } from '../search/schedule-query.ts';
 import type { Principal } from '../sessions/principal.ts';
-import { createBookingNotFoundRefusal, toJoinedBookingView } from './booking-select.ts';
+import { toJoinedBookingView } from './booking-select.ts';
 import { BookingTransactionRunner } from './booking-transaction-runner.ts';
 
 type ActionInput = Pick<BookingCommand, 'action' | 'startAt' | 'reason'>;
@@ -30,7 +31,7 @@ export class BookingActionsService {
   async applyAction(user: Principal, bookingId: string, input: ActionInput): Promise<Booking> {
     // A booking's parties never change, so they can be read before their locks are taken.
     const [parties] = await this.database.query(getPartiesStatement, [bookingId, user.id]);
-    if (!parties) throw createBookingNotFoundRefusal();
+    if (!parties) throw createNotFoundRefusal('lesson');
     const { instructorId, learnerId } = parties;
 
     const scope = { instructorIds: [instructorId], learnerId, actorId: user.id };

@@ -1,6 +1,8 @@
 import { hash, randomUUID } from 'node:crypto';
 import {
+  assertLearnerNamed,
   createBookingRequest,
+  createIdempotencyRefusal,
   getLessonRange,
   INSTRUCTOR_UNAVAILABLE_MESSAGE,
   Refusal,
@@ -54,10 +56,7 @@ export class BookingRequestsService {
 
     if (context?.previousRequest) {
       if (context.previousRequest.requestHash !== requestHash) {
-        throw new Refusal(
-          'idempotency_conflict',
-          'This request was already sent with other details',
-        );
+        throw createIdempotencyRefusal();
       }
       return transaction.getBooking(context.previousRequest.bookingId);
     }
@@ -70,9 +69,7 @@ export class BookingRequestsService {
     );
     if (!context?.profile || !schedule)
       throw new Refusal('not_found', INSTRUCTOR_UNAVAILABLE_MESSAGE, 'instructorId');
-    if (context.learner.name === null) {
-      throw new Refusal('invalid_state', 'Add your name before you request a lesson');
-    }
+    assertLearnerNamed(context.learner.name);
     if (context.requestCountInLastHour >= REQUESTS_PER_HOUR_LIMIT) {
       throw new Refusal(
         'rate_limited',

@@ -1,5 +1,4 @@
 import {
-  Refusal,
   toBookingView,
   type Booking,
   type BookingRecord,
@@ -92,8 +91,4 @@ export function buildReturningLearnerCondition(learnerId: string, instructorId: 
 
 export function toJoinedBookingView(booking: JoinedBooking, viewer: Role): Booking {
   return toBookingView(booking, booking, viewer);
-}
-
-export function createBookingNotFoundRefusal(): Refusal {
-  return new Refusal('not_found', 'We could not find that lesson');
 }

@@ -1,5 +1,6 @@
 import {
   applyDeadlines,
+  createSignedOutRefusal,
   Refusal,
   SLOT_UNAVAILABLE_MESSAGE,
   toIso,
@@ -10,7 +11,6 @@ import { Database, defineStatement } from '../database/database.ts';
 import { getViolatedConstraint } from '../database/errors.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
-import { createSignedOutRefusal } from '../sessions/principal.ts';
 import { BOOKING_COLUMNS, type JoinedBooking } from './booking-select.ts';
 import { BookingTransaction } from './booking-transaction.ts';
 

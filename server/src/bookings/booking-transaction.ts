@@ -1,4 +1,5 @@
 import {
+  createNotFoundRefusal,
   listBookingNotifications,
   type BookingAggregate,
   type BookingOutcome,
@@ -11,11 +12,7 @@ import type { EntityManager } from 'typeorm';
 import type { Database, Statement } from '../database/database.ts';
 import type { NotificationsService } from '../notifications/notifications.service.ts';
 import { toBookingRow } from './booking-row.ts';
-import {
-  createBookingNotFoundRefusal,
-  getBookingStatement,
-  type JoinedBooking,
-} from './booking-select.ts';
+import { getBookingStatement, type JoinedBooking } from './booking-select.ts';
 import {
   insertBookingStatement,
   listInsertValues,
@@ -46,7 +43,7 @@ export class BookingTransaction {
 
   async getBooking(bookingId: string): Promise<JoinedBooking> {
     const [booking] = await this.query(getBookingStatement, [bookingId]);
-    if (!booking) throw createBookingNotFoundRefusal();
+    if (!booking) throw createNotFoundRefusal('lesson');
     return booking;
   }
 

@@ -1,6 +1,7 @@
 import {
   createTextSchema,
   IDEMPOTENCY_KEY_HEADER,
+  parseInput,
   routes,
   type Booking,
   type RouteResponse,
@@ -8,7 +9,6 @@ import {
 import { Controller, Headers } from '@nestjs/common';
 import { z } from 'zod';
 import { Endpoint, Input, type EndpointInput } from '../http/endpoint.ts';
-import { parseInput } from '../http/parse-input.ts';
 import { CurrentUser, type Principal } from '../sessions/principal.ts';
 import { BookingRequestsService } from './booking-requests.service.ts';
 import { BookingsService } from './bookings.service.ts';

@@ -1,6 +1,9 @@
 import {
+  createNotFoundRefusal,
   CURRENT_BOOKINGS_LOOKBACK_MS,
   idSchema,
+  parseInput,
+  PAST_BOOKINGS_PAGE_SIZE,
   type Booking,
   type Clock,
   type RouteResponse,
@@ -8,19 +11,15 @@ import {
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { Database } from '../database/database.ts';
-import { parseInput } from '../http/parse-input.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
 import type { Principal } from '../sessions/principal.ts';
 import {
   BOOKING_COLUMNS,
-  createBookingNotFoundRefusal,
   defineRoleStatements,
   getBookingStatement,
   toJoinedBookingView,
   type JoinedBooking,
 } from './booking-select.ts';
-
-const PAST_PAGE_SIZE = 10;
 
 /** The cursor is the id of the last booking on the previous page. */
 const cursorSchema = z.object({ cursor: idSchema });
@@ -33,7 +32,7 @@ const firstPageStatements = defineRoleStatements<JoinedBooking>(
       SELECT * FROM bookings WHERE ${userColumn} = $1 AND start_at >= $2
       UNION ALL
       (SELECT * FROM bookings WHERE ${userColumn} = $1 AND start_at < $2
-       ORDER BY start_at DESC, id DESC LIMIT ${PAST_PAGE_SIZE + 1})
+       ORDER BY start_at DESC, id DESC LIMIT ${PAST_BOOKINGS_PAGE_SIZE + 1})
     ) AS booking ORDER BY start_at DESC, id DESC`,
 );
 
@@ -43,7 +42,7 @@ const nextPageStatements = defineRoleStatements<JoinedBooking>(
     SELECT ${BOOKING_COLUMNS} FROM bookings AS booking
     WHERE ${userColumn} = $1 AND (start_at, id) < (
       SELECT start_at, id FROM bookings WHERE id = $2 AND ${userColumn} = $1)
-    ORDER BY start_at DESC, id DESC LIMIT ${PAST_PAGE_SIZE + 1}`,
+    ORDER BY start_at DESC, id DESC LIMIT ${PAST_BOOKINGS_PAGE_SIZE + 1}`,
 );
 
 @Injectable()
@@ -55,7 +54,7 @@ export class BookingsService {
 
   async getBooking(user: Principal, bookingId: string): Promise<Booking> {
     const [booking] = await this.database.query(getBookingStatement, [bookingId]);
-    if (!booking || booking[`${user.role}Id`] !== user.id) throw createBookingNotFoundRefusal();
+    if (!booking || booking[`${user.role}Id`] !== user.id) throw createNotFoundRefusal('lesson');
     return toJoinedBookingView(booking, user.role);
   }
 
@@ -67,7 +66,7 @@ export class BookingsService {
       new Date(currentFrom),
     ]);
     const currentCount = rows.filter(({ startAt }) => startAt >= currentFrom).length;
-    return toBookingPage(rows, currentCount + PAST_PAGE_SIZE, user);
+    return toBookingPage(rows, currentCount + PAST_BOOKINGS_PAGE_SIZE, user);
   }
 
   async listNextPage(
@@ -76,7 +75,7 @@ export class BookingsService {
   ): Promise<RouteResponse<'listBookings'>> {
     const { cursor } = parseInput(cursorSchema, query);
     const rows = await this.database.query(nextPageStatements[user.role], [user.id, cursor]);
-    return toBookingPage(rows, PAST_PAGE_SIZE, user);
+    return toBookingPage(rows, PAST_BOOKINGS_PAGE_SIZE, user);
   }
 }
 

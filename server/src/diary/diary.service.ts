@@ -1,8 +1,9 @@
 import {
   buildDiaryWeek,
+  createSignedOutRefusal,
   getLondonDayRange,
   getWeekStart,
-  LESSON_DURATIONS,
+  MAX_LESSON_MIN,
   toLondonDate,
   type Clock,
   type DiarySource,
@@ -14,10 +15,9 @@ import { OPEN_BOOKING_CONDITION } from '../bookings/booking-row.ts';
 import { Database, defineStatement } from '../database/database.ts';
 import { toInstantSql } from '../database/sql.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
-import { createSignedOutRefusal } from '../sessions/principal.ts';
 
 /** A lesson that starts just before the week can end inside it. */
-const MAY_OVERLAP_WEEK = `start_at < $3 AND start_at > $2 - interval '${Math.max(...LESSON_DURATIONS)} minutes'`;
+const MAY_OVERLAP_WEEK = `start_at < $3 AND start_at > $2 - interval '${MAX_LESSON_MIN} minutes'`;
 
 /** Parameters: instructor id, start of the week, end of the week. */
 const diaryStatement = defineStatement<DiarySource>(

@@ -1,10 +1,6 @@
-import { Refusal } from '@kerbside/core';
+import { assertRoleAllowed, createSignedOutRefusal } from '@kerbside/core';
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
-import {
-  createSignedOutRefusal,
-  getBearerToken,
-  type AuthenticatedRequest,
-} from '../sessions/principal.ts';
+import { getBearerToken, type AuthenticatedRequest } from '../sessions/principal.ts';
 import { SessionsService } from '../sessions/sessions.service.ts';
 import { getRoute } from './endpoint.ts';
 
@@ -22,8 +18,7 @@ export class AccessGuard implements CanActivate {
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
     const principal = await this.sessions.findPrincipal(getBearerToken(request));
     if (!principal) throw createSignedOutRefusal();
-    if (access !== 'user' && access !== principal.role)
-      throw new Refusal('forbidden', `Only ${access}s can do that`);
+    assertRoleAllowed(access, principal.role);
     request.principal = principal;
     return true;
   }

@@ -1,4 +1,4 @@
-import type { RouteDefinition } from '@kerbside/core';
+import { parseInput, type RouteDefinition } from '@kerbside/core';
 import {
   applyDecorators,
   createParamDecorator,
@@ -14,7 +14,6 @@ import {
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { describeRoute } from './openapi.ts';
-import { parseInput } from './parse-input.ts';
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 

@@ -1,4 +1,5 @@
 import {
+  createSignedOutRefusal,
   toPublicCoordinates,
   type AvailabilityRule,
   type Clock,
@@ -9,9 +10,9 @@ import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Database } from '../database/database.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
-import { locatePostcode } from '../postcodes/locate-postcode.ts';
+import { loadGazetteer } from '../postcodes/bundled-data.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
-import { createSignedOutRefusal, type Principal } from '../sessions/principal.ts';
+import type { Principal } from '../sessions/principal.ts';
 import { UploadEntity } from '../uploads/upload.entity.ts';
 import { UploadsService } from '../uploads/uploads.service.ts';
 import { lockCurrentUser } from '../users/lock-user.ts';
@@ -24,12 +25,12 @@ type ProfileBody = ParsedRouteInput<'updateInstructorProfile'>['body'];
 type ProfileColumns = Partial<InstructorProfileEntity>;
 
 function locateBase(body: ProfileBody, current: ProfileRow): ProfileColumns {
-  const { basePostcode = current.basePostcode } = body;
-  const isSamePostcode = basePostcode === current.basePostcode;
-  const { townId = isSamePostcode ? current.townId : null } = body;
-  if (!basePostcode || (isSamePostcode && townId === current.townId)) return {};
-
-  const location = locatePostcode({ postcode: basePostcode, townId }, 'basePostcode');
+  const location = loadGazetteer().locateChange(
+    { postcode: current.basePostcode, townId: current.townId },
+    { postcode: body.basePostcode, townId: body.townId },
+    'basePostcode',
+  );
+  if (!location) return {};
   const publicCoordinates = toPublicCoordinates(location);
   return {
     basePostcode: location.postcode,

@@ -1,22 +1,16 @@
-import { isDeepStrictEqual } from 'node:util';
 import {
-  isBadgeValid,
+  getSubmissionState,
   type Instant,
   type InstructorProfile,
-  type VerifyStatus,
+  type SubmissionSource,
 } from '@kerbside/core';
 import { defineStatement } from '../database/database.ts';
 import { getPhotoUrl, getUploadUrl } from '../uploads/upload-url.ts';
-import type { BadgeSubmissionEntity } from '../verification/badge-submission.entity.ts';
 
-type ReviewedField =
-  'name' | 'type' | 'sponsorSchool' | 'badgeNumber' | 'badgeExpiry' | 'badgeUploadId';
 type DerivedField = 'photoUrl' | 'badgeImageUrl' | 'renewalStatus' | 'hasUnsubmittedChanges';
 
-export interface ProfileRow extends Omit<InstructorProfile, DerivedField> {
+export interface ProfileRow extends Omit<InstructorProfile, DerivedField>, SubmissionSource {
   photoUploadId: string | null;
-  badgeUploadId: string | null;
-  latestSubmission: Pick<BadgeSubmissionEntity, ReviewedField | 'status'> | null;
 }
 
 export const getProfileStatement = defineStatement<ProfileRow>(
@@ -39,37 +33,12 @@ export const getProfileStatement = defineStatement<ProfileRow>(
    WHERE user_id = $1`,
 );
 
-export function getReviewedFields(
-  source: Pick<ProfileRow, ReviewedField>,
-): Pick<ProfileRow, ReviewedField> {
-  const { name, type, badgeNumber, badgeExpiry, badgeUploadId } = source;
-  const sponsorSchool = type === 'PDI' ? source.sponsorSchool : null;
-  return { name, type, sponsorSchool, badgeNumber, badgeExpiry, badgeUploadId };
-}
-
-/** Returns the status with a passed badge expiry applied, even before the daily job has run. */
-export function getEffectiveVerifyStatus(row: ProfileRow, now: Instant): VerifyStatus {
-  if (row.verifyStatus !== 'verified' || isBadgeValid(row.approvedBadgeExpiry, now))
-    return row.verifyStatus;
-  return row.latestSubmission?.status === 'pending' ? 'pending_review' : 'expired';
-}
-
-function getRenewalStatus({ latestSubmission }: ProfileRow): InstructorProfile['renewalStatus'] {
-  if (latestSubmission?.status === 'pending') return 'pending_review';
-  return latestSubmission?.status === 'rejected' ? 'rejected' : null;
-}
-
 export function toProfileView(row: ProfileRow, now: Instant): InstructorProfile {
   const { photoUploadId, badgeUploadId, latestSubmission, ...fields } = row;
-  const verifyStatus = getEffectiveVerifyStatus(row, now);
   return {
     ...fields,
-    verifyStatus,
+    ...getSubmissionState(row, now),
     photoUrl: getPhotoUrl(photoUploadId),
     badgeImageUrl: badgeUploadId && getUploadUrl('badge', badgeUploadId),
-    renewalStatus: verifyStatus === 'verified' ? getRenewalStatus(row) : null,
-    hasUnsubmittedChanges:
-      latestSubmission !== null &&
-      !isDeepStrictEqual(getReviewedFields(row), getReviewedFields(latestSubmission)),
   };
 }

@@ -1,8 +1,8 @@
 import {
   closePackage,
+  createNotFoundRefusal,
   listBookedLessons,
   listPackageClosedNotifications,
-  Refusal,
   toPackageView,
   type Clock,
   type LessonPackage,
@@ -53,7 +53,7 @@ export class PackagesService {
     manager?: EntityManager,
   ): Promise<PackageSource> {
     const [source] = await this.database.query(getPackageStatement, [packageId, user.id], manager);
-    if (!source) throw new Refusal('not_found', 'We could not find that package');
+    if (!source) throw createNotFoundRefusal('package');
     return source;
   }
 }

@@ -1,4 +1,4 @@
-import { Refusal, type Role } from '@kerbside/core';
+import type { Role } from '@kerbside/core';
 import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 
@@ -10,10 +10,6 @@ export interface Principal {
 }
 
 export type AuthenticatedRequest = FastifyRequest & { principal?: Principal };
-
-export function createSignedOutRefusal(): Refusal {
-  return new Refusal('unauthenticated', 'Sign in to continue');
-}
 
 export function getBearerToken(request: FastifyRequest): string | undefined {
   return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];

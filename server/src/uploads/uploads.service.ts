@@ -1,4 +1,10 @@
-import { DAY_MS, Refusal, type Clock, type UploadKind } from '@kerbside/core';
+import {
+  createNotFoundRefusal,
+  DAY_MS,
+  Refusal,
+  type Clock,
+  type UploadKind,
+} from '@kerbside/core';
 import { Injectable, StreamableFile, type OnModuleInit } from '@nestjs/common';
 import type { EntityManager, FindOptionsWhere } from 'typeorm';
 import { Database, defineStatement } from '../database/database.ts';
@@ -57,7 +63,7 @@ export class UploadsService implements OnModuleInit {
 
   async readImage(where: FindOptionsWhere<UploadEntity>): Promise<StreamableFile> {
     const upload = await this.database.manager.findOneBy(UploadEntity, where);
-    if (!upload) throw new Refusal('not_found', 'We could not find that photo');
+    if (!upload) throw createNotFoundRefusal('photo');
     return new StreamableFile(upload.content, { type: 'image/jpeg' });
   }
 

@@ -1,5 +1,6 @@
+import { createSignedOutRefusal } from '@kerbside/core';
 import { IsNull, type EntityManager } from 'typeorm';
-import { createSignedOutRefusal, type Principal } from '../sessions/principal.ts';
+import type { Principal } from '../sessions/principal.ts';
 import { SessionEntity } from '../sessions/session.entity.ts';
 import { UserEntity } from './user.entity.ts';
 

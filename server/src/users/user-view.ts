@@ -1,5 +1,4 @@
-import { toIso, type User } from '@kerbside/core';
-import { createSignedOutRefusal } from '../sessions/principal.ts';
+import { createSignedOutRefusal, toIso, type User } from '@kerbside/core';
 import type { UserEntity } from './user.entity.ts';
 
 export type UserRow = Omit<UserEntity, 'deletedAt'>;

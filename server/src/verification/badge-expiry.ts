@@ -2,6 +2,7 @@ import {
   addDays,
   BADGE_WARNING_DAYS,
   countDaysBetween,
+  getSubmissionState,
   toLondonDate,
   type Clock,
 } from '@kerbside/core';
@@ -10,7 +11,6 @@ import { LessThanOrEqual, type EntityManager } from 'typeorm';
 import { Database } from '../database/database.ts';
 import { InstructorProfileEntity } from '../instructors/instructor-profile.entity.ts';
 import { InstructorProfilesService } from '../instructors/instructor-profiles.service.ts';
-import { getEffectiveVerifyStatus } from '../instructors/profile-view.ts';
 import { JobsService, type JobDefinition } from '../jobs/jobs.service.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
@@ -38,7 +38,7 @@ export class BadgeExpiry implements OnModuleInit {
   /** Requires the instructor's lock. Returns true if this call expired the badge. */
   async expireIfDue(manager: EntityManager, userId: string): Promise<boolean> {
     const row = await this.profiles.loadRow(userId, manager);
-    const verifyStatus = getEffectiveVerifyStatus(row, this.clock.now());
+    const { verifyStatus } = getSubmissionState(row, this.clock.now());
     if (verifyStatus === row.verifyStatus) return false;
     await manager.update(InstructorProfileEntity, userId, { verifyStatus });
     await this.notifications.notify(manager, [

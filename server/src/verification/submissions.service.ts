@@ -1,5 +1,6 @@
 import {
   buildRouteUrl,
+  getReviewedFields,
   listUnmetRequirements,
   Refusal,
   type Clock,
@@ -10,7 +11,7 @@ import type { EntityManager } from 'typeorm';
 import { Database } from '../database/database.ts';
 import { InstructorProfileEntity } from '../instructors/instructor-profile.entity.ts';
 import { InstructorProfilesService } from '../instructors/instructor-profiles.service.ts';
-import { getReviewedFields, toProfileView, type ProfileRow } from '../instructors/profile-view.ts';
+import { toProfileView, type ProfileRow } from '../instructors/profile-view.ts';
 import { InjectClock, InjectSettings } from '../runtime/runtime.module.ts';
 import type { Settings } from '../runtime/settings.ts';
 import type { Principal } from '../sessions/principal.ts';
