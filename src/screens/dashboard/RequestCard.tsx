@@ -37,9 +37,9 @@ export function RequestCard({
   return (
     <Card role="group" aria-label={`Request from ${name}, ${formatDateTime(proposal.startAt)}`}>
       <Touchable onPress={() => openBooking(request.id)} style={styles.content}>
-        <Row gap="md">
+        <Row gap="md" justify="space-between" wrap={isCompact}>
           {!isCompact && <Avatar name={name} />}
-          <Stack flex gap="xs">
+          <Stack flex={!isCompact} gap="xs" style={styles.nameColumn}>
             <Text variant="cardTitle">{name}</Text>
             <Countdown deadline={proposal.respondBy} />
           </Stack>
@@ -57,4 +57,4 @@ export function RequestCard({
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: space.md } });
+const styles = StyleSheet.create({ content: { gap: space.md }, nameColumn: { maxWidth: '100%' } });

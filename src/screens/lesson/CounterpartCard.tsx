@@ -10,6 +10,7 @@ import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useWindowClass } from '@/ui/use-window-class';
 
 import { CallButton } from './CallButton';
 import { CounterpartAvatar } from './CounterpartAvatar';
@@ -29,11 +30,12 @@ function getCounterpartHref({ booking, viewer }: LessonView): Href | null {
 export function CounterpartCard({ view }: { view: LessonView }): ReactNode {
   const { booking, viewer } = view;
   const { name, phone } = getCounterpart(booking, viewer);
+  const { isCompact } = useWindowClass();
   const href = getCounterpartHref(view);
   const roleLabel = viewer === 'learner' ? 'Instructor' : 'Learner';
   const identity = (
     <Row gap="md">
-      <CounterpartAvatar view={view} />
+      {!isCompact && <CounterpartAvatar view={view} />}
       <Stack flex>
         <Row gap="xs">
           <Text variant="cardTitle">{name}</Text>

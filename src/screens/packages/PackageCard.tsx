@@ -53,10 +53,10 @@ export function PackageCard(props: PackageCardProps): ReactNode {
       <Card gap="sm" onPress={() => setIsSheetOpen(true)}>
         <Stack>
           <Row gap="xs">
-            <Text variant="cardTitle" flex>
-              {formatPackageName(lessonPackage)}
-            </Text>
-            <Balance lessonPackage={lessonPackage} />
+            <Row flex wrap gap="xs" justify="space-between">
+              <Text variant="cardTitle">{formatPackageName(lessonPackage)}</Text>
+              <Balance lessonPackage={lessonPackage} />
+            </Row>
             <Icon name="chevron-forward" size={16} tone="muted" />
           </Row>
           <Text variant="meta" tone="muted">
