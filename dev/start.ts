@@ -3,13 +3,12 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
-import { lanNetwork } from 'lan-network';
 import { MailDev } from 'maildev';
 import { runCommand } from '../server/src/runtime/run-command.ts';
 import { prepareDatabase } from './database.ts';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/logins.ts';
 import { spawnExpo, type ExpoProject } from './expo.ts';
-import { assertPortsFree, LOOPBACK_HOST, PORTS } from './ports.ts';
+import { assertPortsFree, getLanAddress, LOOPBACK_HOST, PORTS } from './network.ts';
 
 function spawnApi(
   environment: Record<'DATABASE_URL' | 'PUBLIC_URL' | 'HOST', string>,
@@ -79,7 +78,7 @@ await runCommand(async () => {
     },
   });
   const project = values.phone ? 'phone' : 'browser';
-  const apiHost = values.phone ? (await lanNetwork()).address : LOOPBACK_HOST;
+  const apiHost = values.phone ? getLanAddress() : LOOPBACK_HOST;
   const apiUrl = `http://${apiHost}:${PORTS.API_PORT}`;
 
   await assertPortsFree();

@@ -7,7 +7,7 @@ import { loadTownIndex } from '../../server/src/postcodes/bundled-data.ts';
 import { generateToken } from '../../server/src/sessions/tokens.ts';
 import { UploadEntity } from '../../server/src/uploads/upload.entity.ts';
 import { BadgeSubmissionEntity } from '../../server/src/verification/badge-submission.entity.ts';
-import { LOOPBACK_HOST, PORTS } from '../ports.ts';
+import { LOOPBACK_HOST, PORTS } from '../network.ts';
 import type { DemoInstructor } from './people.ts';
 import { createId } from './random.ts';
 

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { networkInterfaces } from 'node:os';
 import { SettingsError } from '../server/src/runtime/settings.ts';
 
 export const LOOPBACK_HOST = '127.0.0.1';
@@ -31,4 +32,15 @@ export async function assertPortsFree(): Promise<void> {
       `Port ${port} is in use. Stop the program that uses it, or set ${variable} to a free port.`,
     );
   }
+}
+
+/** Returns the address at which a phone on the same network reaches this computer. */
+export function getLanAddress(): string {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find((info) => info?.family === 'IPv4' && !info.internal);
+  const address = process.env.API_HOST ?? lanInterface?.address;
+  if (!address)
+    throw new SettingsError('No network found. Join the same Wi-Fi as the phone, or set API_HOST.');
+  return address;
 }
