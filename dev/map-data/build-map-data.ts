@@ -19,7 +19,7 @@ const DENSITY_THRESHOLDS = [0.45, 2.6, 5.6];
 /** Sea is level 0, open land is level 1, and each density threshold adds a level. */
 const LEVEL_COUNT = 2 + DENSITY_THRESHOLDS.length;
 /** The coastline is coarse, so a pixel with this many postcodes is land wherever it lies. */
-const MIN_LAND_DENSITY = 0.1;
+const MIN_LAND_DENSITY = 1.2;
 const KERNEL_VARIANCE = 1.2;
 const KERNEL_RADIUS = 3;
 /** PO boxes share the position of a sorting office, which is not a town centre. */

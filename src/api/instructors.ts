@@ -10,10 +10,10 @@ import {
   keepPreviousData,
   skipToken,
   useQueryClient,
+  type QueryClient,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import { isQueryOf, type ListData } from './query-options';
 import { useApiList, useApiQuery } from './use-api-query';
@@ -31,21 +31,26 @@ export function useInstructor(id: string): UseQueryResult<PublicInstructor> {
   return useApiQuery('getInstructor', { params: { id } });
 }
 
-/** Returns the instructor's row from the most recently fetched search that has one. */
+/** Returns the rows of each cached search, the most recently fetched first. */
+function listCachedSearches(queryClient: QueryClient): SearchResult[][] {
+  return queryClient
+    .getQueryCache()
+    .findAll({ predicate: (query) => isQueryOf(['searchInstructors'], query) })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .map(({ queryKey }) => queryClient.getQueryData<ListData<'searchInstructors'>>(queryKey))
+    .map((data) => data?.pages.flatMap((page) => page.items) ?? []);
+}
+
+/** Returns the latest cached search that found anyone. It does not subscribe to the cache. */
+export function useLastSearchResults(): SearchResult[] {
+  return listCachedSearches(useQueryClient()).find((results) => results.length > 0) ?? [];
+}
+
+/** Returns the instructor's latest cached search row. It does not subscribe to the cache. */
 export function useCachedSearchResult(id: string): SearchResult | undefined {
-  const queryClient = useQueryClient();
-  return useMemo(
-    () =>
-      queryClient
-        .getQueryCache()
-        .findAll({ predicate: (query) => isQueryOf(['searchInstructors'], query) })
-        .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-        .map(({ queryKey }) => queryClient.getQueryData<ListData<'searchInstructors'>>(queryKey))
-        .flatMap((data) => data?.pages ?? [])
-        .flatMap((page) => page.items)
-        .find((result) => result.id === id),
-    [queryClient, id],
-  );
+  return listCachedSearches(useQueryClient())
+    .flat()
+    .find((result) => result.id === id);
 }
 
 interface SlotsRequest {

@@ -1,10 +1,11 @@
-import type { Point } from '@kerbside/core';
+import type { Coordinates } from '@kerbside/core';
 import type { ReactNode } from 'react';
 
 import { PICKUP_MARKER_SIZE, type PlacedPin } from '@/device/map/place-pins';
 import { mapColorsByScheme } from '@/theme/map-colors';
 import { useTheme } from '@/theme/ThemeProvider';
 
+import { getDistanceRing } from './distance-ring';
 import { placeLabels } from './labels';
 import { toViewportPoint, type Viewport } from './viewport';
 
@@ -12,16 +13,16 @@ interface AnnotationsProps {
   viewport: Viewport;
   /** The height at the bottom edge that stays free of labels. */
   bottomInset: number;
-  pickupPoint: Point;
+  pickup: Coordinates;
   /** Their boxes are relative to the viewport. */
   placedPins: readonly PlacedPin[];
 }
 
-/** Town and outcode names, and a line from each displaced pin to its true position. */
+/** Names, the distance ring, and a line from each displaced pin to its true position. */
 export function Annotations({
   viewport,
   bottomInset,
-  pickupPoint,
+  pickup,
   placedPins,
 }: AnnotationsProps): ReactNode {
   const { scheme, fonts } = useTheme();
@@ -29,8 +30,11 @@ export function Annotations({
   const textStyles = {
     city: { fontFamily: fonts.display, fill: colors.label },
     town: { fontFamily: fonts.semibold, fill: colors.label },
+    distance: { fontFamily: fonts.semibold, fill: colors.minorLabel },
     outcode: { fontFamily: fonts.regular, fill: colors.minorLabel },
   };
+  const pickupPoint = toViewportPoint(pickup, viewport);
+  const ring = getDistanceRing(pickup, viewport);
   const markerBoxes = [
     { ...pickupPoint, width: PICKUP_MARKER_SIZE },
     ...placedPins.map(({ box }) => box),
@@ -38,10 +42,20 @@ export function Annotations({
   const labels = placeLabels(
     { ...viewport, height: viewport.height - bottomInset },
     markerBoxes.map((box) => ({ ...box, height: PICKUP_MARKER_SIZE })),
+    ring.label,
   );
 
   return (
     <svg aria-hidden width="100%" height="100%" style={{ position: 'absolute' }}>
+      <circle
+        cx={pickupPoint.x}
+        cy={pickupPoint.y}
+        r={ring.radius}
+        fill="none"
+        stroke={colors.minorLabel}
+        strokeDasharray="3 5"
+        opacity={0.6}
+      />
       <g
         textAnchor="middle"
         stroke={colors.labelHalo}

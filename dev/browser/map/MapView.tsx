@@ -16,7 +16,6 @@ import { Touchable } from '@/ui/Touchable';
 import { useWindowClass } from '@/ui/use-window-class';
 
 import { Annotations } from './Annotations';
-import { DistanceRings } from './DistanceRings';
 import { Terrain } from './Terrain';
 import { createViewport, toViewportPoint } from './viewport';
 
@@ -91,11 +90,10 @@ function DrawnMap({
         }}
       >
         <Terrain viewport={viewport} />
-        <DistanceRings viewport={viewport} pickup={pickup} />
         <Annotations
           viewport={viewport}
           bottomInset={bottomInset + CREDIT_HEIGHT}
-          pickupPoint={pickupPoint}
+          pickup={pickup}
           placedPins={placedPins}
         />
       </div>

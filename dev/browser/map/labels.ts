@@ -13,8 +13,8 @@ const LABEL_OFFSETS = OFFSET_STEPS.flatMap((x) => OFFSET_STEPS.map((y) => ({ x, 
   (first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y),
 );
 /** A city is large enough to stay under a label that has moved further. */
-const MAX_OFFSETS = { city: 60, town: 30, outcode: 10 };
-const FONT_SIZES = { city: 18, town: 12, outcode: 12 };
+const MAX_OFFSETS = { city: 60, town: 30, outcode: 10, distance: 20 };
+const FONT_SIZES = { city: 18, town: 12, outcode: 12, distance: 12 };
 
 type LabelKind = keyof typeof FONT_SIZES;
 
@@ -23,20 +23,24 @@ export interface MapLabel extends Box {
   kind: LabelKind;
 }
 
+export function createLabel(text: string, kind: LabelKind, point: Point): MapLabel {
+  const height = FONT_SIZES[kind];
+  return { ...point, text, kind, height, width: text.length * height * CHARACTER_WIDTH_EM };
+}
+
 function listCandidates(viewport: Viewport): MapLabel[] {
-  const createLabel = ([name, lat, lng]: (string | number)[], kind: LabelKind): MapLabel => ({
-    ...toViewportPoint({ lat: Number(lat), lng: Number(lng) }, viewport),
-    text: String(name),
-    kind,
-    width: String(name).length * FONT_SIZES[kind] * CHARACTER_WIDTH_EM,
-    height: FONT_SIZES[kind],
-  });
+  const toLabel = ([name, lat, lng]: (string | number)[], kind: LabelKind): MapLabel =>
+    createLabel(
+      String(name),
+      kind,
+      toViewportPoint({ lat: Number(lat), lng: Number(lng) }, viewport),
+    );
   const outcodes = viewport.zoom >= MIN_OUTCODE_ZOOM ? mapData.outcodes : [];
   return [
     ...mapData.towns.map((row) =>
-      createLabel(row, Number(row[3]) >= CITY_POPULATION ? 'city' : 'town'),
+      toLabel(row, Number(row[3]) >= CITY_POPULATION ? 'city' : 'town'),
     ),
-    ...outcodes.map((row) => createLabel(row, 'outcode')),
+    ...outcodes.map((row) => toLabel(row, 'outcode')),
   ];
 }
 
@@ -46,10 +50,14 @@ function isInside({ x, y, width, height }: Box, viewport: Viewport): boolean {
 }
 
 /** Returns the labels that fit around `obstacles`. Larger towns take precedence. */
-export function placeLabels(viewport: Viewport, obstacles: readonly Box[]): MapLabel[] {
+export function placeLabels(
+  viewport: Viewport,
+  obstacles: readonly Box[],
+  ringLabel: MapLabel,
+): MapLabel[] {
   const occupied = [...obstacles];
   const labels: MapLabel[] = [];
-  for (const candidate of listCandidates(viewport)) {
+  for (const candidate of [ringLabel, ...listCandidates(viewport)]) {
     if (!isInside(candidate, viewport)) continue;
     const label = LABEL_OFFSETS.filter(
       ({ x, y }) => Math.hypot(x, y) <= MAX_OFFSETS[candidate.kind],

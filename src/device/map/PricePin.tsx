@@ -20,7 +20,8 @@ export function PricePin({ label, selected, size }: PricePinProps): ReactNode {
       <View style={[styles.pill, selected && styles.selected]}>
         <Text
           variant="detailStrong"
-          tone={selected ? 'onPrimary' : 'neutral'}
+          tone="onPrimary"
+          style={!selected && styles.unselectedLabel}
           allowFontScaling={false}
         >
           {label}
@@ -30,7 +31,7 @@ export function PricePin({ label, selected, size }: PricePinProps): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors, radius }) => ({
+const useStyles = createStyles(({ brand, colors, radius }) => ({
   target: { justifyContent: 'center', paddingHorizontal: 2 },
   pill: {
     alignItems: 'center',
@@ -38,8 +39,9 @@ const useStyles = createStyles(({ colors, radius }) => ({
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.borderStrong,
-    backgroundColor: colors.field,
+    backgroundColor: brand.white,
     boxShadow: `0 2px 4px ${colors.shadow}`,
   },
+  unselectedLabel: { color: brand.navy },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

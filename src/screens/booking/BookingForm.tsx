@@ -1,13 +1,16 @@
 import { createBookingBodySchema, getFirstName, LIMITS, MINUTE_MS } from '@kerbside/core';
 import { useRef, useState, type ReactNode } from 'react';
+import type { View } from 'react-native';
 
 import { useBookingRequest } from '@/api/booking-requests';
 import { useBookings } from '@/api/bookings';
 import { useServerNow } from '@/api/server-clock';
 import { QueryState } from '@/components/QueryState';
+import { DiscardGuard } from '@/navigation/DiscardGuard';
 import { GEARBOX_OPTIONS } from '@/screens/search/search-options';
 import { SlotPicker } from '@/screens/slots/SlotPicker';
 import { SlotPickerSkeleton } from '@/screens/slots/SlotPickerSkeleton';
+import { space } from '@/theme/tokens';
 import { Field } from '@/ui/Field';
 import type { ScrollHandle } from '@/ui/FormScrollView';
 import { Screen } from '@/ui/Screen';
@@ -44,17 +47,18 @@ export function BookingForm({ slots, onBack, ...sources }: BookingFormProps): Re
   const { data: bookings = [] } = useBookings();
   const now = useServerNow(MINUTE_MS);
   const scrollRef = useRef<ScrollHandle>(null);
+  const gearboxRef = useRef<View>(null);
   const [isChoosingPlace, setIsChoosingPlace] = useState(false);
-  const [gearboxOffset, setGearboxOffset] = useState(0);
   const [submitCount, setSubmitCount] = useState(0);
   useRequestFeedback(request, instructor.name);
 
   const { startAt, durationMin, place, gearbox, note } = draft;
+  const isSubmitted = request.isSending || request.booking !== null;
   const gearboxError = gearboxSchema.unwrap().safeParse(gearbox).error?.issues[0]?.message;
   const noteError = noteSchema.safeParse(note).error?.issues[0]?.message;
 
   function changeChoices(changes: Partial<BookingChoices>): void {
-    if (request.isSending) return;
+    if (isSubmitted) return;
     request.clearError();
     updateChoices(changes);
   }
@@ -64,7 +68,7 @@ export function BookingForm({ slots, onBack, ...sources }: BookingFormProps): Re
     if (request.unconfirmedBody) {
       request.send(request.unconfirmedBody);
     } else if (gearboxError) {
-      scrollRef.current?.scrollTo({ y: gearboxOffset });
+      gearboxRef.current?.measure((_x, y) => scrollRef.current?.scrollTo({ y: y - space.md }));
     } else if (noteError) {
       scrollRef.current?.scrollToEnd();
     } else if (!place) {
@@ -94,7 +98,7 @@ export function BookingForm({ slots, onBack, ...sources }: BookingFormProps): Re
           draft={draft}
           problem={findBookingProblem({ draft, slots, request, bookings, now })}
           starts={slots[durationMin].data ?? []}
-          isSending={request.isSending || request.booking !== null}
+          isSending={isSubmitted}
           onChange={changeChoices}
           onSubmit={submitRequest}
         />
@@ -113,7 +117,7 @@ export function BookingForm({ slots, onBack, ...sources }: BookingFormProps): Re
         onChange={(value) => changeChoices({ durationMin: value })}
       />
       {instructor.gearbox === 'both' && (
-        <Stack gap="xs" onLayout={(event) => setGearboxOffset(event.nativeEvent.layout.y)}>
+        <Stack gap="xs" ref={gearboxRef} collapsable={false}>
           <SectionHeader title="Gearbox" />
           <Field error={submitCount > 0 ? gearboxError : undefined} submitCount={submitCount}>
             <Segments
@@ -147,6 +151,7 @@ export function BookingForm({ slots, onBack, ...sources }: BookingFormProps): Re
         characterLimit={LIMITS.requestNoteLength}
         multiline
       />
+      <DiscardGuard isDirty={note.trim() !== '' && !isSubmitted} />
       {isChoosingPlace && (
         <PickupSheet
           places={places}

@@ -80,7 +80,7 @@ export function PaymentPicker({
             ? [
                 { value: 'ownPackage', label: 'My package' },
                 { value: 'single', label: isCompact ? 'Single' : 'Single lesson' },
-                { value: 'newPackage', label: 'New package' },
+                { value: 'newPackage', label: isCompact ? 'Buy more' : 'New package' },
               ]
             : [
                 { value: 'single', label: 'Single lesson' },

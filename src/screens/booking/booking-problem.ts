@@ -53,7 +53,7 @@ function findPackageProblem({ lessonPackage, durationMin }: BookingDraft): Booki
   return {
     code: 'package_hours',
     title: PACKAGE_HOURS_MESSAGE,
-    message: `You have ${hoursLeft} left, and this lesson needs ${formatHours(durationMin / 60)}.`,
+    message: `Your package has ${hoursLeft} left.`,
   };
 }
 

@@ -17,6 +17,7 @@ import { FORTNIGHT_DAY_COUNT } from '@/screens/slots/slot-calendar';
 import { SlotPicker } from '@/screens/slots/SlotPicker';
 import { SlotPickerSkeleton } from '@/screens/slots/SlotPickerSkeleton';
 import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
@@ -86,7 +87,16 @@ export function InstructorScreen(): ReactNode {
           onChange={(startAt) => openBooking({ startAt })}
         />
       )}
-      {missingQuery && <QueryFallback query={missingQuery} skeleton={<SlotPickerSkeleton />} />}
+      {missingQuery && isOffline && (
+        <Notice
+          tone="neutral"
+          icon="cloud-offline-outline"
+          message="The rest of this profile will load when you’re back online."
+        />
+      )}
+      {missingQuery && !isOffline && (
+        <QueryFallback query={missingQuery} skeleton={<SlotPickerSkeleton />} />
+      )}
       {profile.data && reviews.data && (
         <LatestReviews instructor={profile.data} reviews={reviews.data} />
       )}

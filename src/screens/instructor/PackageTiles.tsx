@@ -2,6 +2,7 @@ import {
   formatHours,
   formatShortPrice,
   getPackageSaving,
+  getPackageShare,
   PACKAGE_HOURS,
   type InstructorPrices,
   type PackageHours,
@@ -35,14 +36,16 @@ export function PackageTiles({
       {PACKAGE_HOURS.map((hours) => {
         const savingPence = getPackageSaving(pricePerHourPence, hours, packagePrices[hours]);
         const saving = savingPence > 0 ? `Save ${formatShortPrice(savingPence)}` : undefined;
+        const hourlyRate = `${formatShortPrice(getPackageShare({ hours, pricePence: packagePrices[hours] }, 60))}/h`;
+        // A narrow tile has no room for the pill's padding.
+        const badge = isCompact ? undefined : saving;
         return (
           <Tile
             key={hours}
             label={formatHours(hours)}
             figure={formatShortPrice(packagePrices[hours])}
-            // A narrow tile has no room for the pill's padding.
-            badge={isCompact ? undefined : saving}
-            detail={isCompact ? saving : undefined}
+            badge={badge}
+            detail={badge ? undefined : (saving ?? hourlyRate)}
             selected={isSelectable ? hours === value : undefined}
             onPress={() => onSelect(hours)}
           />

@@ -18,7 +18,7 @@ export function ResultsFooter({ search }: { search: Search }): ReactNode {
   return (
     <Stack gap="sm" align="center">
       <Text variant="meta" tone="muted" align="center">
-        That’s every match who covers your pickup or is within {formatMiles(radiusKm)}.
+        No more matches within {formatMiles(radiusKm)}.
       </Text>
       {widenAction && (
         <Button

@@ -1,12 +1,16 @@
 import { MINUTE_MS } from '@kerbside/core';
 import { useState, type ReactNode } from 'react';
 
+import { useLastSearchResults } from '@/api/instructors';
+import { useIsOffline } from '@/api/reachability';
 import { useServerNow } from '@/api/server-clock';
 import { loadNextPage } from '@/api/use-api-query';
 import { useDevice } from '@/device/device-context';
 import { IconButton } from '@/ui/IconButton';
 import { ListScreen } from '@/ui/ListScreen';
+import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
+import { useWindowClass } from '@/ui/use-window-class';
 
 import { BookAgainCard } from './BookAgainCard';
 import { InstructorCard } from './InstructorCard';
@@ -21,14 +25,18 @@ const TITLE = 'Find an instructor';
 
 export function SearchScreen(): ReactNode {
   const { MapView } = useDevice();
+  const { isWide } = useWindowClass();
+  const isOffline = useIsOffline();
   const search = useSearch();
   const now = useServerNow(MINUTE_MS);
   const [isMapShown, setIsMapShown] = useState(false);
   const { origin, results } = search;
   const instructors = results.data ?? [];
   const hasResults = instructors.length > 0;
+  const lastResults = useLastSearchResults();
+  const isFallbackShown = isOffline && !hasResults && lastResults.length > 0;
 
-  const viewToggle = MapView && (
+  const viewToggle = MapView && !isFallbackShown && (
     <IconButton
       showLabel
       icon={isMapShown ? 'list-outline' : 'map-outline'}
@@ -37,10 +45,10 @@ export function SearchScreen(): ReactNode {
     />
   );
 
-  if (MapView && isMapShown) {
+  if (MapView && isMapShown && !isFallbackShown) {
     return (
       <Screen title={TITLE} actions={viewToggle} scroll={!hasResults} gap="sm">
-        <SearchControls search={search} isCollapsed />
+        <SearchControls search={search} isCollapsed={!isWide} />
         {origin && hasResults ? (
           <ResultsMap MapView={MapView} search={search} pickup={origin} now={now} />
         ) : (
@@ -55,7 +63,7 @@ export function SearchScreen(): ReactNode {
       title={TITLE}
       actions={viewToggle}
       onRefresh={origin ? results.refetch : search.places.refetch}
-      data={instructors}
+      data={isFallbackShown ? lastResults : instructors}
       keyExtractor={(instructor) => instructor.id}
       renderItem={({ item }) => (
         <InstructorCard
@@ -70,6 +78,14 @@ export function SearchScreen(): ReactNode {
           <SearchControls search={search} />
           <BookAgainCard now={now} />
           {hasResults && <SortBar search={search} />}
+          {isFallbackShown && (
+            <Notice
+              tone="neutral"
+              icon="time-outline"
+              title="Showing your last results"
+              message="They may be for another place or other filters."
+            />
+          )}
         </>
       }
       listFooter={hasResults && <ResultsFooter search={search} />}
