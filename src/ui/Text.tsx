@@ -50,8 +50,8 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  flex: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  flex: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
   strikethrough: { textDecorationLine: 'line-through' },
 });
