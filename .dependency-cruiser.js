@@ -1,5 +1,5 @@
 const SHIPPED = '^(index\\.tsx|app/|src/|core/src/|server/src/)';
-const TEST_FILE = '\\.(test|spec)\\.tsx?$';
+const TEST_FILE = '\\.(test|spec)\\.tsx?$|^(core|server)/.*/test/';
 
 /** Forbids every non-test module that matches `fromPath` to import a module that matches `to`. */
 function forbidImports(name, fromPath, to) {
