@@ -37,6 +37,8 @@ export function createHttpAdapter({ settings, clock, logger }: Runtime): Fastify
   fastify.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, clock.now());
     if (!reply.hasHeader('Cache-Control')) reply.header('Cache-Control', 'no-store');
+    // A keep-alive connection would hold up the shutdown until its 72 second idle timeout.
+    if (!fastify.server.listening) reply.header('Connection', 'close');
     done();
   });
   fastify.addHook('onResponse', (request, reply, done) => {
