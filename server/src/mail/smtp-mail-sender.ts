@@ -1,8 +1,15 @@
 import type { MailSender } from '@kerbside/core';
 import { createTransport } from 'nodemailer';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import type { Settings } from '../runtime/settings.ts';
 
 const SMTP_TIMEOUT_MS = 10_000;
+const ENCODED_WORD_LENGTH = 52;
+
+/** Nodemailer sends ASCII as it is, so a mail client would decode an RFC 2047 word in a name. */
+function escapeEncodedWords(subject: string): string {
+  return subject.includes('=?') ? encodeWord(subject, 'Q', ENCODED_WORD_LENGTH) : subject;
+}
 
 export function createSmtpMailSender(settings: Pick<Settings, 'smtpUrl' | 'mailFrom'>): MailSender {
   const transport = createTransport({
@@ -17,7 +24,7 @@ export function createSmtpMailSender(settings: Pick<Settings, 'smtpUrl' | 'mailF
         from: settings.mailFrom,
         // An address object is never parsed as a list of recipients.
         to: { name: '', address: to },
-        subject,
+        subject: escapeEncodedWords(subject),
         text,
         html,
         icalEvent: calendar && { ...calendar, filename: 'lesson.ics' },
