@@ -1,34 +1,30 @@
 import { readFileSync } from 'node:fs';
-import type { AvailabilityRule, Gearbox } from '@kerbside/core';
+import { createRules, type Gearbox } from '@kerbside/core';
 import { parse } from 'csv-parse/sync';
-
-function createRules(weekdays: number[], start: string, end: string): AvailabilityRule[] {
-  return weekdays.map((weekday) => ({ weekday, start, end }));
-}
 
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
 export const WEEKLY_HOURS = {
   everyDay: [
-    ...createRules(MONDAY_TO_FRIDAY, '08:00', '21:00'),
-    ...createRules([6], '08:00', '16:00'),
-    ...createRules([0], '09:00', '13:00'),
+    ...createRules(MONDAY_TO_FRIDAY, { start: '08:00', end: '21:00' }),
+    ...createRules([6], { start: '08:00', end: '16:00' }),
+    ...createRules([0], { start: '09:00', end: '13:00' }),
   ],
   fullTime: [
-    ...createRules(MONDAY_TO_FRIDAY, '08:30', '18:30'),
-    ...createRules([6], '09:00', '14:00'),
+    ...createRules(MONDAY_TO_FRIDAY, { start: '08:30', end: '18:30' }),
+    ...createRules([6], { start: '09:00', end: '14:00' }),
   ],
-  schoolHours: createRules(MONDAY_TO_FRIDAY, '09:30', '14:30'),
+  schoolHours: createRules(MONDAY_TO_FRIDAY, { start: '09:30', end: '14:30' }),
   split: [
-    ...createRules([1, 2, 3, 4], '07:00', '11:00'),
-    ...createRules([1, 2, 3, 4], '15:30', '20:00'),
-    ...createRules([6], '08:00', '13:00'),
+    ...createRules([1, 2, 3, 4], { start: '07:00', end: '11:00' }),
+    ...createRules([1, 2, 3, 4], { start: '15:30', end: '20:00' }),
+    ...createRules([6], { start: '08:00', end: '13:00' }),
   ],
   evenings: [
-    ...createRules([1, 2, 3, 4], '17:00', '21:00'),
-    ...createRules([6, 0], '10:00', '16:00'),
+    ...createRules([1, 2, 3, 4], { start: '17:00', end: '21:00' }),
+    ...createRules([6, 0], { start: '10:00', end: '16:00' }),
   ],
-  weekends: createRules([5, 6, 0], '09:00', '18:00'),
+  weekends: createRules([5, 6, 0], { start: '09:00', end: '18:00' }),
 };
 
 export interface InstructorDetails {

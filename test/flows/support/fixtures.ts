@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its pattern. */
 import { addDays, getLondonInstant, parseTimeOfDay, toIso, toLondonDate } from '@kerbside/core';
 import {
   test as base,
@@ -8,16 +9,18 @@ import {
 } from '@playwright/test';
 import type { TestUser } from '../../../server/test/factories.ts';
 import { createTestDatabase } from '../../../server/test/postgres.ts';
-import { DEFAULT_NOW, startTestServer, type TestServer } from '../../../server/test/test-server.ts';
+import {
+  getStartInstant,
+  startTestServer,
+  type TestServer,
+} from '../../../server/test/test-server.ts';
 import { BrowserErrors } from './browser-errors.ts';
 
 export { expect };
 export { expectAccessible } from './accessibility.ts';
 
 /** Where each test's server clock starts: 09:00 in London, on FLOWS_START_DATE if that is set. */
-export const START_INSTANT = process.env.FLOWS_START_DATE
-  ? getLondonInstant(process.env.FLOWS_START_DATE, parseTimeOfDay('09:00'))
-  : DEFAULT_NOW;
+export const START_INSTANT = getStartInstant(process.env.FLOWS_START_DATE);
 
 /** Returns the ISO instant of the London `time` ('HH:mm'), `dayOffset` days after the start date. */
 export function getIsoTime(dayOffset: number, time: string): string {
