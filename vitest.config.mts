@@ -1,5 +1,12 @@
 import { defineConfig } from 'vitest/config';
 
+const databaseTestOptions = {
+  globalSetup: 'server/test/global-setup.ts',
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 20_000 } },
+};
+
 export default defineConfig({
   plugins: [
     {
@@ -23,10 +30,28 @@ export default defineConfig({
             'dev/*.test.ts',
             'dev/demo/*.test.ts',
           ],
-          globalSetup: 'server/test/global-setup.ts',
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
-          expect: { poll: { timeout: 20_000 } },
+          ...databaseTestOptions,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'reliability',
+          include: ['test/reliability/*.test.ts'],
+          ...databaseTestOptions,
+          // Importing the server takes longer than most of these files do, so they share it.
+          isolate: false,
+          // Each server process compiles the server before it listens.
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'crash',
+          include: ['test/reliability/crash/*.test.ts'],
+          ...databaseTestOptions,
         },
       },
     ],

@@ -1,7 +1,7 @@
-import type { Instant, MailSender } from '@kerbside/core';
+import { getLondonInstant, parseTimeOfDay, type Instant, type MailSender } from '@kerbside/core';
 import { Logger, runTaskListOnce } from 'graphile-worker';
 import pg from 'pg';
-import { createServer } from '../src/create-server.ts';
+import { createServer, type Server } from '../src/create-server.ts';
 import { createTaskList, JobsService } from '../src/jobs/jobs.service.ts';
 import type { Settings } from '../src/runtime/settings.ts';
 import { ApiClient } from './api-client.ts';
@@ -17,6 +17,33 @@ import { RecordingMailSender, RecordingPushSender, TestClock } from './test-doub
 /** Monday 7 January 2030, 09:00 in both London and UTC. */
 export const DEFAULT_NOW: Instant = Date.parse('2030-01-07T09:00:00Z');
 const PINO_ERROR_LEVEL = 50;
+
+/** Returns 09:00 in London on `date`, or `DEFAULT_NOW` without one. */
+export function getStartInstant(date: string | undefined): Instant {
+  return date ? getLondonInstant(date, parseTimeOfDay('09:00')) : DEFAULT_NOW;
+}
+
+export function createTestSettings(databaseUrl: string): Settings {
+  return {
+    databaseUrl,
+    databasePoolSize: 4,
+    smtpUrl: 'smtp://mail.invalid',
+    mailFrom: 'Kerbside <lessons@kerbside.example>',
+    publicUrl: 'https://kerbside.example',
+    host: '127.0.0.1',
+    port: 0,
+    runJobs: false,
+    logLevel: 'info',
+  };
+}
+
+/** Calls a job's handler directly. */
+export async function runJobHandler(server: Server, name: string, payload?: object): Promise<void> {
+  const jobs = server.app.get(JobsService).listJobs();
+  const job = jobs.find((candidate) => candidate.name === name);
+  if (!job) throw new Error(`No job is registered as "${name}"`);
+  await job.handle(payload);
+}
 
 export interface TestServerOptions {
   now?: Instant;
@@ -34,18 +61,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** Starts the real server on a free loopback port, against a migrated database. */
 export async function startTestServer(options: TestServerOptions & { databaseUrl: string }) {
   const { databaseUrl } = options;
-  const settings: Settings = {
-    databaseUrl,
-    databasePoolSize: 4,
-    smtpUrl: 'smtp://mail.invalid',
-    mailFrom: 'Kerbside <lessons@kerbside.example>',
-    publicUrl: 'https://kerbside.example',
-    host: '127.0.0.1',
-    port: 0,
-    runJobs: false,
-    logLevel: 'info',
-    ...options.settings,
-  };
+  const settings: Settings = { ...createTestSettings(databaseUrl), ...options.settings };
   const clock = new TestClock(options.now ?? DEFAULT_NOW);
   const mail = new RecordingMailSender();
   const push = new RecordingPushSender();
@@ -83,13 +99,7 @@ export async function startTestServer(options: TestServerOptions & { databaseUrl
     connectSocket: (token: string) => SocketClient.connect(url, token),
     query: async (sql: string, values?: unknown[]): Promise<any[]> =>
       (await pool.query(sql, values)).rows,
-
-    /** Calls a job's handler directly. */
-    async runJob(name: string, payload?: object): Promise<void> {
-      const job = jobs.listJobs().find((candidate) => candidate.name === name);
-      if (!job) throw new Error(`No job is registered as "${name}"`);
-      await job.handle(payload);
-    },
+    runJob: (name: string, payload?: object) => runJobHandler(server, name, payload),
 
     /** Runs every queued job once, including those that are waiting for a retry. */
     async drainJobs(): Promise<void> {

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { createTestDatabase, type TestDatabase } from './postgres.ts';
 import {
-  DEFAULT_NOW,
+  getStartInstant,
   startTestServer,
   type TestServer,
   type TestServerOptions,
@@ -9,14 +9,15 @@ import {
 
 /** Gives a test file its own server and database. The result is populated in `beforeAll`. */
 export function useTestServer(options: TestServerOptions = {}): TestServer {
+  const { now = getStartInstant(process.env.SERVER_START_DATE) } = options;
   const server: Partial<TestServer> = {};
   let database: TestDatabase | undefined;
 
   beforeAll(async () => {
     database = await createTestDatabase(inject('templateDatabase'));
-    Object.assign(server, await startTestServer({ ...options, databaseUrl: database.url }));
+    Object.assign(server, await startTestServer({ ...options, now, databaseUrl: database.url }));
   });
-  beforeEach(() => server.clock?.set(options.now ?? DEFAULT_NOW));
+  beforeEach(() => server.clock?.set(now));
   afterAll(async () => {
     try {
       await server.close?.();

@@ -27,7 +27,7 @@ test('sign-up returns a working token and an empty account', async () => {
     hasPassword: true,
     bookingEmailsEnabled: true,
     reminderEmailsEnabled: true,
-    createdAt: '2030-01-07T09:00:00.000Z',
+    createdAt: new Date(server.clock.now()).toISOString(),
   });
   expect(await server.api.withToken(token).call('getMe')).toEqual(user);
 });

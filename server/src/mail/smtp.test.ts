@@ -1,33 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import type { Notification } from '@kerbside/core';
-import { simpleParser, type ParsedMail } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, test } from 'vitest';
+import { startSmtpInbox } from '../../test/smtp-inbox.ts';
 import { useTestServer } from '../../test/use-test-server.ts';
 import { Database } from '../database/database.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { createSmtpMailSender } from './smtp-mail-sender.ts';
 
-const inbox: ParsedMail[] = [];
-const smtpServer = new SMTPServer({
-  disabledCommands: ['AUTH', 'STARTTLS'],
-  disableReverseLookup: true,
-  onRcptTo({ address }, _session, callback) {
-    callback(address.startsWith('unknown') ? new Error('No such mailbox') : undefined);
-  },
-  async onData(stream, _session, callback) {
-    inbox.push(await simpleParser(stream));
-    callback();
-  },
-});
-await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-afterAll(() => new Promise<void>((resolve) => smtpServer.close(resolve)));
+const inbox = await startSmtpInbox();
+afterAll(inbox.close);
 
 const server = useTestServer({
   mailSender: createSmtpMailSender({
-    smtpUrl: `smtp://127.0.0.1:${(smtpServer.server.address() as AddressInfo).port}`,
+    smtpUrl: inbox.url,
     mailFrom: 'Kerbside <lessons@kerbside.example>',
   }),
 });
@@ -44,13 +29,13 @@ async function deliverNotification(overrides: Partial<Notification>, email?: str
     },
   ]);
   await server.drainJobs();
-  return inbox.at(-1)!;
+  return inbox.messages.at(-1)!;
 }
 
 test('a code read from an SMTP delivery signs in', async () => {
   const email = 'sian@example.com';
   await server.api.call('requestCode', { body: { email } });
-  const message = inbox.at(-1)!;
+  const message = inbox.messages.at(-1)!;
 
   const { user } = await server.api.call('verifyCode', {
     body: { email, code: message.text!.match(/\d{6}/)![0], role: 'learner' },

@@ -38,7 +38,7 @@ test('the learner sees the ratings and the note of a lesson', async () => {
 
   expect((await getProgress()).entries).toMatchObject([
     { bookingId, skill: null, level: null, note: 'Check mirrors earlier' },
-    { bookingId, skill, level: 3, note: '', createdAt: '2030-01-07T09:00:00.000Z' },
+    { bookingId, skill, level: 3, note: '', createdAt: new Date(server.clock.now()).toISOString() },
   ]);
 });
 

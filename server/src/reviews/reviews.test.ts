@@ -45,7 +45,7 @@ describe('writing a review', () => {
         authorFirstName: 'Maya',
         stars: 4,
         text: "It's <b>great</b> 🚗",
-        createdAt: '2030-01-07T09:00:00.000Z',
+        createdAt: new Date(server.clock.now()).toISOString(),
       },
     ]);
   });

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { DEFAULT_NOW } from '../../test/test-server.ts';
 import { useTestServer } from '../../test/use-test-server.ts';
 
-const server = useTestServer();
+const server = useTestServer({ now: DEFAULT_NOW });
 
 test.for(['', 'Bearer', 'Bearer unknown', 'Basic dXNlcg=='])(
   'Authorization "%s" gets a 401',

@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
 import { createBookingScenario } from '../../test/booking-scenario.ts';
 import { uploadImage } from '../../test/images.ts';
+import { DEFAULT_NOW } from '../../test/test-server.ts';
 import { useTestServer } from '../../test/use-test-server.ts';
 import { createVerificationScenario } from '../../test/verification-scenario.ts';
 
-const server = useTestServer();
+const server = useTestServer({ now: DEFAULT_NOW });
 const {
   findQueueEntry,
   submitChanges,

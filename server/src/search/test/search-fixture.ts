@@ -1,6 +1,7 @@
 import type { RouteInput, SearchResult } from '@kerbside/core';
 import { beforeEach } from 'vitest';
 import { insertRow, type InstructorOptions } from '../../../test/factories.ts';
+import { DEFAULT_NOW } from '../../../test/test-server.ts';
 import { useTestServer } from '../../../test/use-test-server.ts';
 
 type SearchOptions = Partial<RouteInput<'searchInstructors'>['query']>;
@@ -11,7 +12,7 @@ const KM_PER_DEGREE = 111.195;
 
 /** A test server on which every test starts with no instructors. */
 export function useSearchFixture() {
-  const server = useTestServer();
+  const server = useTestServer({ now: DEFAULT_NOW });
   beforeEach(async () => {
     await server.query('DELETE FROM instructor_profiles');
   });
