@@ -31,7 +31,7 @@ export function SetupProgressCard({ profile, now }: SetupProgressCardProps): Rea
           Finish setting up
         </Text>
         <Text variant="detail" tone="muted">
-          Learners can find you once we’ve verified your badge.
+          Learners can find you once you’re verified.
         </Text>
       </Stack>
       <Stack gap="sm">

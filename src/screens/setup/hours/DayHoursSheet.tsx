@@ -71,7 +71,7 @@ export function DayHoursSheet({
   return (
     <Sheet
       title={day.name}
-      subtitle="Lessons start and finish within these hours."
+      subtitle="Lessons fit within these hours."
       isDirty={editedWindows !== null || copyWeekdays.length > 0}
       action={{
         label: copyWeekdays.length > 0 ? `Apply to ${formatCount(weekdays.length, 'day')}` : 'Done',

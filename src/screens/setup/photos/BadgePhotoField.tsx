@@ -16,7 +16,7 @@ import type { PhotoInput } from './use-photo-input';
 
 const PHOTO_TIPS = [
   'All four corners in the picture',
-  'Name, number and date easy to read',
+  'Every word easy to read',
   'Out of its holder, with no glare',
 ];
 
@@ -36,7 +36,7 @@ export function BadgePhotoField({ type, imageUrl, error, input }: BadgePhotoFiel
   );
   const source = input.pendingUri ?? uploadedSource;
   return (
-    <Field label="Badge photo" hint="Only our reviewers see this. Learners never do." error={error}>
+    <Field label="Badge photo" hint="Our reviewers see this. Learners never do." error={error}>
       <Card role="group" aria-label="Badge photo">
         <PictureFrame aria-hidden={!source}>
           {source ? (

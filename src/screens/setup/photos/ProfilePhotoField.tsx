@@ -40,7 +40,7 @@ export function ProfilePhotoField({
         <Stack flex>
           <Text variant="label">Photo (optional)</Text>
           <Text variant="meta" tone="muted">
-            Learners like to see who’s picking them up.
+            It helps learners recognise you.
           </Text>
         </Stack>
         {photoUrl !== null && !input.isUploading && (

@@ -58,7 +58,7 @@ export function PriceFields({ form, profile }: PriceFieldsProps): ReactNode {
         form={form}
         name="pricePerHourPence"
         label="Price for an hour"
-        hint={isCustom ? undefined : 'We suggest package prices from this. Change any you like.'}
+        hint={isCustom ? undefined : 'We suggest package prices from this.'}
         onChangeText={isCustom ? undefined : fillPackagePrices}
       />
       {PACKAGE_HOURS.map((hours) => (

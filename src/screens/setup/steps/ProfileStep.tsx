@@ -118,7 +118,7 @@ function ProfileForm({ profile }: { profile: InstructorProfile }): ReactNode {
         form={form}
         name="phone"
         label="Phone number (optional)"
-        hint="Shared with a learner only while they have a lesson booked."
+        hint="Only learners with a lesson booked see it."
         inputMode="tel"
         autoComplete="tel"
       />
