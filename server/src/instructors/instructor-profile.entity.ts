@@ -17,10 +17,10 @@ import { UserEntity } from '../users/user.entity.ts';
 @Index(['draftBadgeUploadId'])
 @Index(['approvedBadgeNumber'], { unique: true, where: "verify_status = 'verified'" })
 @Index('instructor_profiles_price_idx', ['pricePerHourPence', 'publicLat', 'publicLng'], {
-  where: "verify_status = 'verified'",
+  where: "verify_status = 'verified' AND price_per_hour_pence >= 0",
 })
 @Index('instructor_profiles_rating_idx', ['ratingAvg', 'reviewCount', 'publicLat', 'publicLng'], {
-  where: "verify_status = 'verified'",
+  where: "verify_status = 'verified' AND rating_avg >= 0",
 })
 export class InstructorProfileEntity {
   @PrimaryColumn('uuid') @ForeignKey(() => UserEntity) userId!: string;

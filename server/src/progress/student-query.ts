@@ -38,18 +38,18 @@ const STUDENT_COLUMNS = `
 
 /** Soonest next lesson first; then those with none booked, most recently taught first. */
 const SORT_KEY = `
-  CASE WHEN next_lesson_at IS NOT NULL THEN ARRAY[0, date_part('epoch', next_lesson_at)]
-  ELSE ARRAY[1, -coalesce(date_part('epoch', last_lesson_at), 0)] END`;
+  (next_lesson_at IS NULL)::integer,
+  coalesce(date_part('epoch', next_lesson_at), -date_part('epoch', last_lesson_at), 0)`;
 
 /** A null limit ($5) returns every student after the keyset ($3, $4). */
 export const listStudentsStatement = defineStatement<StudentRow & Keyset>(
   'list_students',
-  `SELECT ${STUDENT_COLUMNS}, to_json(sort_key) AS "sortKey"
+  `SELECT ${STUDENT_COLUMNS}, to_json(ARRAY[${SORT_KEY}]) AS "sortKey"
    FROM (
-     SELECT *, ${SORT_KEY} AS sort_key FROM ${STUDENTS_WITH_NEXT_LESSON}
-     WHERE (${SORT_KEY}, learner_id) > ($3::float8[], $4::uuid)
-     ORDER BY sort_key, learner_id LIMIT $5) AS student
-   ORDER BY sort_key, learner_id`,
+     SELECT * FROM ${STUDENTS_WITH_NEXT_LESSON}
+     WHERE $3::float8[] = '{}' OR (ARRAY[${SORT_KEY}], learner_id) > ($3, $4::uuid)
+     ORDER BY ${SORT_KEY}, learner_id LIMIT $5) AS student
+   ORDER BY ${SORT_KEY}, learner_id`,
 );
 
 export const getStudentStatement = defineStatement<StudentRow & ProgressRow>(

@@ -28,8 +28,8 @@ const BOUNDING_BOX_MARGIN = 1.01;
 interface SortPlan {
   /** The order of the index that the search walks. */
   indexOrder: string;
-  /** A box around the search area that this index can test without reading rows. */
-  boxCondition: string;
+  /** The index's own predicate, and a box around the search area that the index can test. */
+  indexCondition: string;
   /** Ascending expressions that refine `indexOrder`. The id breaks the remaining ties. */
   sortKey: string;
 }
@@ -46,7 +46,7 @@ function defineSearchStatement(sort: SearchSort, plan: SortPlan): Statement<Cand
     `search_by_${sort}`,
     `WITH nearby AS (
        SELECT *, position <-> $1::cube AS distance FROM instructor_profiles
-       WHERE verify_status = 'verified' AND ${plan.boxCondition}
+       WHERE verify_status = 'verified' AND ${plan.indexCondition}
        ORDER BY ${plan.indexOrder} LIMIT (SELECT NULL::bigint)
      ), matching AS (
        SELECT *, ${sortKey} AS sort_key FROM nearby
@@ -63,22 +63,25 @@ function defineSearchStatement(sort: SearchSort, plan: SortPlan): Statement<Cand
   );
 }
 
-const LAT_LNG_BOX = 'public_lat BETWEEN $10 AND $11 AND public_lng BETWEEN $12 AND $13';
+/** The subqueries hide the values from the planner, which would otherwise replan every search. */
+const LAT_LNG_BOX = `
+  public_lat BETWEEN (SELECT $10::float8) AND (SELECT $11::float8)
+  AND public_lng BETWEEN (SELECT $12::float8) AND (SELECT $13::float8)`;
 
 const STATEMENTS: Record<SearchSort, Statement<Candidate>> = {
   distance: defineSearchStatement('distance', {
     indexOrder: 'distance',
-    boxCondition: 'position <@ cube_enlarge($1, $10, 3)',
+    indexCondition: 'position <@ cube_enlarge($1, $10, 3)',
     sortKey: 'distance',
   }),
   price: defineSearchStatement('price', {
     indexOrder: 'price_per_hour_pence',
-    boxCondition: LAT_LNG_BOX,
+    indexCondition: `price_per_hour_pence >= 0 AND ${LAT_LNG_BOX}`,
     sortKey: 'price_per_hour_pence, distance',
   }),
   rating: defineSearchStatement('rating', {
     indexOrder: 'rating_avg DESC, review_count DESC',
-    boxCondition: LAT_LNG_BOX,
+    indexCondition: `rating_avg >= 0 AND ${LAT_LNG_BOX}`,
     sortKey: '-rating_avg, -review_count, distance',
   }),
 };

@@ -17,7 +17,7 @@ import {
 } from './busy-times.ts';
 
 /** Most instructors are free within days, so later weeks are read only for those who are not. */
-const WINDOW_END_DAYS = [4, 14, BOOKING_HORIZON_DAYS];
+const WINDOW_END_DAYS = [2, 7, BOOKING_HORIZON_DAYS];
 
 const busyTimesStatement = defineStatement<BusyTimeRow & { id: string }>(
   'list_busy_times',
