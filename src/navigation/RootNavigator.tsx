@@ -13,7 +13,7 @@ export function RootNavigator(): ReactNode {
   const pathname = usePathname();
   const title = getWindowTitle(useSegments());
 
-  useEffect(() => redirects.setCurrentPath(pathname), [redirects, pathname]);
+  useEffect(() => redirects.setCurrentUrl(pathname), [redirects, pathname]);
   useEffect(() => setWindowTitle?.(title), [setWindowTitle, title]);
 
   return (
