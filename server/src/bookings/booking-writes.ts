@@ -56,9 +56,12 @@ function listPlaceholders(columns: object, firstNumber: number): string[] {
   return Object.keys(columns).map((_, index) => `$${firstNumber + index}`);
 }
 
+/** In the order of `listInsertValues`. */
+export const INSERT_COLUMN_NAMES = Object.keys(ALL_COLUMNS);
+
 export const insertBookingStatement = defineStatement(
   'insert_booking',
-  `INSERT INTO bookings (${Object.keys(ALL_COLUMNS)}) VALUES (${listPlaceholders(ALL_COLUMNS, 1)})`,
+  `INSERT INTO bookings (${INSERT_COLUMN_NAMES}) VALUES (${listPlaceholders(ALL_COLUMNS, 1)})`,
 );
 
 export function listInsertValues(row: BookingRow & RequestIdentity): unknown[] {

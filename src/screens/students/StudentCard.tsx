@@ -45,6 +45,7 @@ export function StudentCard({ student, now }: StudentCardProps): ReactNode {
   const { id, name, hoursDriven, packageHoursLeft } = student;
   return (
     <Card
+      testID="student-card"
       onPress={() => router.navigate({ pathname: '/instructor/students/[id]', params: { id } })}
     >
       <Row gap="md">
