@@ -6,7 +6,7 @@ import { buildDemo } from './build-demo.ts';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './logins.ts';
 import { seedIfEmpty } from './seed.ts';
 
-const server = useTestServer();
+const server = useTestServer({ now: DEFAULT_NOW });
 
 beforeAll(() => seedIfEmpty(server.settings.databaseUrl, DEFAULT_NOW));
 
