@@ -1,3 +1,5 @@
+import type { Point } from '@kerbside/core';
+
 import { areBoxesOverlapping, type Box } from '@/device/map/map-layout';
 
 import mapData from './data/map-data.json';
