@@ -6,8 +6,9 @@ import { LessonFactory } from '../flows/support/lessons.ts';
 
 const LONG_LEARNER_NAME = 'Alexandria Featherstonehaugh-Montgomerie';
 const LONG_INSTRUCTOR_NAME = 'Christopher Oluwaseun Wolstenholme-Price';
-/** Both towns are far from every demo instructor, and from each other. */
+/** These towns are far from every demo instructor, and from each other. */
 const LERWICK = { postcode: 'ZE1 0AA', town: 'Lerwick', lat: 60.153, lng: -1.149 };
+const STORNOWAY = { postcode: 'HS1 2AA', town: 'Stornoway', lat: 58.209, lng: -6.387 };
 const PORTREE = { postcode: 'IV51 9EH', town: 'Portree', lat: 57.413, lng: -6.194 };
 
 export type GalleryData = Awaited<ReturnType<typeof createGalleryData>>;
@@ -94,6 +95,12 @@ export async function createGalleryData(server: TestServer) {
       emptyInstructor: await server.createInstructor(PORTREE),
       rejectedInstructor: await server.createInstructor({ verifyStatus: 'rejected' }),
       unsubmittedInstructor: await server.createInstructor({ verifyStatus: 'incomplete' }),
+      renamedInstructor: await server.createInstructor(STORNOWAY),
+      submittingInstructor: await server.createInstructor({
+        verifyStatus: 'incomplete',
+        email: 'sam@example.com',
+        emailConfirmed: false,
+      }),
       longNameLearner: longNames.learner,
       longNameInstructor: longNames.instructor,
     },

@@ -5,7 +5,7 @@ const NETWORK_STATES = ['loading', 'failed', 'offline'] as const;
 
 type Step = (page: Page) => Promise<unknown>;
 
-/** One screen or sheet in one state. Scenes share a database, so no step may change its data. */
+/** One screen or sheet in one state. Scenes share a database, so one that saves needs its own account. */
 export interface Scene {
   name: string;
   /** The route as expo-router names it, such as '/bookings/[id]'. */

@@ -1,15 +1,14 @@
 import type { Block, DiaryEntry, DiaryWeek } from '../api/schemas/diary.ts';
 import { listBlockOccurrences } from '../slots/blocks.ts';
 import { getLessonRange } from '../slots/free-slots.ts';
-import type { AvailabilityRule } from '../slots/weekly-hours.ts';
-import { areRangesOverlapping, mergeRanges, toInstant, type TimeRange } from '../time/instant.ts';
+import { mergeDayWindows, type AvailabilityRule } from '../slots/weekly-hours.ts';
+import { areRangesOverlapping, toInstant, type TimeRange } from '../time/instant.ts';
 import {
   getLondonDayRange,
   getLondonInstant,
   getWeekday,
   listDates,
   MINUTES_PER_DAY,
-  parseTimeOfDay,
   type LondonDate,
 } from '../time/london-calendar.ts';
 import { toBlockRecord } from './block-view.ts';
@@ -93,10 +92,10 @@ function listDayItems(occurrences: readonly Occurrence[], date: LondonDate): Dia
 }
 
 function listWorkingSpans(rules: readonly AvailabilityRule[], date: LondonDate): DaySpan[] {
-  const windows = rules
-    .filter(({ weekday }) => weekday === getWeekday(date))
-    .map(({ start, end }) => ({ start: parseTimeOfDay(start), end: parseTimeOfDay(end) }));
-  return mergeRanges(windows).map(({ start, end }) => ({ startMinute: start, endMinute: end }));
+  return mergeDayWindows(rules, getWeekday(date)).map(({ start, end }) => ({
+    startMinute: start,
+    endMinute: end,
+  }));
 }
 
 /** A block that touches midnight needs only its other edge, or a holiday would add every night. */

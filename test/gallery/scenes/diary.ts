@@ -1,6 +1,6 @@
 import { addDays, toLondonDate } from '@kerbside/core';
 import { START_INSTANT } from '../../flows/support/fixtures.ts';
-import { defineScenes, openSheet, tapButton, tapControl } from '../scene.ts';
+import { defineScenes, fillField, openSheet, tapButton, tapControl } from '../scene.ts';
 
 const TODAY = toLondonDate(START_INSTANT);
 const CLASH_WEEK = { account: 'longNameInstructor', query: { date: addDays(TODAY, 3) } } as const;
@@ -23,6 +23,11 @@ export const diaryScenes = [
         sheet: 'Block time',
         steps: [tapButton('Block time'), tapControl('radio', 'All day')],
       },
+      'block-discard': {
+        sheet: 'Block time',
+        steps: [tapButton('Block time'), fillField('Note', 'Dentist'), tapButton('Close')],
+      },
+      'block-date': openSheet('Start date', 'Block time', /^Start date/),
       'block-detail': openSheet('School run', /School run/),
       'block-edit': openSheet('Edit block', /School run/, 'Edit block'),
       'block-remove': openSheet('Remove this block?', /School run/, 'Remove'),

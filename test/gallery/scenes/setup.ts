@@ -1,4 +1,4 @@
-import { defineScenes, openSheet, tapButton } from '../scene.ts';
+import { defineScenes, fillField, openSheet, tapButton } from '../scene.ts';
 
 const EMPTY = { account: 'signedUpInstructor' } as const;
 
@@ -10,7 +10,15 @@ export const setupScenes = [
       account: 'applicant',
       loadsData: true,
     },
-    { empty: EMPTY },
+    {
+      empty: EMPTY,
+      'submit-changes': {
+        account: 'renamedInstructor',
+        query: { from: 'settings' },
+        steps: [fillField('Full name', 'Samuel Okafor'), tapButton('Save changes')],
+        sheet: 'Submit your changes?',
+      },
+    },
   ),
   defineScenes(
     { name: 'setup-badge', route: '/instructor/setup/documents', account: 'applicant' },
@@ -31,6 +39,13 @@ export const setupScenes = [
     { name: 'setup-preview', route: '/instructor/setup/preview', account: 'unsubmittedInstructor' },
     {
       empty: EMPTY,
+      submitted: {
+        account: 'submittingInstructor',
+        steps: [
+          tapButton('Submit for review'),
+          (page) => page.getByText('One last thing').waitFor(),
+        ],
+      },
       'long-name': { account: 'longNameInstructor' },
     },
   ),

@@ -3,6 +3,7 @@ import {
   formatCount,
   formatLessonTime,
   getClashAction,
+  getHeldStart,
   toBlockRecord,
   toBookingState,
   type Booking,
@@ -27,12 +28,12 @@ interface ClashSheetProps {
 }
 
 function describeClash(block: SavedBlock, booking: Booking): string {
-  const { startAt, suggestedStartAt, moveStartAt, durationMin } = booking;
+  const { moveStartAt, durationMin } = booking;
   const action = getClashAction(toBlockRecord(block), toBookingState(booking));
   if (action === 'reject-move' && moveStartAt) {
     return `Move to ${formatLessonTime(moveStartAt, durationMin)}. The lesson keeps its present time.`;
   }
-  const time = formatLessonTime(suggestedStartAt ?? startAt, durationMin);
+  const time = formatLessonTime(getHeldStart(booking), durationMin);
   return `${action === 'decline' ? 'Request' : 'Lesson'} · ${time}`;
 }
 
