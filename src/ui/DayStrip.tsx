@@ -63,6 +63,8 @@ function DayCell({ day, selected, onPress }: DayCellProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { isCompact } = useWindowClass();
+  // In narrow cells only some counts would wrap, so all of them do.
+  const caption = isCompact ? day.caption.replace(' ', '\n') : day.caption;
   const unselectedTone = day.disabled ? 'muted' : 'neutral';
   const tone = selected ? 'onPrimary' : unselectedTone;
 
@@ -88,7 +90,7 @@ function DayCell({ day, selected, onPress }: DayCellProps): ReactNode {
           align="center"
           style={isCompact && styles.compactCaption}
         >
-          {day.caption}
+          {caption}
         </Text>
       </View>
     </Touchable>
