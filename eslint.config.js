@@ -26,7 +26,7 @@ module.exports = defineConfig([
   },
   {
     // Node code has no React, so a `use` prefix does not mark a hook.
-    files: ['server/**', 'test/contract/**', 'dev/**/*.test.ts'],
+    files: ['server/**', 'test/{contract,reliability}/**', 'dev/**/*.test.ts'],
     rules: { 'react-hooks/rules-of-hooks': 'off' },
   },
 ]);
