@@ -133,7 +133,7 @@ describe('a move', () => {
     return {
       ...race,
       startAt,
-      acceptMove: () => sendAction(instructor, 'acceptMove', booking),
+      acceptMove: () => sendAction(instructor, 'acceptMove', booking, { startAt }),
       withdrawMove: () => sendAction(learner, 'rejectMove', booking),
     };
   }
@@ -158,6 +158,21 @@ describe('a move', () => {
       startAt: booking.startAt,
       moveStartAt: null,
     });
+  });
+
+  test('replaced just before its acceptance stays open', async () => {
+    const { learner, booking, acceptMove, withdrawMove, runRace, getBooking, getStart } =
+      await createMoveRace();
+    const replacement = { startAt: getStart(9) };
+    await withdrawMove();
+
+    const [, response] = await runRace(
+      () => callAction(learner, 'requestMove', booking, replacement),
+      acceptMove,
+    );
+
+    expect(response).toMatchObject(INVALID_STATE);
+    expect(await getBooking(booking)).toMatchObject({ moveStartAt: replacement.startAt });
   });
 
   test('to a time that another learner has just requested is refused', async () => {

@@ -35,7 +35,7 @@ export interface BookingCommand {
   now: Instant;
   /** Must exclude the booking's own holds. */
   schedule: Schedule;
-  /** The new time, for `suggest` and `move`. */
+  /** The new time, for `suggest` and `move`, and optionally `accept-move`. */
   startAt?: Instant;
   /** The text shown to the other party, for `decline` and `cancel`. */
   reason?: string;
@@ -77,6 +77,14 @@ function confirmHold(booking: BookingRecord, command: BookingCommand): Partial<B
   assertHoldAcceptable({ ...command, startAt, durationMin: booking.durationMin });
   const acceptedAt = booking.acceptedAt ?? command.now;
   return { ...CLEARED_MOVE, startAt, suggestedStartAt: null, acceptedAt };
+}
+
+/** The other party may have replaced the move since the user last saw it. */
+function confirmMove(booking: BookingRecord, command: BookingCommand): Partial<BookingRecord> {
+  if (command.startAt !== undefined && command.startAt !== booking.moveStartAt) {
+    throw new Refusal('invalid_state', 'The new time has changed. Check it before you accept');
+  }
+  return confirmHold(booking, command);
 }
 
 function suggestStart(booking: BookingRecord, command: BookingCommand): Partial<BookingRecord> {
@@ -193,7 +201,7 @@ export const TRANSITIONS: readonly Transition[] = [
     otherwise: 'There is no move waiting for your answer',
     to: 'accepted',
     notification: 'move_accepted',
-    getChanges: confirmHold,
+    getChanges: confirmMove,
   },
   {
     action: 'reject-move',

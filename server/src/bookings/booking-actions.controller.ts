@@ -76,9 +76,12 @@ export class BookingActionsController {
   @Endpoint(routes.acceptMove)
   acceptMove(
     @CurrentUser() user: Principal,
-    @Input() { params }: EndpointInput<typeof routes.acceptMove>,
+    @Input() { params, body }: EndpointInput<typeof routes.acceptMove>,
   ): Promise<Booking> {
-    return this.actions.applyAction(user, params.id, { action: 'accept-move' });
+    return this.actions.applyAction(user, params.id, {
+      action: 'accept-move',
+      startAt: body.startAt ? toInstant(body.startAt) : undefined,
+    });
   }
 
   @Endpoint(routes.rejectMove)

@@ -131,7 +131,10 @@ export const bookingHandlers = {
   cancelBooking: (context) => applyAction(context, 'cancel', context.body),
   requestMove: (context) =>
     applyAction(context, 'move', { startAt: toInstant(context.body.startAt) }),
-  acceptMove: (context) => applyAction(context, 'accept-move'),
+  acceptMove: (context) =>
+    applyAction(context, 'accept-move', {
+      startAt: context.body.startAt ? toInstant(context.body.startAt) : undefined,
+    }),
   rejectMove: (context) => applyAction(context, 'reject-move'),
   completeBooking: (context) => applyAction(context, 'complete'),
   markNoShow: (context) => applyAction(context, 'no-show'),

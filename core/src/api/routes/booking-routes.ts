@@ -1,5 +1,6 @@
 import type { RouteTable } from '../route-definition.ts';
 import {
+  acceptMoveBodySchema,
   bookingSchema,
   cancelBodySchema,
   createBookingBodySchema,
@@ -92,7 +93,8 @@ export const bookingRoutes = {
     method: 'POST',
     path: '/bookings/:id/accept-move',
     access: 'user',
-    summary: 'Accept the open move',
+    summary: 'Accept the open move; with startAt, only if that is its new time',
+    body: acceptMoveBodySchema,
     ...singleBooking,
   },
   rejectMove: {

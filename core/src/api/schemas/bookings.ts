@@ -98,6 +98,9 @@ export const declineBodySchema = z
 
 export const newTimeBodySchema = z.object({ startAt: instantInputSchema });
 
+/** `startAt` is the new time that the user saw. The call is refused if the open move has another. */
+export const acceptMoveBodySchema = newTimeBodySchema.partial();
+
 /** An instructor's cancellation reason. */
 export const requiredReasonSchema = createTextSchema(LIMITS.reasonLength, 'Give a reason');
 

@@ -33,7 +33,10 @@ function OneTapButton({
 
   function sendAction(): void {
     onErrorChange(null);
-    mutation.mutate({ params: { id: view.booking.id } });
+    const { id, moveStartAt } = view.booking;
+    // The time on screen is sent, so that a move that has since been replaced is not accepted.
+    const moveInput = action === 'accept-move' ? { body: { startAt: moveStartAt } } : {};
+    mutation.mutate({ params: { id }, ...moveInput });
   }
 
   return <Button {...buttonProps} loading={mutation.isPending} onPress={sendAction} />;
