@@ -7,9 +7,9 @@ import { openBooking } from '@/navigation/open-booking';
 /** Opens the booking of a tapped notification, including the tap that launched the app. */
 export function useNotificationTaps(): void {
   const { notifications } = useDevice();
-  // Top-level routes (`/`, sign-in) end in a redirect, which would replace the opened booking.
+  // Other top-level routes (`/`, sign-in) end in a redirect, which would replace the opened booking.
   const segments: string[] = useSegments();
-  const isPastRedirects = segments.length > 1;
+  const isPastRedirects = segments.length > 1 || segments[0] === 'about';
 
   useEffect(() => {
     if (!isPastRedirects) return;

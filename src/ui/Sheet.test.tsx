@@ -1,11 +1,13 @@
 import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { ToastProvider, useToast } from './ToastProvider';
+
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -80,4 +82,12 @@ test('a toast renders once, inside the open modal', async () => {
   await within(screen.UNSAFE_getByType(Modal)).findByText('Saved');
 
   expect(screen.getAllByText('Saved')).toHaveLength(1);
+});
+
+test('opening a sheet dismisses the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  render(<Sheet title="Form" onClose={jest.fn()} />, { wrapper: Providers });
+  await screen.findByText('Form');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

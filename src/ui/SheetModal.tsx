@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import {
   createContext,
   use,
@@ -6,7 +7,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -40,9 +41,15 @@ export function SheetModal({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isWide } = useWindowClass();
-  const isActive = useIsActiveLayer(use(SiblingSheetsContext));
+  const isScreenFocused = useIsFocused();
   const [nestedSheets] = useState(createLayerStack);
   const hasNestedSheet = useHasActiveLayer(nestedSheets);
+  // A modal would stay above a screen that a notification or link opens, so it hides until its own
+  // screen has focus again. iOS must dismiss a nested modal before its parent.
+  const isActive = useIsActiveLayer(use(SiblingSheetsContext), isScreenFocused || hasNestedSheet);
+
+  // KeyboardAvoidingView ignores a keyboard that was already open when it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
 
   const progress = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -90,7 +97,7 @@ export function SheetModal({
           />
         </Animated.View>
       </KeyboardAvoidingView>
-      <ToastViewport onNotificationPress={onRequestClose} />
+      <ToastViewport />
     </Modal>
   );
 }

@@ -16,10 +16,9 @@ const SLIDE_DISTANCE = 48;
 
 interface ToastCardProps {
   toast: Toast;
-  onNotificationPress?: () => void;
 }
 
-export function ToastCard({ toast, onNotificationPress }: ToastCardProps): ReactNode {
+export function ToastCard({ toast }: ToastCardProps): ReactNode {
   const styles = useStyles();
   const offset = useSharedValue(-SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -32,11 +31,7 @@ export function ToastCard({ toast, onNotificationPress }: ToastCardProps): React
       role={toast.kind === 'failure' ? 'alert' : 'status'}
       style={[styles.card, isNotification ? styles.notification : styles.result, slideStyle]}
     >
-      {isNotification ? (
-        <NotificationContent toast={toast} onNotificationPress={onNotificationPress} />
-      ) : (
-        <ResultContent toast={toast} />
-      )}
+      {isNotification ? <NotificationContent toast={toast} /> : <ResultContent toast={toast} />}
     </Animated.View>
   );
 }
@@ -54,14 +49,12 @@ function ResultContent({ toast }: ToastCardProps): ReactNode {
   );
 }
 
-function NotificationContent({ toast, onNotificationPress }: ToastCardProps): ReactNode {
+function NotificationContent({ toast }: ToastCardProps): ReactNode {
   const styles = useStyles();
 
   function handlePress(): void {
     toast.onDismiss();
-    if (!toast.onPress) return;
-    onNotificationPress?.();
-    toast.onPress();
+    toast.onPress?.();
   }
 
   return (

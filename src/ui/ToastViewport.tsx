@@ -12,11 +12,7 @@ import { ToastCard } from './ToastCard';
 /** A modal covers the root view, so each sheet has a viewport and only the topmost renders. */
 const viewports = createLayerStack();
 
-export function ToastViewport({
-  onNotificationPress,
-}: {
-  onNotificationPress?: () => void;
-}): ReactNode {
+export function ToastViewport(): ReactNode {
   const toasts = use(VisibleToastsContext);
   const insets = useSafeAreaInsets();
   const isActive = useIsActiveLayer(viewports);
@@ -30,11 +26,7 @@ export function ToastViewport({
     >
       <DarkThemeScope>
         {toasts.map((toast) => (
-          <ToastCard
-            key={`${toast.kind}-${toast.id}`}
-            toast={toast}
-            onNotificationPress={onNotificationPress}
-          />
+          <ToastCard key={`${toast.kind}-${toast.id}`} toast={toast} />
         ))}
       </DarkThemeScope>
     </View>

@@ -39,9 +39,9 @@ export function createLayerStack(): LayerStack {
   };
 }
 
-export function useIsActiveLayer(stack: LayerStack): boolean {
+export function useIsActiveLayer(stack: LayerStack, isEnabled = true): boolean {
   const id = useId();
-  useEffect(() => stack.addLayer(id), [stack, id]);
+  useEffect(() => (isEnabled ? stack.addLayer(id) : undefined), [stack, id, isEnabled]);
   return useSyncExternalStore(stack.subscribe, () => stack.getActiveId() === id);
 }
 

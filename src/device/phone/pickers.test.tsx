@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { DatePicker } from './DatePicker';
 import { TimePicker } from './TimePicker';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
