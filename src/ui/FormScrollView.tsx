@@ -5,6 +5,7 @@ import {
   useEffect,
   useImperativeHandle,
   useRef,
+  useState,
   type ReactNode,
   type Ref,
   type RefObject,
@@ -32,24 +33,28 @@ export function FormScrollView({
 }: FormScrollViewProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const viewportRef = useRef({ offset: 0, height: 0 });
+  const offsetRef = useRef(0);
+  // State, so that a resize reveals the input again: on Android it comes after `keyboardDidShow`.
+  const [viewportHeight, setViewportHeight] = useState(0);
 
   useImperativeHandle(ref, () => ({
     scrollTo: (options) => scrollRef.current?.scrollTo(options),
     scrollToEnd: (options) => scrollRef.current?.scrollToEnd(options),
   }));
 
-  const revealInput = useCallback((input: View) => {
-    if (!contentRef.current) return;
-    input.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const viewport = viewportRef.current;
-      const minOffset = top + height + REVEAL_MARGINS.bottom - viewport.height;
-      const maxOffset = top - REVEAL_MARGINS.top;
-      scrollRef.current?.scrollTo({
-        y: Math.max(0, minOffset, Math.min(viewport.offset, maxOffset)),
+  const revealInput = useCallback(
+    (input: View) => {
+      if (!contentRef.current) return;
+      input.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const minOffset = top + height + REVEAL_MARGINS.bottom - viewportHeight;
+        const maxOffset = top - REVEAL_MARGINS.top;
+        scrollRef.current?.scrollTo({
+          y: Math.max(0, minOffset, Math.min(offsetRef.current, maxOffset)),
+        });
       });
-    });
-  }, []);
+    },
+    [viewportHeight],
+  );
 
   return (
     <ScrollView
@@ -59,11 +64,9 @@ export function FormScrollView({
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       contentContainerStyle={styles.content}
-      onLayout={(event) => {
-        viewportRef.current.height = event.nativeEvent.layout.height;
-      }}
+      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
       onScroll={(event) => {
-        viewportRef.current.offset = event.nativeEvent.contentOffset.y;
+        offsetRef.current = event.nativeEvent.contentOffset.y;
         onScroll?.(event);
       }}
     >
