@@ -99,6 +99,8 @@ const useStyles = createStyles(({ colors, floatingShadow, layout, radius }) => (
     borderRadius: radius.sheet,
   },
   iconCircle: {
+    // In a column, Yoga would wrap the absolutely positioned count at the circle's width.
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     width: ICON_CIRCLE_SIZE,

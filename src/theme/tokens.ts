@@ -10,6 +10,8 @@ export const layout = {
   touchTarget: 44,
   fieldHeight: 50,
   buttonHeight: 52,
+  /** Text grows to 200%, although iOS reports scales of over 300%. */
+  maxFontScale: 2,
   /** Limits text in pinned headers, so that a form keeps some room above the keyboard. */
   headerMaxFontScale: 1.5,
   compactBreakpoint: 360,

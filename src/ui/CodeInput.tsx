@@ -95,6 +95,12 @@ function DigitBox({ digit, ...state }: DigitBoxProps): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   box: { flex: 1, justifyContent: 'center', minHeight: 56 },
-  // Transparent text rather than zero opacity: iOS sends no touches to an invisible view.
-  input: { color: colors.transparent, fontSize: 16, outlineStyle: 'solid', outlineWidth: 0 },
+  // Android treats a transparent text colour as unset. iOS sends no touches below 0.01 opacity.
+  input: {
+    opacity: 0.02,
+    color: colors.transparent,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }));

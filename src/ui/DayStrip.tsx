@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { createStyles } from '@/theme/create-styles';
+import { layout } from '@/theme/tokens';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useWindowClass } from './use-window-class';
-
-/** Seven cells of this width fit a 320-point phone; with larger text the strip scrolls. */
-const MIN_CELL_WIDTH = 41;
 
 export interface DayStripDay {
   /** The value passed to `onSelect`, such as the date. */
@@ -31,6 +29,7 @@ interface DayStripProps {
 
 export function DayStrip({ days, selectedKey, onSelect, label = 'Day' }: DayStripProps): ReactNode {
   const styles = useStyles();
+  const { isCompact } = useWindowClass();
   return (
     <ScrollView
       horizontal
@@ -38,7 +37,8 @@ export function DayStrip({ days, selectedKey, onSelect, label = 'Day' }: DayStri
       aria-label={label}
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
-      style={styles.viewport}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.viewport, isCompact && styles.compactViewport]}
       contentContainerStyle={styles.strip}
     >
       {days.map((day) => (
@@ -61,8 +61,7 @@ interface DayCellProps {
 
 function DayCell({ day, selected, onPress }: DayCellProps): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const { isCompact } = useWindowClass();
+  const { isCompact, fontScale } = useWindowClass();
   // In narrow cells only some counts would wrap, so all of them do.
   const caption = isCompact ? day.caption.replace(' ', '\n') : day.caption;
   const unselectedTone = day.disabled ? 'muted' : 'neutral';
@@ -75,7 +74,7 @@ function DayCell({ day, selected, onPress }: DayCellProps): ReactNode {
       aria-checked={selected}
       disabled={day.disabled}
       onPress={onPress}
-      style={[styles.target, { width: MIN_CELL_WIDTH * fontScale }]}
+      style={[styles.target, { width: layout.touchTarget * fontScale }]}
     >
       <View style={[styles.cell, day.disabled && styles.disabled, selected && styles.selected]}>
         <Text variant="captionStrong" tone={tone}>
@@ -99,6 +98,8 @@ function DayCell({ day, selected, onPress }: DayCellProps): ReactNode {
 
 const useStyles = createStyles(({ colors, radius }) => ({
   viewport: { flexGrow: 0, flexShrink: 0, marginHorizontal: -2 },
+  // Seven touch targets fit a 320-point phone only by entering its gutters. Larger text scrolls.
+  compactViewport: { marginHorizontal: -10 },
   strip: { flexGrow: 1 },
   target: { flexGrow: 1, paddingHorizontal: 2, borderRadius: radius.button },
   cell: {

@@ -1,7 +1,9 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { space } from '@/theme/tokens';
+
+import { useWindowClass } from './use-window-class';
 
 interface GridProps extends Omit<ViewProps, 'style'> {
   /** The column count at 100% text; larger text gets fewer columns. */
@@ -9,7 +11,7 @@ interface GridProps extends Omit<ViewProps, 'style'> {
 }
 
 export function Grid({ columns, children, ...props }: GridProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowClass();
   const columnCount = Math.ceil(columns / Math.max(1, fontScale));
   // Rounded down, because a sum slightly over 100% would wrap the last column.
   const widthPercent = Math.floor(10_000 / columnCount) / 100;

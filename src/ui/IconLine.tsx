@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { typography, type TextVariant } from '@/theme/typography';
 
@@ -8,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useWindowClass } from './use-window-class';
 
 interface IconLineProps extends PropsWithChildren {
   icon: IconName;
@@ -17,7 +17,7 @@ interface IconLineProps extends PropsWithChildren {
 
 /** Text with an icon centred on its first line. */
 export function IconLine({ icon, variant = 'detail', tone, children }: IconLineProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowClass();
   return (
     <Row align="flex-start">
       <Stack justify="center" style={{ height: typography[variant].lineHeight * fontScale }}>

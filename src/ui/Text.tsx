@@ -1,12 +1,15 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { layout } from '@/theme/tokens';
 import { typography, type TextVariant } from '@/theme/typography';
 
 import { useForegroundColor, type ForegroundTone } from './foreground';
 
 /** Large text scales less than body text, as it does in both platforms' own type ramps. */
 const MAX_SCALED_FONT_SIZE = 40;
+
+const IsNestedContext = createContext(false);
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -28,24 +31,34 @@ export function Text({
   tabular,
   strikethrough,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const color = useForegroundColor(tone);
+  // Android applies a nested line height to the whole line, which clips larger text beside it.
+  // A fixed line height does not shrink with `adjustsFontSizeToFit`, so the text might never fit.
+  const omitsLineHeight = use(IsNestedContext) || props.adjustsFontSizeToFit;
   return (
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
-      maxFontSizeMultiplier={Math.min(2, MAX_SCALED_FONT_SIZE / typography[variant].fontSize)}
+      maxFontSizeMultiplier={Math.min(
+        layout.maxFontScale,
+        MAX_SCALED_FONT_SIZE / typography[variant].fontSize,
+      )}
       {...props}
       style={[
         typography[variant],
         { color, textAlign: align },
         flex ? styles.flex : styles.shrink,
+        omitsLineHeight && { lineHeight: undefined },
         tabular && styles.tabular,
         strikethrough && styles.strikethrough,
         style,
       ]}
-    />
+    >
+      <IsNestedContext value>{children}</IsNestedContext>
+    </NativeText>
   );
 }
 

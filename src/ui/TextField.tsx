@@ -39,7 +39,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const { colors, layout, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const frameStyle = useInputFrameStyle({ isFocused, isInvalid: Boolean(error) });
@@ -70,7 +70,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.muted}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={layout.maxFontScale}
           {...inputProps}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={(event) => {

@@ -6,6 +6,8 @@ interface WindowClass {
   /** A small phone or large text: side-by-side content should stack. */
   isCompact: boolean;
   isWide: boolean;
+  /** The factor by which body text is actually scaled. */
+  fontScale: number;
 }
 
 export function useWindowClass(): WindowClass {
@@ -13,5 +15,6 @@ export function useWindowClass(): WindowClass {
   return {
     isCompact: width / fontScale < layout.compactBreakpoint,
     isWide: width >= layout.wideBreakpoint,
+    fontScale: Math.min(fontScale, layout.maxFontScale),
   };
 }

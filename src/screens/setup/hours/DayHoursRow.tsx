@@ -1,12 +1,13 @@
 import { MINUTES_PER_DAY, parseTimeOfDay, type TimeWindow } from '@kerbside/core';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { createStyles } from '@/theme/create-styles';
 import { Icon } from '@/ui/Icon';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useWindowClass } from '@/ui/use-window-class';
 
 import { formatWindow } from './hours-text';
 
@@ -27,7 +28,7 @@ function getBarPosition({ start, end }: TimeWindow): ViewStyle {
 
 export function DayHoursRow({ dayName, windows, onPress }: DayHoursRowProps): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowClass();
   const isDayOff = windows.length === 0;
   const lines = isDayOff ? ['Day off'] : windows.map(formatWindow);
   return (
