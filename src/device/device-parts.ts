@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Appearance } from '@/theme/ThemeProvider';
+
 import type { MapViewProps } from './map/map-view';
 
 export type Unsubscribe = () => void;
@@ -104,6 +106,8 @@ export interface DeviceParts {
   Slider: ComponentType<SliderProps>;
   /** Null when the build has no Google Maps key. */
   MapView: ComponentType<MapViewProps> | null;
+  /** Sets the scheme of system dialogs and pickers. Absent in a browser, which has none. */
+  setNativeAppearance?: (appearance: Appearance) => void;
   /** Absent on a phone, where the window has no title. */
   setWindowTitle?: (title: string) => void;
 }

@@ -3,11 +3,14 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 
-import { useTheme } from '@/theme/ThemeProvider';
+import { useDevice } from '@/device/device-context';
+import { useAppearance, useTheme } from '@/theme/ThemeProvider';
 
-/** Applies the theme to what lies behind the screens: navigators, root view and status bar. */
+/** Applies the theme to the navigators, root view, status bar and system dialogs. */
 export function NavigationTheme({ children }: PropsWithChildren): ReactNode {
   const { scheme, colors } = useTheme();
+  const { appearance } = useAppearance();
+  const { setNativeAppearance } = useDevice();
   const isDark = scheme === 'dark';
 
   const theme = useMemo<Theme>(
@@ -20,6 +23,7 @@ export function NavigationTheme({ children }: PropsWithChildren): ReactNode {
   );
 
   useEffect(() => void setBackgroundColorAsync(colors.page), [colors.page]);
+  useEffect(() => setNativeAppearance?.(appearance), [setNativeAppearance, appearance]);
 
   return (
     <ThemeProvider value={theme}>

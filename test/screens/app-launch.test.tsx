@@ -1,5 +1,6 @@
 // Launch paths that exist only on a phone, through the real routes and the real device parts.
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as ExpoNotifications from 'expo-notifications';
 import { router } from 'expo-router';
 import { act, renderRouter, waitFor } from 'expo-router/testing-library';
@@ -8,6 +9,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import { AppServicesProvider } from '@/bootstrap/AppServicesProvider';
 import { createPhoneParts } from '@/device/phone/phone-parts';
+import { INSTALLATION_MARKER_KEY } from '@/device/phone/token-store';
 
 jest.mock('expo-notifications');
 jest.mock('expo-secure-store');
@@ -31,8 +33,9 @@ function emitAppState(state: AppStateStatus) {
   for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(state);
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   jest.clearAllMocks();
+  await AsyncStorage.setItem(INSTALLATION_MARKER_KEY, 'true');
   jest.mocked(SecureStore.getItemAsync).mockResolvedValue('token-1');
   jest.mocked(ExpoNotifications.getLastNotificationResponse).mockReturnValue(null);
   jest

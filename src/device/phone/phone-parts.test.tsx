@@ -1,6 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
+import { Appearance } from 'react-native';
 
 import { createPhoneParts } from './phone-parts';
 
@@ -19,6 +21,22 @@ test('saves, reads and deletes the token under one secure store key', async () =
   );
   expect(SecureStore.getItemAsync).toHaveBeenCalledWith('kerbside.token');
   expect(SecureStore.deleteItemAsync).toHaveBeenCalledWith('kerbside.token');
+});
+
+test('ignores a token that the keychain kept from an earlier installation', async () => {
+  await device.tokenStore.saveToken('token-1');
+  jest.mocked(SecureStore.getItemAsync).mockResolvedValue('token-1');
+  await AsyncStorage.clear();
+  expect(await device.tokenStore.getToken()).toBeNull();
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)('the %s appearance sets the native scheme to %s', (appearance, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  device.setNativeAppearance?.(appearance);
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });
 
 test('disables the third-party reachability request of NetInfo', () => {

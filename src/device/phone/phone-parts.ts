@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Appearance } from 'react-native';
 
 import type { DeviceParts } from '../device-parts';
 import { configureConnectivity, subscribeToConnectivity } from './connectivity';
@@ -28,5 +29,7 @@ export function createPhoneParts(): DeviceParts {
     TimePicker,
     Slider,
     MapView: hasGoogleMapsKey() ? MapView : null,
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   };
 }

@@ -6,6 +6,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import { AppServicesProvider } from '@/bootstrap/AppServicesProvider';
 import { createPhoneParts } from '@/device/phone/phone-parts';
+import { INSTALLATION_MARKER_KEY } from '@/device/phone/token-store';
 
 import { TestClock } from '../../../server/test/test-doubles';
 import { createAccountFactory, NOW, type Account } from '../../contract/support/scenario';
@@ -27,6 +28,7 @@ configure({ asyncUtilTimeout: 5000 });
 beforeEach(async () => {
   jest.clearAllMocks();
   await AsyncStorage.clear();
+  await AsyncStorage.setItem(INSTALLATION_MARKER_KEY, 'true');
   notifications.addNotificationResponseReceivedListener.mockReturnValue({ remove: jest.fn() });
   setNotificationPermission('granted');
 });
