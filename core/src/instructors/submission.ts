@@ -1,6 +1,6 @@
 import type { InstructorProfile } from '../api/schemas/instructor-profile.ts';
 import type { Instant } from '../time/instant.ts';
-import { isBadgeValid } from './instructor.ts';
+import { getEffectiveVerifyStatus } from './verification-state.ts';
 
 /** The fields that are reviewed together, and that learners see only once they are approved. */
 export interface ReviewedFields extends Pick<
@@ -21,23 +21,28 @@ export function getReviewedFields(source: ReviewedFields): ReviewedFields {
   return { name, type, sponsorSchool, badgeNumber, badgeExpiry, badgeUploadId };
 }
 
+function getRenewalStatus({
+  latestSubmission,
+}: SubmissionSource): InstructorProfile['renewalStatus'] {
+  if (latestSubmission?.status === 'pending') return 'pending_review';
+  return latestSubmission?.status === 'rejected' ? 'rejected' : null;
+}
+
 /** Derives the verification fields of the own profile. A passed expiry applies before the job runs. */
 export function getSubmissionState(
   source: SubmissionSource,
   now: Instant,
 ): Pick<InstructorProfile, 'verifyStatus' | 'renewalStatus' | 'hasUnsubmittedChanges'> {
-  const { verifyStatus, latestSubmission } = source;
-  const isPending = latestSubmission?.status === 'pending';
+  const { latestSubmission } = source;
+  const renewalStatus = getRenewalStatus(source);
+  const verifyStatus = getEffectiveVerifyStatus({ ...source, renewalStatus }, now);
   const hasUnsubmittedChanges =
     latestSubmission !== null &&
     JSON.stringify(getReviewedFields(source)) !==
       JSON.stringify(getReviewedFields(latestSubmission));
-  const state = { verifyStatus, renewalStatus: null, hasUnsubmittedChanges };
-
-  if (verifyStatus !== 'verified') return state;
-  if (!isBadgeValid(source.approvedBadgeExpiry, now)) {
-    return { ...state, verifyStatus: isPending ? 'pending_review' : 'expired' };
-  }
-  if (isPending) return { ...state, renewalStatus: 'pending_review' };
-  return latestSubmission?.status === 'rejected' ? { ...state, renewalStatus: 'rejected' } : state;
+  return {
+    verifyStatus,
+    renewalStatus: verifyStatus === 'verified' ? renewalStatus : null,
+    hasUnsubmittedChanges,
+  };
 }

@@ -24,6 +24,7 @@ test.each<[Partial<Profile>, string[]]>([
   [{ approvedBadgeExpiry: '2030-02-06' }, ['badge_expiring']],
   [{ approvedBadgeExpiry: '2030-01-07', rules: [] }, ['no_hours', 'badge_expiring']],
   [{ approvedBadgeExpiry: '2030-01-06' }, ['expired']],
+  [{ approvedBadgeExpiry: '2030-01-06', renewalStatus: 'rejected' }, ['expired']],
   [{ approvedBadgeExpiry: '2030-01-06', renewalStatus: 'pending_review' }, ['pending_review']],
   [{ approvedBadgeExpiry: '2030-01-20', renewalStatus: 'pending_review' }, ['renewal_pending']],
   [{ renewalStatus: 'rejected' }, ['renewal_rejected']],

@@ -27,11 +27,14 @@ function getBadgeIssue(profile: VerificationFields, now: Instant): VerificationI
 }
 
 /** Returns the status with a passed badge expiry applied, even before the daily job has run. */
-export function getEffectiveVerifyStatus(profile: VerificationFields, now: Instant): VerifyStatus {
+export function getEffectiveVerifyStatus(
+  profile: Pick<VerificationFields, 'verifyStatus' | 'renewalStatus' | 'approvedBadgeExpiry'>,
+  now: Instant,
+): VerifyStatus {
   if (profile.verifyStatus !== 'verified' || isBadgeValid(profile.approvedBadgeExpiry, now)) {
     return profile.verifyStatus;
   }
-  return profile.renewalStatus ?? 'expired';
+  return profile.renewalStatus === 'pending_review' ? 'pending_review' : 'expired';
 }
 
 /** Returns what the instructor should know about their listing, most important first. */

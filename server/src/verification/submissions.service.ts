@@ -2,6 +2,7 @@ import {
   buildRouteUrl,
   getReviewedFields,
   listUnmetRequirements,
+  needsSubmission,
   Refusal,
   type Clock,
   type InstructorProfile,
@@ -37,9 +38,7 @@ export class SubmissionsService {
       const [unmet] = listUnmetRequirements(profile, now);
       if (unmet) throw new Refusal('invalid_input', unmet.message, unmet.field);
 
-      const latestStatus = row.latestSubmission?.status;
-      const isLatestCurrent = latestStatus === 'pending' || latestStatus === 'approved';
-      if (isLatestCurrent && !profile.hasUnsubmittedChanges) return;
+      if (!needsSubmission(profile, now)) return;
 
       await this.replacePendingSubmission(manager, row);
       await manager.update(InstructorProfileEntity, row.userId, {
