@@ -50,6 +50,7 @@ export * from './notifications/booking-wording.ts';
 export * from './notifications/events.ts';
 export * from './notifications/kinds.ts';
 export * from './notifications/senders.ts';
+export * from './packages/format-package.ts';
 export * from './packages/package-view.ts';
 export * from './packages/package.ts';
 export * from './places/place-rules.ts';

@@ -1,7 +1,6 @@
-import type { LessonPackage } from '@kerbside/core';
+import type { LessonPackage, Page } from '@kerbside/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { Page } from './query-options';
 import { useApiQuery } from './use-api-query';
 
 function selectItems(page: Page<LessonPackage>): LessonPackage[] {

@@ -1,4 +1,4 @@
-import type { RouteInput, RouteName, RouteResponse } from '@kerbside/core';
+import type { Page, RouteInput, RouteName, RouteResponse } from '@kerbside/core';
 import {
   skipToken,
   type DataTag,
@@ -8,11 +8,6 @@ import {
 } from '@tanstack/react-query';
 
 import type { ApiClient } from './api-client';
-
-export interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
 
 export type ListRouteName = {
   [Name in RouteName]: RouteResponse<Name> extends Page<unknown> ? Name : never;

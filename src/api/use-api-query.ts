@@ -1,4 +1,4 @@
-import type { RouteInput, RouteName, RouteResponse } from '@kerbside/core';
+import type { Page, RouteInput, RouteName, RouteResponse } from '@kerbside/core';
 import {
   hashKey,
   useInfiniteQuery,
@@ -23,7 +23,6 @@ import {
   type Cursor,
   type ListItem,
   type ListRouteName,
-  type Page,
 } from './query-options';
 
 type SharedOption = 'enabled' | 'placeholderData' | 'staleTime' | 'refetchInterval';

@@ -1,9 +1,5 @@
-import {
-  createPage,
-  decodeCursor,
-  type Keyset,
-  type Page,
-} from '../../server/src/database/cursor.ts';
+import type { Page } from '@kerbside/core';
+import { createPage, decodeCursor, type Keyset } from '../../server/src/database/cursor.ts';
 
 function compareKeysets(left: Keyset, right: Keyset): number {
   const differences = left.sortKey.map((value, index) => value - (right.sortKey[index] ?? 0));

@@ -1,6 +1,7 @@
 import type { Booking } from '../api/schemas/bookings.ts';
 import { getOutcode } from '../geo/distance.ts';
 import { formatPrice } from '../money/format-money.ts';
+import { formatPackageName } from '../packages/format-package.ts';
 import type { PackageRecord } from '../packages/package.ts';
 import { DELETED_USER_NAMES, type Role } from '../roles.ts';
 import { toInstant, toInstantOrNull, toIso, toIsoOrNull } from '../time/instant.ts';
@@ -101,7 +102,7 @@ export function toBookingState(booking: Booking): BookingState {
 export function formatBookingValue(booking: Pick<Booking, 'package' | 'valuePence'>): string {
   if (!booking.package) return formatPrice(booking.valuePence);
   return booking.package.isFirstLesson
-    ? `${booking.package.hours} hour package, ${formatPrice(booking.package.pricePence)}`
+    ? `${formatPackageName(booking.package)}, ${formatPrice(booking.package.pricePence)}`
     : `Package lesson, worth ${formatPrice(booking.valuePence)}`;
 }
 

@@ -15,6 +15,31 @@ export function isAwaitingResponse(status: BookingStatus): boolean {
   return status === 'requested' || status === 'suggested';
 }
 
+/** Returns the suggested start if there is one, otherwise the requested or confirmed start. */
+export function getHeldStart<Time>(booking: {
+  startAt: Time;
+  suggestedStartAt: Time | null;
+}): Time {
+  return booking.suggestedStartAt ?? booking.startAt;
+}
+
+/** Returns the start that accepting the request, suggestion or move would confirm. */
+export function getProposedStart<Time>(booking: {
+  startAt: Time;
+  suggestedStartAt: Time | null;
+  moveStartAt: Time | null;
+}): Time {
+  return booking.moveStartAt ?? getHeldStart(booking);
+}
+
+/** Returns the deadline of the move if there is one, otherwise of the request or suggestion. */
+export function getResponseDeadline<Time>(booking: {
+  respondBy: Time;
+  moveRespondBy: Time | null;
+}): Time {
+  return booking.moveRespondBy ?? booking.respondBy;
+}
+
 /** Returns the stored holds, including those whose deadline has passed. */
 export function listHolds(booking: HoldFields): Hold[] {
   const createHold = (startAt: Instant, expiresAt: Instant | null): Hold => ({
@@ -23,7 +48,7 @@ export function listHolds(booking: HoldFields): Hold[] {
     expiresAt,
   });
   if (isAwaitingResponse(booking.status)) {
-    return [createHold(booking.suggestedStartAt ?? booking.startAt, booking.respondBy)];
+    return [createHold(getHeldStart(booking), booking.respondBy)];
   }
   if (booking.status !== 'accepted') return [];
   const confirmedHold = createHold(booking.startAt, null);

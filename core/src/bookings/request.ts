@@ -1,3 +1,4 @@
+import { createNotFoundRefusal } from '../api/request-checks.ts';
 import type { CreateBookingBody } from '../api/schemas/bookings.ts';
 import type { Place } from '../api/schemas/places.ts';
 import { getDistanceKm, roundDistanceKm, type Coordinates } from '../geo/distance.ts';
@@ -80,7 +81,7 @@ function resolvePackage(body: CreateBookingBody, context: RequestContext): Packa
   }
   if (!body.packageId) return null;
   if (lessonPackage?.learnerId !== learnerId || lessonPackage.instructorId !== body.instructorId) {
-    throw new Refusal('not_found', 'We could not find that package', 'packageId');
+    throw createNotFoundRefusal('package', 'packageId');
   }
   return deductPackageHours(lessonPackage, body.durationMin);
 }

@@ -3,7 +3,7 @@ import type { Dashboard, DashboardRequest } from '../api/schemas/dashboard.ts';
 import { toBookingView, type BookingRelations } from '../bookings/booking-view.ts';
 import type { BookingRecord } from '../bookings/booking.ts';
 import { getLessonEnd } from '../bookings/deadlines.ts';
-import { getRespondent, isLessonScheduled } from '../bookings/holds.ts';
+import { getRespondent, getResponseDeadline, isLessonScheduled } from '../bookings/holds.ts';
 import { hasCancellationNotice } from '../bookings/lesson-tabs.ts';
 import { getOutcode } from '../geo/distance.ts';
 import { toIso, type Instant } from '../time/instant.ts';
@@ -49,8 +49,7 @@ export function buildDashboard(sources: readonly DashboardSource[], now: Instant
   const today = getLondonDayRange(toLondonDate(now));
   const byStart = [...sources].sort((first, second) => first.startAt - second.startAt);
   const byDeadline = [...byStart].sort(
-    (first, second) =>
-      (first.moveRespondBy ?? first.respondBy) - (second.moveRespondBy ?? second.respondBy),
+    (first, second) => getResponseDeadline(first) - getResponseDeadline(second),
   );
   const accepted = byStart.filter(({ status }) => status === 'accepted');
   const nextLesson = accepted.find(({ startAt }) => startAt >= today.end);

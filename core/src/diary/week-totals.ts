@@ -1,4 +1,5 @@
 import type { DiaryEntry, DiaryWeek } from '../api/schemas/diary.ts';
+import { sumLessonHours } from '../money/prices.ts';
 import { getWeekStart, toLondonDate } from '../time/london-calendar.ts';
 
 export interface LessonTotals {
@@ -14,7 +15,7 @@ export function sumLessons(
   const counted = lessons.filter(({ status }) => status === 'accepted' || status === 'completed');
   return {
     lessonCount: counted.length,
-    hours: counted.reduce((sum, { durationMin }) => sum + durationMin / 60, 0),
+    hours: sumLessonHours(counted),
     valuePence: counted.reduce((sum, { valuePence }) => sum + valuePence, 0),
   };
 }

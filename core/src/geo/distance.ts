@@ -5,7 +5,7 @@ export interface Coordinates {
 
 export const EARTH_RADIUS_KM = 6371;
 export const KM_PER_MILE = 1.609344;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the haversine distance. */
 export function getDistanceKm(from: Coordinates, to: Coordinates): number {

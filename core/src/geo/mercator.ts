@@ -1,8 +1,7 @@
-import type { Coordinates } from './distance.ts';
+import { RADIANS_PER_DEGREE, type Coordinates } from './distance.ts';
 
 /** Google's convention: the world is 256 points wide at zoom 0, and doubles with each level. */
 const TILE_SIZE = 256;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Points from the north-west corner of the Web Mercator world. */
 export interface Point {

@@ -8,6 +8,10 @@ export type PackageHours = (typeof PACKAGE_HOURS)[number];
 /** The total in pence for each package size. */
 export type PackagePrices = Record<PackageHours, number>;
 
+export function sumLessonHours(lessons: readonly { durationMin: number }[]): number {
+  return lessons.reduce((hours, { durationMin }) => hours + durationMin / 60, 0);
+}
+
 export function getLessonPrice(pricePerHourPence: number, durationMin: number): number {
   return Math.round((pricePerHourPence * durationMin) / 60);
 }

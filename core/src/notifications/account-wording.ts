@@ -1,7 +1,7 @@
-import { formatPrice } from '../money/format-money.ts';
-import { getHoursLeft, getUnusedValue, type PackageRecord } from '../packages/package.ts';
+import { formatPackageName, formatUnusedHours } from '../packages/format-package.ts';
+import type { PackageRecord } from '../packages/package.ts';
 import { getFirstName } from '../text/format-text.ts';
-import { formatDate, formatHours } from '../time/format-time.ts';
+import { formatDate } from '../time/format-time.ts';
 import type { LondonDate } from '../time/london-calendar.ts';
 import type { NotificationText } from './kinds.ts';
 
@@ -40,10 +40,9 @@ export function getAccountNotificationText(notification: AccountNotification): N
       };
     case 'package_closed': {
       const { otherPartyName, lessonPackage } = notification;
-      const unusedHours = formatHours(getHoursLeft(lessonPackage));
       return {
-        title: `Your ${lessonPackage.hours} hour package with ${getFirstName(otherPartyName)} is closed`,
-        body: `${unusedHours} unused, worth ${formatPrice(getUnusedValue(lessonPackage))}.`,
+        title: `Your ${formatPackageName(lessonPackage)} with ${getFirstName(otherPartyName)} is closed`,
+        body: `${formatUnusedHours(lessonPackage)}.`,
       };
     }
     case 'redacted':

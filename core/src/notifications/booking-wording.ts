@@ -1,6 +1,7 @@
 import type { Booking } from '../api/schemas/bookings.ts';
 import { formatBookingValue } from '../bookings/booking-view.ts';
 import { getFreeCancellationEnd } from '../bookings/deadlines.ts';
+import { getProposedStart, getResponseDeadline } from '../bookings/holds.ts';
 import { getOtherRole, type Role } from '../roles.ts';
 import { getFirstName } from '../text/format-text.ts';
 import { formatDateTime, formatLessonTime } from '../time/format-time.ts';
@@ -108,15 +109,14 @@ export function getBookingNotificationText(
   recipient: Role,
 ): NotificationText {
   const { name } = booking[getOtherRole(recipient)];
-  const newStartAt = booking.moveStartAt ?? booking.suggestedStartAt ?? booking.startAt;
   const reason = booking.declineReason ?? booking.cancelReason;
   return WORDING[kind]({
     name,
     firstName: getFirstName(name),
     time: formatLessonTime(booking.startAt, booking.durationMin),
-    newTime: formatLessonTime(newStartAt, booking.durationMin),
+    newTime: formatLessonTime(getProposedStart(booking), booking.durationMin),
     value: formatBookingValue(booking),
-    deadline: formatDateTime(booking.moveRespondBy ?? booking.respondBy),
+    deadline: formatDateTime(getResponseDeadline(booking)),
     freeCancellationEnd: formatDateTime(getFreeCancellationEnd(booking.startAt)),
     reason: reason ? ` Reason: ${reason}` : '',
     isLate: booking.cancelledLate,

@@ -2,6 +2,7 @@ import type { LessonPackage } from '../api/schemas/packages.ts';
 import { getLessonEnd } from '../bookings/deadlines.ts';
 import type { BookingState } from '../bookings/booking.ts';
 import { isAwaitingResponse } from '../bookings/holds.ts';
+import { sumLessonHours } from '../money/prices.ts';
 import { getAccountNotificationText } from '../notifications/account-wording.ts';
 import type { Notification } from '../notifications/booking-notifications.ts';
 import { DELETED_USER_NAMES, getOtherRole, type Role } from '../roles.ts';
@@ -38,10 +39,7 @@ export function toPackageView(source: PackageSource, now: Instant): LessonPackag
     hours: source.hours,
     pricePence: source.pricePence,
     hoursUsed: source.hoursUsed,
-    hoursBooked: listBookedLessons(source, now).reduce(
-      (hours, { durationMin }) => hours + durationMin / 60,
-      0,
-    ),
+    hoursBooked: sumLessonHours(listBookedLessons(source, now)),
     status: source.status,
     wasAccepted: source.wasAccepted,
     createdAt: toIso(source.createdAt),

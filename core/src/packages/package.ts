@@ -20,7 +20,7 @@ export interface PackageRecord {
 
 export const PACKAGE_HOURS_MESSAGE = 'Not enough package hours';
 
-type PackageBalance = Pick<PackageRecord, 'hours' | 'hoursUsed' | 'pricePence'>;
+export type PackageBalance = Pick<PackageRecord, 'hours' | 'hoursUsed' | 'pricePence'>;
 
 /** While `requested`, a package's status follows that of its first lesson. */
 const STATUS_BY_FIRST_LESSON: Partial<Record<BookingStatus, PackageStatus>> = {

@@ -1,4 +1,5 @@
 import type { LessonSummary, Progress, ProgressEntry } from '../api/schemas/progress.ts';
+import { groupByKey } from '../group-by.ts';
 import { DELETED_USER_NAMES } from '../roles.ts';
 import { toInstant } from '../time/instant.ts';
 import { toLondonDate } from '../time/london-calendar.ts';
@@ -18,27 +19,18 @@ export interface LessonReport {
   ratings: { skill: Skill; level: SkillLevel }[];
 }
 
-type EntryGroup = [latest: ProgressEntry, ...earlier: ProgressEntry[]];
-
 export function getInstructorName(lessons: readonly LessonSummary[], instructorId: string): string {
   const lesson = lessons.find((candidate) => candidate.instructorId === instructorId);
   return lesson?.instructorName ?? DELETED_USER_NAMES.instructor;
 }
 
-function groupEntries(entries: readonly ProgressEntry[]): Map<string, EntryGroup> {
-  const groups = new Map<string, EntryGroup>();
-  for (const entry of entries) {
-    const key = entry.bookingId ?? `${entry.instructorId}/${toLondonDate(entry.createdAt)}`;
-    const group = groups.get(key);
-    if (group) group.push(entry);
-    else groups.set(key, [entry]);
-  }
-  return groups;
+function getReportKey(entry: ProgressEntry): string {
+  return entry.bookingId ?? `${entry.instructorId}/${toLondonDate(entry.createdAt)}`;
 }
 
 /** Returns the reports newest first. */
 export function listLessonReports({ entries, lessons }: Progress): LessonReport[] {
-  const reports = [...groupEntries(entries)].map(([key, group]): LessonReport => {
+  const reports = [...groupByKey(entries, getReportKey)].map(([key, group]): LessonReport => {
     const [latest] = group;
     const lesson = lessons.find(({ id }) => id === latest.bookingId) ?? null;
     const levels = getSkillLevels(group);

@@ -1,4 +1,6 @@
 import type { LessonSummary, ProgressEntry } from '../api/schemas/progress.ts';
+import { groupByKey } from '../group-by.ts';
+import { sumLessonHours } from '../money/prices.ts';
 import { SKILLS, UNAIDED_LEVEL, type Skill, type SkillId, type SkillLevel } from './skills.ts';
 
 // Every `entries` and `lessons` parameter in this file is ordered newest first, as the API sends it.
@@ -62,24 +64,23 @@ export function getDrivingTotals(
   const completed = lessons.filter(({ status }) => status === 'completed');
   return {
     lessonCount: completed.length,
-    hoursDriven: completed.reduce((sum, { durationMin }) => sum + durationMin / 60, 0),
+    hoursDriven: sumLessonHours(completed),
   };
 }
 
 /** Returns one row per instructor with a completed lesson, most recent instructor first. */
 export function listInstructorHistories(lessons: readonly LessonSummary[]): InstructorHistory[] {
-  const histories = new Map<string, InstructorHistory>();
-  for (const { status, instructorId, instructorName, startAt, durationMin } of lessons) {
-    if (status !== 'completed') continue;
-    const later = histories.get(instructorId);
-    histories.set(instructorId, {
+  const completed = lessons.filter(({ status }) => status === 'completed');
+  const lessonsByInstructor = groupByKey(completed, ({ instructorId }) => instructorId);
+  return [...lessonsByInstructor].map(([instructorId, group]) => {
+    const [latest] = group;
+    const earliest = group.at(-1) ?? latest;
+    return {
+      ...getDrivingTotals(group),
       instructorId,
-      instructorName,
-      lessonCount: (later?.lessonCount ?? 0) + 1,
-      hoursDriven: (later?.hoursDriven ?? 0) + durationMin / 60,
-      firstLessonAt: startAt,
-      lastLessonAt: later?.lastLessonAt ?? startAt,
-    });
-  }
-  return [...histories.values()];
+      instructorName: latest.instructorName,
+      firstLessonAt: earliest.startAt,
+      lastLessonAt: latest.startAt,
+    };
+  });
 }

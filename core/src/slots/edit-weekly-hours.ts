@@ -1,6 +1,10 @@
-import { mergeRanges, type TimeRange } from '../time/instant.ts';
-import { formatTimeOfDay, parseTimeOfDay } from '../time/london-calendar.ts';
-import { mergeWeeklyWindows, WEEKDAYS, type AvailabilityRule } from './weekly-hours.ts';
+import { formatTimeOfDay } from '../time/london-calendar.ts';
+import {
+  mergeDayWindows,
+  mergeWeeklyWindows,
+  WEEKDAYS,
+  type AvailabilityRule,
+} from './weekly-hours.ts';
 
 type Rules = readonly AvailabilityRule[];
 export type TimeWindow = Pick<AvailabilityRule, 'start' | 'end'>;
@@ -15,14 +19,9 @@ export const HOURS_PRESETS = [
   { name: 'Weekends', rules: createRules([6, 0], { start: '09:00', end: '16:00' }) },
 ];
 
-function toMinuteRange({ start, end }: TimeWindow): TimeRange {
-  return { start: parseTimeOfDay(start), end: parseTimeOfDay(end) };
-}
-
 /** Returns the windows of `weekday` in order, with touching and overlapping ones merged. */
 export function listDayWindows(rules: Rules, weekday: number): TimeWindow[] {
-  const ranges = mergeRanges(rules.filter((rule) => rule.weekday === weekday).map(toMinuteRange));
-  return ranges.map(({ start, end }) => ({
+  return mergeDayWindows(rules, weekday).map(({ start, end }) => ({
     start: formatTimeOfDay(start),
     end: formatTimeOfDay(end),
   }));

@@ -15,6 +15,7 @@ import { mergeWeeklyWindows, type AvailabilityRule } from './weekly-hours.ts';
 export const LESSON_BUFFER_MS = 15 * MINUTE_MS;
 export const BOOKING_NOTICE_MS = 24 * HOUR_MS;
 export const BOOKING_HORIZON_DAYS = 56;
+export const BOOKING_HORIZON_MS = BOOKING_HORIZON_DAYS * DAY_MS;
 
 // Lessons start and end on a 30-minute grid, so a slot is a run of consecutive free cells.
 const CELL_MIN = 30;
@@ -87,7 +88,7 @@ export function listFreeSlots(schedule: Schedule, options: SlotOptions): Instant
   const range = {
     start: Math.ceil(Math.max(earliestStart, now + BOOKING_NOTICE_MS) / CELL_MS) * CELL_MS,
     end: Math.min(
-      Math.min(latestStart, now + BOOKING_HORIZON_DAYS * DAY_MS) + durationMs,
+      Math.min(latestStart, now + BOOKING_HORIZON_MS) + durationMs,
       getLondonDayRange(schedule.badgeExpiry).end,
     ),
   };

@@ -1,3 +1,4 @@
+import { groupByKey } from '../group-by.ts';
 import { toInstant, WEEK_MS, type Instant } from '../time/instant.ts';
 import { getLondonMinuteOfDay, toLondonDate, type LondonDate } from '../time/london-calendar.ts';
 import { fromWallClock, toWallClock } from '../time/uk-offset.ts';
@@ -13,14 +14,7 @@ export function getDayPart(start: Instant | string): DayPart {
 }
 
 export function groupSlotsByDate(starts: readonly string[]): Map<LondonDate, string[]> {
-  const startsByDate = new Map<LondonDate, string[]>();
-  for (const start of starts) {
-    const date = toLondonDate(start);
-    const group = startsByDate.get(date);
-    if (group) group.push(start);
-    else startsByDate.set(date, [start]);
-  }
-  return startsByDate;
+  return groupByKey(starts, toLondonDate);
 }
 
 /** Returns the `count` starts nearest to `target`, excluding `target`, in chronological order. */

@@ -28,3 +28,12 @@ export function mergeWeeklyWindows(rules: readonly AvailabilityRule[]): TimeRang
     })),
   );
 }
+
+/** Returns the merged windows of `weekday` as minutes after midnight. */
+export function mergeDayWindows(rules: readonly AvailabilityRule[], weekday: number): TimeRange[] {
+  return mergeRanges(
+    rules
+      .filter((rule) => rule.weekday === weekday)
+      .map(({ start, end }) => ({ start: parseTimeOfDay(start), end: parseTimeOfDay(end) })),
+  );
+}

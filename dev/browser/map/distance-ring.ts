@@ -1,4 +1,10 @@
-import { EARTH_RADIUS_KM, getWorldSize, KM_PER_MILE, type Coordinates } from '@kerbside/core';
+import {
+  EARTH_RADIUS_KM,
+  getWorldSize,
+  KM_PER_MILE,
+  RADIANS_PER_DEGREE,
+  type Coordinates,
+} from '@kerbside/core';
 
 import { createLabel, type MapLabel } from './labels';
 import { toViewportPoint, type Viewport } from './viewport';
@@ -13,7 +19,8 @@ export function getDistanceRing(
   viewport: Viewport,
 ): { radius: number; label: MapLabel } {
   const { x, y } = toViewportPoint(pickup, viewport);
-  const parallelLengthKm = 2 * Math.PI * EARTH_RADIUS_KM * Math.cos((pickup.lat * Math.PI) / 180);
+  const parallelLengthKm =
+    2 * Math.PI * EARTH_RADIUS_KM * Math.cos(pickup.lat * RADIANS_PER_DEGREE);
   const pointsPerMile = (getWorldSize(viewport.zoom) * KM_PER_MILE) / parallelLengthKm;
   const miles =
     RING_MILES.find((step) => step * pointsPerMile >= MIN_RING_RADIUS) ?? MAX_RING_MILES;

@@ -3,6 +3,7 @@ import {
   createNotFoundRefusal,
   EMPTY_SCHEDULE,
   getLessonRange,
+  getProposedStart,
   type Booking,
   type BookingCommand,
 } from '@kerbside/core';
@@ -38,8 +39,7 @@ export class BookingActionsService {
     const updatedBooking = await this.runner.runTransaction(scope, async (transaction) => {
       const { now, manager } = transaction;
       const booking = await transaction.getBooking(bookingId);
-      const checkedStart =
-        input.startAt ?? booking.moveStartAt ?? booking.suggestedStartAt ?? booking.startAt;
+      const checkedStart = input.startAt ?? getProposedStart(booking);
       const range = getLessonRange(checkedStart, booking.durationMin);
       const schedule = await loadSchedule(
         this.database,

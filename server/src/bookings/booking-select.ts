@@ -84,9 +84,8 @@ export const listOpenBookingsStatements = defineRoleStatements<JoinedBooking>(
 /** True if the instructor has ever accepted the learner. The arguments are SQL expressions. */
 export function buildReturningLearnerCondition(learnerId: string, instructorId: string): string {
   return `EXISTS (
-    SELECT FROM bookings AS earlier
-    WHERE earlier.instructor_id = ${instructorId} AND earlier.learner_id = ${learnerId}
-      AND earlier.accepted_at IS NOT NULL)`;
+    SELECT FROM students
+    WHERE students.instructor_id = ${instructorId} AND students.learner_id = ${learnerId})`;
 }
 
 export function toJoinedBookingView(booking: JoinedBooking, viewer: Role): Booking {

@@ -37,9 +37,7 @@ export class BookingsController {
     @CurrentUser() user: Principal,
     @Input() { query }: EndpointInput<typeof routes.listBookings>,
   ): Promise<RouteResponse<'listBookings'>> {
-    return query.cursor
-      ? this.bookings.listNextPage(user, query)
-      : this.bookings.listFirstPage(user);
+    return this.bookings.listBookings(user, query.cursor);
   }
 
   @Endpoint(routes.getBooking)

@@ -1,15 +1,14 @@
 import {
   createNotFoundRefusal,
   CURRENT_BOOKINGS_LOOKBACK_MS,
-  idSchema,
-  parseInput,
   PAST_BOOKINGS_PAGE_SIZE,
   type Booking,
   type Clock,
-  type RouteResponse,
+  type Page,
+  type Role,
 } from '@kerbside/core';
 import { Injectable } from '@nestjs/common';
-import { z } from 'zod';
+import { createPage, decodeCursor, getTimestampBound, type Keyset } from '../database/cursor.ts';
 import { Database } from '../database/database.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
 import type { Principal } from '../sessions/principal.ts';
@@ -20,9 +19,6 @@ import {
   toJoinedBookingView,
   type JoinedBooking,
 } from './booking-select.ts';
-
-/** The cursor is the id of the last booking on the previous page. */
-const cursorSchema = z.object({ cursor: idSchema });
 
 // Each statement reads one extra past booking, which shows whether another page follows.
 const firstPageStatements = defineRoleStatements<JoinedBooking>(
@@ -40,8 +36,7 @@ const nextPageStatements = defineRoleStatements<JoinedBooking>(
   'list_next_bookings',
   (userColumn) => `
     SELECT ${BOOKING_COLUMNS} FROM bookings AS booking
-    WHERE ${userColumn} = $1 AND (start_at, id) < (
-      SELECT start_at, id FROM bookings WHERE id = $2 AND ${userColumn} = $1)
+    WHERE ${userColumn} = $1 AND (start_at, id) < ($2, $3)
     ORDER BY start_at DESC, id DESC LIMIT ${PAST_BOOKINGS_PAGE_SIZE + 1}`,
 );
 
@@ -58,33 +53,30 @@ export class BookingsService {
     return toJoinedBookingView(booking, user.role);
   }
 
-  /** Returns every booking that can be in Upcoming or Requests, and one page of older ones. */
-  async listFirstPage(user: Principal): Promise<RouteResponse<'listBookings'>> {
-    const currentFrom = this.clock.now() - CURRENT_BOOKINGS_LOOKBACK_MS;
-    const rows = await this.database.query(firstPageStatements[user.role], [
-      user.id,
-      new Date(currentFrom),
-    ]);
-    const currentCount = rows.filter(({ startAt }) => startAt >= currentFrom).length;
-    return toBookingPage(rows, currentCount + PAST_BOOKINGS_PAGE_SIZE, user);
+  listBookings(user: Principal, cursor: string | undefined): Promise<Page<Booking>> {
+    const after = decodeCursor(cursor);
+    return after ? this.listNextPage(user, after) : this.listFirstPage(user);
   }
 
-  async listNextPage(
-    user: Principal,
-    query: { cursor?: string },
-  ): Promise<RouteResponse<'listBookings'>> {
-    const { cursor } = parseInput(cursorSchema, query);
-    const rows = await this.database.query(nextPageStatements[user.role], [user.id, cursor]);
-    return toBookingPage(rows, PAST_BOOKINGS_PAGE_SIZE, user);
+  /** Returns every booking that can be in Upcoming or Requests, and one page of older ones. */
+  private async listFirstPage({ id, role }: Principal): Promise<Page<Booking>> {
+    const currentFrom = this.clock.now() - CURRENT_BOOKINGS_LOOKBACK_MS;
+    const rows = await this.database.query(firstPageStatements[role], [id, new Date(currentFrom)]);
+    const currentCount = rows.filter(({ startAt }) => startAt >= currentFrom).length;
+    return toBookingPage(rows, currentCount + PAST_BOOKINGS_PAGE_SIZE, role);
+  }
+
+  private async listNextPage({ id, role }: Principal, after: Keyset): Promise<Page<Booking>> {
+    const values = [id, getTimestampBound(after), after.id];
+    const rows = await this.database.query(nextPageStatements[role], values);
+    return toBookingPage(rows, PAST_BOOKINGS_PAGE_SIZE, role);
   }
 }
 
-function toBookingPage(
-  rows: JoinedBooking[],
-  pageSize: number,
-  user: Principal,
-): RouteResponse<'listBookings'> {
-  const items = rows.slice(0, pageSize).map((row) => toJoinedBookingView(row, user.role));
-  const lastItem = items.at(-1);
-  return { items, nextCursor: lastItem && rows.length > pageSize ? lastItem.id : null };
+function toBookingPage(rows: JoinedBooking[], pageSize: number, viewer: Role): Page<Booking> {
+  return createPage(
+    rows.map((row) => ({ ...row, sortKey: [row.startAt] })),
+    pageSize,
+    (row) => toJoinedBookingView(row, viewer),
+  );
 }

@@ -1,15 +1,10 @@
-import { Refusal } from '@kerbside/core';
+import { Refusal, type Page } from '@kerbside/core';
 import { z } from 'zod';
 
 /** A row's position in a list that is ordered by `sortKey` and then by `id`. */
 export interface Keyset {
   sortKey: number[];
   id: string;
-}
-
-export interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
 }
 
 /** Sorts before every row, since PostgreSQL orders an empty array first. */
@@ -32,6 +27,11 @@ export function decodeCursor(cursor: string | undefined): Keyset | undefined {
   if (!parts.success) throw new Refusal('invalid_input', 'Refresh this list to see more', 'cursor');
   const [id, ...sortKey] = parts.data;
   return { sortKey, id };
+}
+
+/** Returns the upper bound of a latest-first list whose sort key is epoch milliseconds. */
+export function getTimestampBound({ sortKey: [instant] }: Keyset): Date | 'infinity' {
+  return instant === undefined ? 'infinity' : new Date(instant);
 }
 
 function encodeCursor({ sortKey, id }: Keyset): string {

@@ -1,4 +1,4 @@
-import { toSearchKey, type Coordinates, type Town } from '@kerbside/core';
+import { RADIANS_PER_DEGREE, toSearchKey, type Coordinates, type Town } from '@kerbside/core';
 
 export interface TownRow extends Town {
   /** ENG, SCT, WLS or NIR. */
@@ -59,7 +59,7 @@ export class TownIndex {
 
   /** Scans north and south from `lat` until latitude alone rules out any closer town. */
   findNearest({ lat, lng }: Coordinates): Town {
-    const longitudeScale = Math.cos((lat * Math.PI) / 180);
+    const longitudeScale = Math.cos(lat * RADIANS_PER_DEGREE);
     const northIndex = this.findFirstIndexNorthOf(lat);
     let nearest: Town | undefined;
     let nearestSquaredDegrees = Infinity;

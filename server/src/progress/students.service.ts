@@ -1,14 +1,15 @@
 import {
-  includesSearchText,
   createNotFoundRefusal,
+  includesSearchText,
   STUDENT_PAGE_SIZE,
   type Clock,
+  type Page,
   type ParsedRouteInput,
   type Student,
   type StudentDetail,
 } from '@kerbside/core';
 import { Injectable } from '@nestjs/common';
-import { createPage, decodeCursor, START_KEYSET, type Page } from '../database/cursor.ts';
+import { createPage, decodeCursor, START_KEYSET } from '../database/cursor.ts';
 import { Database } from '../database/database.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
 import { toProgress } from './progress-query.ts';

@@ -5,13 +5,14 @@ import {
   REVIEW_PAGE_SIZE,
   toReviewView,
   type Clock,
+  type Page,
   type ParsedRouteInput,
   type Review,
   type ReviewRecord,
 } from '@kerbside/core';
 import { Injectable } from '@nestjs/common';
 import { BookingEntity } from '../bookings/booking.entity.ts';
-import { createPage, decodeCursor, START_KEYSET, type Page } from '../database/cursor.ts';
+import { createPage, decodeCursor, getTimestampBound, START_KEYSET } from '../database/cursor.ts';
 import { Database, defineStatement } from '../database/database.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
@@ -78,9 +79,9 @@ export class ReviewsService {
   }
 
   async listReviews(instructorId: string, cursor: string | undefined): Promise<Page<Review>> {
-    const { sortKey, id } = decodeCursor(cursor) ?? START_KEYSET;
-    const createdBefore = sortKey[0] === undefined ? 'infinity' : new Date(sortKey[0]);
-    const rows = await this.database.query(listStatement, [instructorId, createdBefore, id]);
+    const after = decodeCursor(cursor) ?? START_KEYSET;
+    const values = [instructorId, getTimestampBound(after), after.id];
+    const rows = await this.database.query(listStatement, values);
     return createPage(
       rows.map((row) => ({ ...row, sortKey: [row.createdAt] })),
       REVIEW_PAGE_SIZE,

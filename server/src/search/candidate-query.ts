@@ -1,6 +1,7 @@
 import {
   EARTH_RADIUS_KM,
   LIMITS,
+  RADIANS_PER_DEGREE,
   toLondonDate,
   type AvailabilityRule,
   type Coordinates,
@@ -21,7 +22,7 @@ export interface Candidate extends WithPhotoId<SearchMatch>, Keyset {
   badgeExpiry: LondonDate;
 }
 
-const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
+const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 /** Covers the error of treating the search area as flat. */
 const BOUNDING_BOX_MARGIN = 1.01;
 
@@ -91,7 +92,7 @@ function getBoundingBox(
   radiusKm: number,
 ): [south: number, north: number, west: number, east: number] {
   const latSpan = (BOUNDING_BOX_MARGIN * radiusKm) / KM_PER_DEGREE;
-  const lngSpan = latSpan / Math.cos((lat * Math.PI) / 180);
+  const lngSpan = latSpan / Math.cos(lat * RADIANS_PER_DEGREE);
   return [lat - latSpan, lat + latSpan, lng - lngSpan, lng + lngSpan];
 }
 

@@ -7,18 +7,13 @@ import {
   toLondonDate,
   toSearchResult,
   type Clock,
+  type Page,
   type PublicInstructor,
   type SearchQuery,
   type SearchResult,
 } from '@kerbside/core';
 import { Injectable } from '@nestjs/common';
-import {
-  createPage,
-  decodeCursor,
-  START_KEYSET,
-  type Keyset,
-  type Page,
-} from '../database/cursor.ts';
+import { createPage, decodeCursor, START_KEYSET, type Keyset } from '../database/cursor.ts';
 import { Database } from '../database/database.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
 import { getPhotoUrl } from '../uploads/upload-url.ts';

@@ -1,8 +1,7 @@
-import { formatHours, formatLessonTime, formatPrice } from '@kerbside/core';
+import { formatHours, formatLessonTime, formatPackageName, formatPrice } from '@kerbside/core';
 import type { ReactNode } from 'react';
 
 import { useIsOffline } from '@/api/reachability';
-import { formatPackageName } from '@/screens/packages/package-text';
 import { NearestSlots } from '@/screens/slots/NearestSlots';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';

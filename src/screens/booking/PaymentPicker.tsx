@@ -1,5 +1,6 @@
 import {
   formatHours,
+  formatPackageName,
   getFirstName,
   getHoursLeft,
   type LessonPackage,
@@ -9,7 +10,6 @@ import {
 import type { ReactNode } from 'react';
 
 import { PackageTiles } from '@/screens/instructor/PackageTiles';
-import { formatPackageName } from '@/screens/packages/package-text';
 import { ChoiceRow } from '@/ui/ChoiceRow';
 import { Notice } from '@/ui/Notice';
 import { Segments } from '@/ui/Segments';

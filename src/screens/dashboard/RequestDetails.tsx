@@ -2,6 +2,7 @@ import {
   formatBookingValue,
   formatDateTime,
   formatLessonTime,
+  formatPackageName,
   formatTime,
   GEARBOX_LABELS,
   type DashboardRequest,
@@ -11,7 +12,6 @@ import type { ReactNode } from 'react';
 import type { OpenProposal } from '@/screens/lesson/lesson-status';
 import { formatPickupDistance } from '@/screens/lesson/lesson-text';
 import { LicenceWarning } from '@/screens/lesson/LicenceWarning';
-import { formatPackageName } from '@/screens/packages/package-text';
 import { IconLine } from '@/ui/IconLine';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';

@@ -1,4 +1,4 @@
-import { getFirstName, type LessonPackage, type Role } from '@kerbside/core';
+import { formatUnusedHours, getFirstName, type LessonPackage, type Role } from '@kerbside/core';
 import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '@/api/api-error';
@@ -8,7 +8,7 @@ import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { Notice } from '@/ui/Notice';
 import { useToast } from '@/ui/ToastProvider';
 
-import { formatUnusedHours, getCounterpartName } from './package-text';
+import { getCounterpartName } from './package-text';
 
 interface ClosePackageSheetProps {
   lessonPackage: LessonPackage;

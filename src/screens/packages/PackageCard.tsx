@@ -1,5 +1,7 @@
 import {
   formatHourCount,
+  formatPackageName,
+  formatUnusedHours,
   getHoursLeft,
   isPackageOpen,
   type LessonPackage,
@@ -14,7 +16,7 @@ import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
-import { formatPackageName, formatUnusedHours, getHoursTaken } from './package-text';
+import { getHoursTaken } from './package-text';
 import { isPackageCurrent } from './package-visibility';
 import { PackageBalanceBar } from './PackageBalanceBar';
 import { PackageSheet } from './PackageSheet';

@@ -1,6 +1,8 @@
 import {
   formatHourCount,
+  formatPackageName,
   formatPrice,
+  formatUnusedHours,
   getHoursLeft,
   isPackageOpen,
   type LessonPackage,
@@ -17,12 +19,7 @@ import { IconLine } from '@/ui/IconLine';
 import { Sheet } from '@/ui/Sheet';
 
 import { ClosePackageSheet } from './ClosePackageSheet';
-import {
-  formatPackageName,
-  formatUnusedHours,
-  getCounterpartName,
-  getHoursTaken,
-} from './package-text';
+import { getCounterpartName, getHoursTaken } from './package-text';
 import { PackageBalanceBar } from './PackageBalanceBar';
 
 interface PackageSheetProps {

@@ -1,6 +1,5 @@
 import {
-  BOOKING_HORIZON_DAYS,
-  DAY_MS,
+  BOOKING_HORIZON_MS,
   getEffectiveStatus,
   getNextWeeklyStart,
   toBookingState,
@@ -30,6 +29,6 @@ export function findLessonToRepeat(
       booking.instructorId === instructorId &&
       (isConfirmed(booking) || getEffectiveStatus(toBookingState(booking), now) === 'requested'),
   );
-  const horizon = now + BOOKING_HORIZON_DAYS * DAY_MS;
+  const horizon = now + BOOKING_HORIZON_MS;
   return lesson && getNextWeeklyStart(lesson.startAt, now) <= horizon ? lesson : undefined;
 }

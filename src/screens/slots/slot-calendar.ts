@@ -1,8 +1,7 @@
 import {
   addDays,
-  BOOKING_HORIZON_DAYS,
+  BOOKING_HORIZON_MS,
   BOOKING_NOTICE_MS,
-  DAY_MS,
   formatDate,
   getWeekStart,
   toLondonDate,
@@ -26,7 +25,7 @@ interface DateRange {
 function getBookableRange(now: Instant): DateRange {
   return {
     firstDate: toLondonDate(now + BOOKING_NOTICE_MS),
-    lastDate: toLondonDate(now + BOOKING_HORIZON_DAYS * DAY_MS),
+    lastDate: toLondonDate(now + BOOKING_HORIZON_MS),
   };
 }
 

@@ -91,6 +91,12 @@ export const dateSchema = z.string().meta({ format: 'date' });
 
 export const cursorQuerySchema = z.object({ cursor: createTextSchema(300).optional() });
 
+/** The response of every list route. */
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
 export function createListSchema<Item extends z.ZodType>(
   itemSchema: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {

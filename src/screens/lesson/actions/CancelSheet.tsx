@@ -1,6 +1,7 @@
 import {
   cancelBodySchema,
   formatLessonTime,
+  getHeldStart,
   LIMITS,
   requiredReasonSchema,
   SECOND_MS,
@@ -42,7 +43,7 @@ export function CancelSheet({ booking, viewer, onClose }: ActionSheetProps): Rea
   return (
     <Sheet
       title={title}
-      subtitle={formatLessonTime(booking.suggestedStartAt ?? booking.startAt, booking.durationMin)}
+      subtitle={formatLessonTime(getHeldStart(booking), booking.durationMin)}
       isDirty={form.formState.isDirty}
       error={errorMessage}
       action={{

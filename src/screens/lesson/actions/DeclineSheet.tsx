@@ -4,6 +4,7 @@ import {
   declineBodySchema,
   formatDateTime,
   getFirstName,
+  getHeldStart,
   LIMITS,
 } from '@kerbside/core';
 import type { ReactNode } from 'react';
@@ -32,7 +33,7 @@ export function DeclineSheet({ booking, viewer, onClose }: ActionSheetProps): Re
   const { submit, isSubmitting, errorMessage } = useFormSubmit(form, (body) =>
     decline.mutateAsync({ params: { id: booking.id }, body }),
   );
-  const time = formatDateTime(booking.suggestedStartAt ?? booking.startAt);
+  const time = formatDateTime(getHeldStart(booking));
 
   return (
     <Sheet

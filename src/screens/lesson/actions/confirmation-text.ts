@@ -1,4 +1,10 @@
-import { formatDateTime, type Booking, type BookingAction, type Role } from '@kerbside/core';
+import {
+  formatDateTime,
+  getProposedStart,
+  type Booking,
+  type BookingAction,
+  type Role,
+} from '@kerbside/core';
 
 import { getCounterpart } from '../lesson-status';
 
@@ -22,7 +28,6 @@ export function getConfirmationText(
   updatedBooking: Booking,
   viewer: Role,
 ): string {
-  const { moveStartAt, suggestedStartAt, startAt } = updatedBooking;
-  const time = formatDateTime(moveStartAt ?? suggestedStartAt ?? startAt);
+  const time = formatDateTime(getProposedStart(updatedBooking));
   return CONFIRMATIONS[action](getCounterpart(updatedBooking, viewer).name, time);
 }

@@ -1,4 +1,5 @@
 import {
+  formatPackageName,
   formatShortPrice,
   getPackageSaving,
   PACKAGE_HOURS,
@@ -97,7 +98,7 @@ function PackagePriceField({ form, hours, onEdit }: PackagePriceFieldProps): Rea
       {...priceInputProps}
       form={form}
       name={name}
-      label={`${hours} hour package`}
+      label={formatPackageName({ hours })}
       hint={hasPrices ? describePackageRate(hourlyPence, hours, packagePence) : undefined}
       trailing={
         savingPence > 0 && (
