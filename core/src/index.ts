@@ -15,6 +15,7 @@ export * from './api/schemas/progress.ts';
 export * from './api/schemas/reviews.ts';
 export * from './api/schemas/search.ts';
 export * from './api/schemas/uploads.ts';
+export * from './bookings/booking-command.ts';
 export * from './bookings/booking-view.ts';
 export * from './bookings/booking.ts';
 export * from './bookings/deadlines.ts';

@@ -77,3 +77,5 @@ export function formatDeclineReason(input: { reason: DeclineReason; text?: strin
   if (!input.text) return label;
   return input.reason === 'other' ? input.text : `${label}. ${input.text}`;
 }
+
+export const CLEARED_MOVE = { moveStartAt: null, moveRequestedBy: null, moveRespondBy: null };

@@ -14,11 +14,11 @@ import { deductPackageHours, type PackageRecord } from '../packages/package.ts';
 import { Refusal } from '../refusal.ts';
 import type { Schedule } from '../slots/free-slots.ts';
 import { toInstant, type Instant } from '../time/instant.ts';
-import type { BookingRecord } from './booking.ts';
+import { CLEARED_MOVE, type BookingRecord } from './booking.ts';
 import { getRespondBy } from './deadlines.ts';
 import { assertWithinRequestLimits, type RequestUsage } from './request-limits.ts';
 import { assertSlotFree } from './slot-checks.ts';
-import { CLEARED_MOVE } from './transition-table.ts';
+
 import type { BookingOutcome } from './transitions.ts';
 
 export const INSTRUCTOR_UNAVAILABLE_MESSAGE = 'This instructor is not taking bookings';

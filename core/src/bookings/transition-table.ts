@@ -1,45 +1,27 @@
 import type { BookingNotificationKind } from '../notifications/kinds.ts';
-import { Refusal } from '../refusal.ts';
 import type { Role } from '../roles.ts';
-import type { Schedule } from '../slots/free-slots.ts';
 import type { Instant } from '../time/instant.ts';
-import type { BookingRecord, BookingState, BookingStatus } from './booking.ts';
+import type { BookingAction, BookingCommand } from './booking-command.ts';
+import {
+  CLEARED_MOVE,
+  type BookingRecord,
+  type BookingState,
+  type BookingStatus,
+} from './booking.ts';
 import {
   getLessonEnd,
-  getRespondBy,
   isLateCancellation,
   MARKING_WINDOW_MS,
   NO_SHOW_GRACE_MS,
-  SUGGESTION_NOTICE_MS,
 } from './deadlines.ts';
 import { hasOpenMove } from './holds.ts';
-import { assertHoldAcceptable, assertSlotFree } from './slot-checks.ts';
-
-/** Each action is also the last path segment of its route. */
-export type BookingAction =
-  | 'accept'
-  | 'decline'
-  | 'suggest'
-  | 'accept-suggestion'
-  | 'reject-suggestion'
-  | 'cancel'
-  | 'move'
-  | 'accept-move'
-  | 'reject-move'
-  | 'complete'
-  | 'no-show';
-
-export interface BookingCommand {
-  action: BookingAction;
-  actor: Role;
-  now: Instant;
-  /** Must exclude the booking's own holds. */
-  schedule: Schedule;
-  /** The new time, for `suggest` and `move`, and optionally `accept-move`. */
-  startAt?: Instant;
-  /** The text shown to the other party, for `decline` and `cancel`. */
-  reason?: string;
-}
+import {
+  confirmHold,
+  confirmMove,
+  requestMove,
+  suggestStart,
+  validateReason,
+} from './transition-changes.ts';
 
 export interface Transition {
   action: BookingAction;
@@ -54,51 +36,6 @@ export interface Transition {
   notification: BookingNotificationKind;
   /** Validates the command and returns the other changed fields. Throws a `Refusal`. */
   getChanges?: (booking: BookingRecord, command: BookingCommand) => Partial<BookingRecord>;
-}
-
-export const CLEARED_MOVE = { moveStartAt: null, moveRequestedBy: null, moveRespondBy: null };
-
-function validateReason({ reason }: BookingCommand): string {
-  if (!reason) throw new Refusal('invalid_input', 'Give a reason', 'reason');
-  return reason;
-}
-
-function validateNewStart(booking: BookingRecord, command: BookingCommand): Instant {
-  const { startAt } = command;
-  if (startAt === undefined || startAt === booking.startAt) {
-    throw new Refusal('invalid_input', 'Choose a different time', 'startAt');
-  }
-  assertSlotFree({ ...command, startAt, durationMin: booking.durationMin });
-  return startAt;
-}
-
-function confirmHold(booking: BookingRecord, command: BookingCommand): Partial<BookingRecord> {
-  const startAt = booking.moveStartAt ?? booking.suggestedStartAt ?? booking.startAt;
-  assertHoldAcceptable({ ...command, startAt, durationMin: booking.durationMin });
-  const acceptedAt = booking.acceptedAt ?? command.now;
-  return { ...CLEARED_MOVE, startAt, suggestedStartAt: null, acceptedAt };
-}
-
-/** The other party may have replaced the move since the user last saw it. */
-function confirmMove(booking: BookingRecord, command: BookingCommand): Partial<BookingRecord> {
-  if (command.startAt !== undefined && command.startAt !== booking.moveStartAt) {
-    throw new Refusal('invalid_state', 'The new time has changed. Check it before you accept');
-  }
-  return confirmHold(booking, command);
-}
-
-function suggestStart(booking: BookingRecord, command: BookingCommand): Partial<BookingRecord> {
-  const suggestedStartAt = validateNewStart(booking, command);
-  if (suggestedStartAt < command.now + SUGGESTION_NOTICE_MS) {
-    throw new Refusal('slot_unavailable', 'Suggest a time at least 26 hours ahead', 'startAt');
-  }
-  return { suggestedStartAt, respondBy: getRespondBy(command.now, suggestedStartAt) };
-}
-
-function requestMove(booking: BookingRecord, command: BookingCommand): Partial<BookingRecord> {
-  const moveStartAt = validateNewStart(booking, command);
-  const moveRespondBy = getRespondBy(command.now, Math.min(booking.startAt, moveStartAt));
-  return { moveStartAt, moveRequestedBy: command.actor, moveRespondBy };
 }
 
 function isMoveRecipient(booking: BookingState, now: Instant, actor: Role): boolean {

@@ -3,16 +3,16 @@ import { updatePackageForBooking, type PackageRecord } from '../packages/package
 import { Refusal } from '../refusal.ts';
 import { getOtherRole, ROLES, type Role } from '../roles.ts';
 import type { Instant } from '../time/instant.ts';
-import type { BookingRecord, BookingState, BookingStatus } from './booking.ts';
-import { getLessonEnd, MARKING_WINDOW_MS } from './deadlines.ts';
-import { getEffectiveStatus, hasOpenMove, isAwaitingResponse } from './holds.ts';
+import type { BookingCommand } from './booking-command.ts';
 import {
   CLEARED_MOVE,
-  TRANSITIONS,
-  type BookingAction,
-  type BookingCommand,
-  type Transition,
-} from './transition-table.ts';
+  type BookingRecord,
+  type BookingState,
+  type BookingStatus,
+} from './booking.ts';
+import { getLessonEnd, MARKING_WINDOW_MS } from './deadlines.ts';
+import { getEffectiveStatus, hasOpenMove, isAwaitingResponse } from './holds.ts';
+import { TRANSITIONS, type Transition } from './transition-table.ts';
 
 /** A booking and its package, which always change in the same transaction. */
 export interface BookingAggregate {
