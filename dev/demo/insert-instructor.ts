@@ -1,9 +1,8 @@
-import { DAY_MS, toPublicCoordinates, type Instant } from '@kerbside/core';
+import { buildRouteUrl, DAY_MS, type Instant } from '@kerbside/core';
 import type { EntityManager } from 'typeorm';
 import { BlockEntity } from '../../server/src/blocks/block.entity.ts';
-import { toEarthPoint } from '../../server/src/instructors/earth-point.ts';
+import { toBaseColumns } from '../../server/src/instructors/base-columns.ts';
 import { InstructorProfileEntity } from '../../server/src/instructors/instructor-profile.entity.ts';
-import { loadTownIndex } from '../../server/src/postcodes/bundled-data.ts';
 import { generateToken } from '../../server/src/sessions/tokens.ts';
 import { UploadEntity } from '../../server/src/uploads/upload.entity.ts';
 import { BadgeSubmissionEntity } from '../../server/src/verification/badge-submission.entity.ts';
@@ -21,9 +20,9 @@ export async function insertInstructor(
   const isVerified = instructor.verifyStatus === 'verified';
   const sponsorSchool = instructor.sponsorSchool || null;
   const type = sponsorSchool ? 'PDI' : 'ADI';
-  const publicBase = toPublicCoordinates(base);
   const badgeUploadId = createId();
   const reviewToken = generateToken();
+  const reviewPath = buildRouteUrl('getBadgeImageForReview', { params: { token: reviewToken } });
   const submittedAt = now - (isVerified ? 30 : 1) * DAY_MS;
 
   await manager.insert(UploadEntity, {
@@ -43,13 +42,7 @@ export async function insertInstructor(
     pricePerHourPence: instructor.pricePerHourPence,
     packagePrices: instructor.packagePrices,
     rules: instructor.rules,
-    basePostcode: instructor.postcode,
-    baseLat: base.lat,
-    baseLng: base.lng,
-    town: loadTownIndex().findNearest(base).name,
-    publicLat: publicBase.lat,
-    publicLng: publicBase.lng,
-    position: toEarthPoint(publicBase),
+    ...toBaseColumns(base),
     draftType: type,
     draftSponsorSchool: sponsorSchool,
     draftBadgeNumber: badgeNumber,
@@ -72,7 +65,7 @@ export async function insertInstructor(
     badgeExpiry,
     badgeUploadId,
     reviewToken,
-    reviewUrl: `http://${LOOPBACK_HOST}:${PORTS.API_PORT}/review/badges/${reviewToken}`,
+    reviewUrl: `http://${LOOPBACK_HOST}:${PORTS.API_PORT}${reviewPath}`,
     status: isVerified ? 'approved' : 'pending',
     submittedAt,
   });

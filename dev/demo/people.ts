@@ -3,11 +3,11 @@ import {
   suggestPackagePrices,
   type AvailabilityRule,
   type BlockRecord,
-  type Coordinates,
   type InstructorPrices,
   type LondonDate,
 } from '@kerbside/core';
-import { loadPostcodeTable } from '../../server/src/postcodes/bundled-data.ts';
+import { loadGazetteer } from '../../server/src/postcodes/bundled-data.ts';
+import type { ResolvedLocation } from '../../server/src/postcodes/gazetteer.ts';
 import { WEEKLY_HOURS, type InstructorDetails } from './instructor-list.ts';
 import { DEMO_LOGINS } from './logins.ts';
 import { createId, createPicker, random } from './random.ts';
@@ -20,12 +20,11 @@ interface DemoPerson {
   phone: string;
 }
 
-export interface DemoPlace extends Coordinates {
+export interface DemoPlace extends ResolvedLocation {
   id: string;
   learnerId: string;
   label: string;
   address: string;
-  postcode: string;
 }
 
 export interface DemoLearner extends DemoPerson {
@@ -37,15 +36,15 @@ export interface DemoInstructor extends DemoPerson, InstructorDetails, Instructo
   verifyStatus: 'verified' | 'pending_review';
   badgeNumber: string;
   badgeExpiry: LondonDate;
-  base: Coordinates;
+  base: ResolvedLocation;
   rules: AvailabilityRule[];
   blocks: BlockRecord[];
 }
 
-function locatePostcode(postcode: string): Coordinates {
-  const match = loadPostcodeTable().findPostcode(postcode);
-  if (!match || match.approximate) throw new Error(`Postcode ${postcode} is not in the table`);
-  return { lat: match.lat, lng: match.lng };
+function locateExactPostcode(postcode: string): ResolvedLocation {
+  const location = loadGazetteer().locatePostcode({ postcode });
+  if (location.approximate) throw new Error(`Postcode ${postcode} is not in the table`);
+  return location;
 }
 
 /** Creates and collects the demo's users and places. */
@@ -68,7 +67,7 @@ export class People {
         today,
         details.sponsorSchool ? 150 : random.number.int({ min: 200, max: 1000 }),
       ),
-      base: locatePostcode(details.postcode),
+      base: locateExactPostcode(details.postcode),
       pricePerHourPence,
       packagePrices: suggestPackagePrices(pricePerHourPence),
       rules: WEEKLY_HOURS[details.hours],
@@ -97,8 +96,7 @@ export class People {
       learnerId,
       label,
       address,
-      postcode,
-      ...locatePostcode(postcode),
+      ...locateExactPostcode(postcode),
     };
     this.places.push(place);
     return place;

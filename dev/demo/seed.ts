@@ -12,7 +12,6 @@ import { BookingEntity } from '../../server/src/bookings/booking.entity.ts';
 import { createDataSourceOptions } from '../../server/src/database/data-source.ts';
 import { PackageEntity } from '../../server/src/packages/package.entity.ts';
 import { PlaceEntity } from '../../server/src/places/place.entity.ts';
-import { loadTownIndex } from '../../server/src/postcodes/bundled-data.ts';
 import { ProgressEntryEntity } from '../../server/src/progress/progress-entry.entity.ts';
 import { ReviewEntity } from '../../server/src/reviews/review.entity.ts';
 import { UserEntity } from '../../server/src/users/user.entity.ts';
@@ -50,8 +49,6 @@ async function insertPeople(manager: EntityManager, people: People, now: Instant
   const defaultPlaces = new Set(people.learners.map(({ defaultPlace }) => defaultPlace));
   const places = people.places.map((place) => ({
     ...place,
-    town: loadTownIndex().findNearest(place).name,
-    approximate: false,
     isDefault: defaultPlaces.has(place),
     createdAt,
   }));

@@ -7,6 +7,7 @@ import sharp from 'sharp';
 import { merge } from 'topojson-client';
 import type { MultiPolygon, Topology } from 'topojson-specification';
 import { POSTCODE_TABLE_PATH } from '../../server/src/postcodes/bundled-data.ts';
+import { parsePostcodeLine, type PostcodeRow } from '../../server/src/postcodes/postcode-table.ts';
 
 const OUTPUT_DIRECTORY = new URL('../browser/map/data/', import.meta.url);
 /** One pixel is about 180 m. */
@@ -25,10 +26,6 @@ const KERNEL_RADIUS = 3;
 /** PO boxes share the position of a sorting office, which is not a town centre. */
 const MAX_POSTCODES_PER_POSITION = 50;
 const MIN_OUTCODE_POSITIONS = 8;
-
-interface PostcodeRow extends Coordinates {
-  postcode: string;
-}
 
 interface City {
   name: string;
@@ -52,10 +49,7 @@ async function readPostcodeRows(): Promise<PostcodeRow[]> {
     .toString()
     .trim()
     .split('\n');
-  return lines.map((line) => {
-    const [postcode = '', lat, lng] = line.split(',');
-    return { postcode, lat: Number(lat), lng: Number(lng) };
-  });
+  return lines.map(parsePostcodeLine);
 }
 
 /** Returns one byte per pixel: 255 for land and 0 for sea. */

@@ -1,6 +1,5 @@
 import {
   createSignedOutRefusal,
-  toPublicCoordinates,
   type AvailabilityRule,
   type Clock,
   type InstructorProfile,
@@ -17,7 +16,7 @@ import { UploadEntity } from '../uploads/upload.entity.ts';
 import { UploadsService } from '../uploads/uploads.service.ts';
 import { lockCurrentUser } from '../users/lock-user.ts';
 import { UserEntity } from '../users/user.entity.ts';
-import { toEarthPoint } from './earth-point.ts';
+import { toBaseColumns } from './base-columns.ts';
 import { InstructorProfileEntity } from './instructor-profile.entity.ts';
 import { getProfileStatement, toProfileView, type ProfileRow } from './profile-view.ts';
 
@@ -30,18 +29,7 @@ function locateBase(body: ProfileBody, current: ProfileRow): ProfileColumns {
     { postcode: body.basePostcode, townId: body.townId },
     'basePostcode',
   );
-  if (!location) return {};
-  const publicCoordinates = toPublicCoordinates(location);
-  return {
-    basePostcode: location.postcode,
-    townId: location.townId,
-    town: location.town,
-    baseLat: location.lat,
-    baseLng: location.lng,
-    publicLat: publicCoordinates.lat,
-    publicLng: publicCoordinates.lng,
-    position: toEarthPoint(publicCoordinates),
-  };
+  return location ? toBaseColumns(location) : {};
 }
 
 @Injectable()

@@ -53,7 +53,7 @@ export class PostcodeTable {
   samplePostcode(random: () => number): PostcodeRow {
     for (;;) {
       const offset = Math.floor(random() * this.lines.length);
-      const row = parseLine(this.readLineAt(offset).text);
+      const row = parsePostcodeLine(this.readLineAt(offset).text);
       if (row.postcode.includes(' ')) return row;
     }
   }
@@ -73,7 +73,7 @@ export class PostcodeTable {
     let high = this.lines.length;
     while (low < high) {
       const { text, start, end } = this.readLineAt(Math.floor((low + high) / 2));
-      if (text.startsWith(prefix)) return parseLine(text);
+      if (text.startsWith(prefix)) return parsePostcodeLine(text);
       if (text < prefix) low = end + 1;
       else high = start;
     }
@@ -88,7 +88,7 @@ export class PostcodeTable {
   }
 }
 
-function parseLine(line: string): PostcodeRow {
+export function parsePostcodeLine(line: string): PostcodeRow {
   const [postcode = '', lat, lng] = line.split(',');
   return { postcode, lat: Number(lat), lng: Number(lng) };
 }
