@@ -1,7 +1,13 @@
-import type { Booking, Dashboard } from '@kerbside/core';
+import { listDashboardBookings, type Booking, type Dashboard } from '@kerbside/core';
 import type { Query, QueryClient } from '@tanstack/react-query';
 
-import { getListKey, getQueryKey, type ListData } from './query-options';
+import {
+  flattenPages,
+  getListKey,
+  getQueryKey,
+  sortByFetchTime,
+  type ListData,
+} from './query-options';
 
 type BookingPages = ListData<'listBookings'>;
 
@@ -46,14 +52,14 @@ export function cacheBookingInLists(queryClient: QueryClient, booking: Booking):
   );
 }
 
-function listQueryBookings({ queryKey, state }: Query): (Booking | null)[] {
+function listQueryBookings({ queryKey, state }: Query): Booking[] {
   switch (queryKey[0]) {
     case 'getBooking':
       return [state.data as Booking];
     case 'listBookings':
-      return (state.data as BookingPages).pages.flatMap((page) => page.items);
+      return flattenPages(state.data as BookingPages);
     case 'getDashboard':
-      return Object.values(state.data as Dashboard).flat();
+      return listDashboardBookings(state.data as Dashboard);
     default:
       return [];
   }
@@ -61,10 +67,10 @@ function listQueryBookings({ queryKey, state }: Query): (Booking | null)[] {
 
 /** Returns the most recently fetched copy of the booking that any cached query holds. */
 export function findCachedBooking(queryClient: QueryClient, id: string): Booking | undefined {
-  return queryClient
+  const queries = queryClient
     .getQueryCache()
-    .findAll({ predicate: (query) => query.state.data !== undefined })
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .findAll({ predicate: (query) => query.state.data !== undefined });
+  return sortByFetchTime(queries)
     .flatMap(listQueryBookings)
-    .find((booking): booking is Booking => booking?.id === id);
+    .find((booking) => booking.id === id);
 }

@@ -15,7 +15,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { isQueryOf, type ListData } from './query-options';
+import { flattenPages, isQueryOf, sortByFetchTime, type ListData } from './query-options';
 import { useApiList, useApiQuery } from './use-api-query';
 
 /** Keeps the previous results on screen while a changed `query` loads. */
@@ -33,12 +33,12 @@ export function useInstructor(id: string): UseQueryResult<PublicInstructor> {
 
 /** Returns the rows of each cached search, the most recently fetched first. */
 function listCachedSearches(queryClient: QueryClient): SearchResult[][] {
-  return queryClient
+  const queries = queryClient
     .getQueryCache()
-    .findAll({ predicate: (query) => isQueryOf(['searchInstructors'], query) })
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .findAll({ predicate: (query) => isQueryOf(['searchInstructors'], query) });
+  return sortByFetchTime(queries)
     .map(({ queryKey }) => queryClient.getQueryData<ListData<'searchInstructors'>>(queryKey))
-    .map((data) => data?.pages.flatMap((page) => page.items) ?? []);
+    .map((data) => (data ? flattenPages(data) : []));
 }
 
 /** Returns the latest cached search that found anyone. It does not subscribe to the cache. */

@@ -12,7 +12,7 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import type { KeyValueStorage } from '@/device/device-parts';
 
 import { CACHE_LIFETIME_MS } from './query-client';
-import { isQueryOf } from './query-options';
+import { isQueryOf, sortByFetchTime } from './query-options';
 
 const STORAGE_KEY = 'kerbside.cache';
 
@@ -53,9 +53,7 @@ function clearError(query: StoredQuery): StoredQuery {
 }
 
 function selectQueries(queries: StoredQuery[]): StoredQuery[] {
-  const newestFirst = queries
-    .map(clearError)
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+  const newestFirst = sortByFetchTime(queries).map(clearError);
   const candidates = [
     ...newestFirst.filter((query) => isQueryOf(ACCOUNT_ROUTES, query)),
     ...newestFirst.filter((query) => isQueryOf(BROWSED_ROUTES, query)),

@@ -7,11 +7,12 @@ import {
 } from '@kerbside/core';
 import { keepPreviousData, skipToken, type UseQueryResult } from '@tanstack/react-query';
 
+import { selectItems } from './query-options';
 import { useApiQuery } from './use-api-query';
 
 /** The learner's pickup places, the default first. */
 export function usePlaces(): UseQueryResult<Place[]> {
-  return useApiQuery('listPlaces', {}, { select: (list) => list.items });
+  return useApiQuery('listPlaces', {}, { select: selectItems });
 }
 
 /** Idle until `text` is a complete postcode. */
@@ -25,7 +26,7 @@ export function usePostcodeLookup(text: string): UseQueryResult<PostcodeLocation
 export function useTownSearch(text: string): UseQueryResult<Town[]> {
   const query = townQuerySchema.safeParse({ q: text }).data;
   return useApiQuery('searchTowns', query ? { query } : skipToken, {
-    select: (list) => list.items,
+    select: selectItems,
     placeholderData: keepPreviousData,
     staleTime: Infinity,
   });

@@ -53,6 +53,23 @@ export function isQueryOf(names: readonly RouteName[], query: { queryKey: QueryK
   return names.some((name) => name === query.queryKey[0]);
 }
 
+export function selectItems<Item>(page: Page<Item>): Item[] {
+  return page.items;
+}
+
+export function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
+  return data.pages.flatMap(selectItems);
+}
+
+/** Returns a copy of `queries` with the most recently fetched first. */
+export function sortByFetchTime<Query extends { state: { dataUpdatedAt: number } }>(
+  queries: readonly Query[],
+): Query[] {
+  return [...queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+}
+
 export function createQueryOptions<Name extends RouteName>(
   api: ApiClient,
   name: Name,

@@ -4,7 +4,6 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
-  type InfiniteData,
   type QueryKey,
   type SkipToken,
   type UseInfiniteQueryOptions,
@@ -20,6 +19,7 @@ import { registerVisibleQuery } from './data-age';
 import {
   createListOptions,
   createQueryOptions,
+  flattenPages,
   type Cursor,
   type ListItem,
   type ListRouteName,
@@ -53,10 +53,6 @@ export function useApiQuery<Name extends RouteName, Data = RouteResponse<Name>>(
   const queryOptions = createQueryOptions(useApi(), name, input);
   useScreenFocus(queryOptions.queryKey);
   return useQuery({ ...queryOptions, ...options });
-}
-
-function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
-  return data.pages.flatMap((page) => page.items);
 }
 
 /** A list paged by cursor. `data` holds the items of every loaded page. */

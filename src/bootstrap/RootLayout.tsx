@@ -25,7 +25,7 @@ function SplashDismissal(): ReactNode {
 
 export function RootLayout(): ReactNode {
   const { session, redirects, reachability } = useAppServices();
-  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
 
   if (!areFontsLoaded && !fontError) return null;
   return (

@@ -5,14 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '@/theme/create-styles';
 import { space } from '@/theme/tokens';
 import { CountBadge } from '@/ui/CountBadge';
-import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
 import { getTabControlProps, type TabItem } from './tab-item';
+import { TabIcon } from './TabIcon';
 
 const BAR_HEIGHT = 72;
-const ICON_CIRCLE_SIZE = 34;
 
 function useBottomOffset(): number {
   return Math.max(useSafeAreaInsets().bottom, space.lg);
@@ -36,14 +35,13 @@ export function FloatingTabBar({ items }: { items: TabItem[] }): ReactNode {
       <View role="tablist" style={styles.bar}>
         {items.map((item) => (
           <Touchable key={item.name} {...getTabControlProps(item)} style={styles.tab}>
-            <View style={[styles.iconCircle, item.isSelected && styles.selectedIconCircle]}>
-              <Icon name={item.icon} tone={item.isSelected ? 'onPrimary' : 'muted'} />
+            <TabIcon item={item} background="card">
               {item.waitingCount > 0 && (
                 <View style={styles.count}>
                   <CountBadge count={item.waitingCount} />
                 </View>
               )}
-            </View>
+            </TabIcon>
             <Text
               variant={item.isSelected ? 'pill' : 'captionStrong'}
               tone={item.isSelected ? 'neutral' : 'muted'}
@@ -98,17 +96,6 @@ const useStyles = createStyles(({ colors, floatingShadow, layout, radius }) => (
     gap: 2,
     borderRadius: radius.sheet,
   },
-  iconCircle: {
-    // In a column, Yoga would wrap the absolutely positioned count at the circle's width.
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: ICON_CIRCLE_SIZE,
-    height: ICON_CIRCLE_SIZE,
-    borderRadius: ICON_CIRCLE_SIZE / 2,
-    backgroundColor: colors.card,
-  },
-  selectedIconCircle: { backgroundColor: colors.primary },
   count: {
     position: 'absolute',
     top: -space.sm,

@@ -4,15 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/theme/create-styles';
 import { CountBadge } from '@/ui/CountBadge';
-import { Icon } from '@/ui/Icon';
 import { Logo } from '@/ui/Logo';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
 import { getTabControlProps, type TabItem } from './tab-item';
+import { TabIcon } from './TabIcon';
 
 const RAIL_WIDTH = 224;
-const ICON_CIRCLE_SIZE = 34;
 
 /** Navy in both schemes, so it expects a DarkThemeScope ancestor. */
 export function SideRail({ items }: { items: TabItem[] }): ReactNode {
@@ -34,9 +33,7 @@ export function SideRail({ items }: { items: TabItem[] }): ReactNode {
             {...getTabControlProps(item)}
             style={[styles.tab, item.isSelected && styles.selectedTab]}
           >
-            <View style={[styles.iconCircle, item.isSelected && styles.selectedIconCircle]}>
-              <Icon name={item.icon} tone={item.isSelected ? 'onPrimary' : 'muted'} />
-            </View>
+            <TabIcon item={item} background="page" />
             <Text
               variant="bodyStrong"
               tone={item.isSelected ? 'neutral' : 'muted'}
@@ -66,13 +63,4 @@ const useStyles = createStyles(({ colors, radius, space }) => ({
     borderRadius: radius.button,
   },
   selectedTab: { backgroundColor: colors.field },
-  iconCircle: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: ICON_CIRCLE_SIZE,
-    height: ICON_CIRCLE_SIZE,
-    borderRadius: ICON_CIRCLE_SIZE / 2,
-    backgroundColor: colors.page,
-  },
-  selectedIconCircle: { backgroundColor: colors.primary },
 }));

@@ -76,3 +76,9 @@ export function buildDashboard(sources: readonly DashboardSource[], now: Instant
       .map(toInstructorView),
   };
 }
+
+export function listDashboardBookings(dashboard: Dashboard): Booking[] {
+  return Object.values(dashboard)
+    .flat()
+    .filter((booking) => booking !== null);
+}

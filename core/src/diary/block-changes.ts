@@ -1,10 +1,10 @@
+import type { BookingAction } from '../bookings/booking-command.ts';
 import { isBookingLive, listActiveHolds, type HoldFields } from '../bookings/holds.ts';
 import {
   applyBookingCommand,
   type BookingAggregate,
   type BookingOutcome,
 } from '../bookings/transitions.ts';
-import type { BookingAction } from '../bookings/transition-table.ts';
 import { Refusal } from '../refusal.ts';
 import {
   isRangeBlocked,

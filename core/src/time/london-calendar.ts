@@ -36,6 +36,10 @@ export function listDates(firstDate: LondonDate, dayCount: number): LondonDate[]
   return Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
 }
 
+export function getYear(date: LondonDate): number {
+  return new Date(date).getUTCFullYear();
+}
+
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(date: LondonDate): number {
   return new Date(date).getUTCDay();

@@ -7,7 +7,7 @@ import { useBookings } from '@/api/bookings';
 import { useServerNow } from '@/api/server-clock';
 import { QueryState } from '@/components/QueryState';
 import { DiscardGuard } from '@/navigation/DiscardGuard';
-import { GEARBOX_OPTIONS } from '@/screens/search/search-options';
+import { GEARBOX_OPTIONS } from '@/screens/instructor/instructor-options';
 import { SlotPicker } from '@/screens/slots/SlotPicker';
 import { SlotPickerSkeleton } from '@/screens/slots/SlotPickerSkeleton';
 import { space } from '@/theme/tokens';

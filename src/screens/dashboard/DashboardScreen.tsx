@@ -1,3 +1,4 @@
+import { listDashboardBookings } from '@kerbside/core';
 import type { ReactNode } from 'react';
 
 import { useDashboard } from '@/api/dashboard';
@@ -8,7 +9,7 @@ import { RULE_REFRESH_INTERVAL_MS } from '@/screens/lesson/lesson-status';
 import { VerificationStatusCard } from '@/screens/setup/VerificationStatusCard';
 import { Screen } from '@/ui/Screen';
 
-import { formatDaySummary, getCurrentDashboard, listDashboardBookings } from './dashboard-view';
+import { formatDaySummary, getCurrentDashboard } from './dashboard-view';
 import { LessonSection } from './LessonSection';
 import { PushPermissionCard } from './PushPermissionCard';
 import { RequestsSection } from './RequestsSection';

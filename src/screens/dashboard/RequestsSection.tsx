@@ -1,4 +1,4 @@
-import type { Dashboard, Instant } from '@kerbside/core';
+import { listDashboardBookings, type Dashboard, type Instant } from '@kerbside/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -6,7 +6,6 @@ import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { SectionHeader } from '@/ui/SectionHeader';
 
-import { listDashboardBookings } from './dashboard-view';
 import { EmptySectionCard } from './EmptySectionCard';
 import { RequestCard } from './RequestCard';
 

@@ -32,12 +32,6 @@ export function getCurrentDashboard(dashboard: Dashboard, now: Instant): Dashboa
   };
 }
 
-export function listDashboardBookings(dashboard: Dashboard): Booking[] {
-  return Object.values(dashboard)
-    .flat()
-    .filter((booking) => booking !== null);
-}
-
 /** 'Thursday 7 January · 3 lessons, £158 today' */
 export function formatDaySummary(lessonsToday: readonly Booking[], now: Instant): string {
   const date = formatDate(toLondonDate(now), 'long');

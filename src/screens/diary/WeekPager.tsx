@@ -5,6 +5,7 @@ import {
   formatHours,
   formatShortPrice,
   getWeekTotals,
+  getYear,
   toLondonDate,
   type DiaryWeek,
   type LondonDate,
@@ -30,10 +31,10 @@ interface WeekPagerProps {
 /** Names the year only when the whole week lies outside the current one. */
 function formatWeekTitle(weekStart: LondonDate): string {
   const weekEnd = addDays(weekStart, 6);
-  const currentYear = toLondonDate(getServerNow()).slice(0, 4);
+  const currentYear = getYear(toLondonDate(getServerNow()));
   const dates = formatDateRange(weekStart, weekEnd);
-  const isCurrentYear = weekStart.startsWith(currentYear) || weekEnd.startsWith(currentYear);
-  return isCurrentYear ? dates : `${dates} ${weekEnd.slice(0, 4)}`;
+  const isCurrentYear = [weekStart, weekEnd].map(getYear).includes(currentYear);
+  return isCurrentYear ? dates : `${dates} ${getYear(weekEnd)}`;
 }
 
 function formatWeekTotals(week: DiaryWeek): string {

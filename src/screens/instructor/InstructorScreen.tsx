@@ -50,7 +50,7 @@ export function InstructorScreen(): ReactNode {
   const missingQueries = queries.filter((query) => query.data === undefined);
   const missingQuery = missingQueries.find((query) => query.error) ?? missingQueries[0];
 
-  function openBooking(choices: BookingPrefill = {}): void {
+  function openBookingForm(choices: BookingPrefill = {}): void {
     router.navigate(
       getBookingHref(id, { ...bookingPrefillSchema.parse(prefillParams), ...choices }),
     );
@@ -68,7 +68,7 @@ export function InstructorScreen(): ReactNode {
               Reconnect to book with {getFirstName(instructor.name)}.
             </Text>
           )}
-          <Button label="Book a lesson" disabled={isOffline} onPress={openBooking} />
+          <Button label="Book a lesson" disabled={isOffline} onPress={openBookingForm} />
         </>
       }
     >
@@ -76,7 +76,7 @@ export function InstructorScreen(): ReactNode {
       <PricesCard
         pricePerHourPence={instructor.pricePerHourPence}
         packagePrices={profile.data?.packagePrices}
-        onSelectPackage={(packageHours) => openBooking({ packageHours })}
+        onSelectPackage={(packageHours) => openBookingForm({ packageHours })}
       />
       {slots.data && (
         <SlotPicker
@@ -84,7 +84,7 @@ export function InstructorScreen(): ReactNode {
           title={`Next ${FORTNIGHT_DAY_COUNT} days`}
           detail="1 hour lessons"
           starts={slots.data}
-          onChange={(startAt) => openBooking({ startAt })}
+          onChange={(startAt) => openBookingForm({ startAt })}
         />
       )}
       {missingQuery && isOffline && (

@@ -4,7 +4,6 @@ import {
   getFreeCancellationEnd,
   isAwaitingResponse,
   isLateCancellation,
-  toInstant,
 } from '@kerbside/core';
 import type { ReactNode } from 'react';
 
@@ -12,7 +11,7 @@ import { RowGroup } from '@/ui/RowGroup';
 import { SettingsRow, type SettingsRowProps } from '@/ui/SettingsRow';
 
 import { DirectionsButton } from './DirectionsButton';
-import { getCurrentStatus, type LessonView } from './lesson-status';
+import { getCurrentStatus, isConfirmedFutureLesson, type LessonView } from './lesson-status';
 import { formatPickupAddress, formatPickupDistance } from './lesson-text';
 
 function getPickupRow({ booking, viewer, now }: LessonView): SettingsRowProps | null {
@@ -44,7 +43,7 @@ function getNoteRow({ booking, viewer }: LessonView): SettingsRowProps | null {
 }
 
 function getCancellationRow({ booking, viewer, now }: LessonView): SettingsRowProps | null {
-  if (booking.status !== 'accepted' || now >= toInstant(booking.startAt)) return null;
+  if (!isConfirmedFutureLesson(booking, now)) return null;
   const deadline = formatDateTime(getFreeCancellationEnd(booking.startAt));
   const cancellation =
     viewer === 'learner' ? 'cancelling' : `a cancellation by ${getFirstName(booking.learner.name)}`;

@@ -5,6 +5,7 @@ import {
   formatTime,
   GEARBOX_LABELS,
   getLessonEnd,
+  getYear,
   toLondonDate,
 } from '@kerbside/core';
 import type { ReactNode } from 'react';
@@ -29,7 +30,7 @@ export function LessonHeadline({ view }: { view: LessonView }): ReactNode {
   const proposal = getOpenProposal(booking, now);
   const startAt = proposal?.kind === 'suggestion' ? proposal.startAt : booking.startAt;
   const date = toLondonDate(startAt);
-  const isCurrentYear = date.slice(0, 4) === toLondonDate(now).slice(0, 4);
+  const isCurrentYear = getYear(date) === getYear(toLondonDate(now));
   const hasAborted = isAborted(getCurrentStatus(booking, now));
   const isPrepaid = booking.package?.isFirstLesson === false;
   const length = formatHours(durationMin / 60);

@@ -1,4 +1,3 @@
-import { toInstant } from '@kerbside/core';
 import type { ReactNode } from 'react';
 
 import { Countdown } from '@/components/Countdown';
@@ -7,14 +6,19 @@ import { Row } from '@/ui/Row';
 import { Stars } from '@/ui/Stars';
 import { Text } from '@/ui/Text';
 
-import { getLessonBadge, getOpenProposal, type LessonView } from './lesson-status';
+import {
+  getLessonBadge,
+  getOpenProposal,
+  isConfirmedFutureLesson,
+  type LessonView,
+} from './lesson-status';
 import { formatDaysUntil } from './lesson-text';
 
 function StatusDetail({ booking, now }: LessonView): ReactNode {
   const proposal = getOpenProposal(booking, now);
   if (proposal) return <Countdown deadline={proposal.respondBy} />;
   if (booking.reviewStars !== null) return <Stars rating={booking.reviewStars} />;
-  if (booking.status !== 'accepted' || now >= toInstant(booking.startAt)) return null;
+  if (!isConfirmedFutureLesson(booking, now)) return null;
   return (
     <Text variant="meta" tone="muted">
       {formatDaysUntil(booking.startAt, now)}

@@ -64,6 +64,10 @@ export function getCurrentStatus(booking: Booking, now: Instant): BookingStatus 
   return getEffectiveStatus(toBookingState(booking), now);
 }
 
+export function isConfirmedFutureLesson(booking: Booking, now: Instant): boolean {
+  return booking.status === 'accepted' && now < toInstant(booking.startAt);
+}
+
 /** Whether the booking closed without a lesson taking place or being missed. */
 export function isAborted(status: BookingStatus): boolean {
   return status === 'declined' || status === 'expired' || status === 'cancelled';

@@ -2,7 +2,6 @@ import {
   formatRelativeDateTime,
   getFreeCancellationEnd,
   isLateCancellation,
-  toInstant,
   type Booking,
   type Instant,
 } from '@kerbside/core';
@@ -11,7 +10,11 @@ import { StyleSheet } from 'react-native';
 
 import { RESPONSE_ACTIONS } from '@/screens/lesson/actions/action-buttons';
 import { LessonActions } from '@/screens/lesson/actions/LessonActions';
-import { getOpenProposal, type LessonView } from '@/screens/lesson/lesson-status';
+import {
+  getOpenProposal,
+  isConfirmedFutureLesson,
+  type LessonView,
+} from '@/screens/lesson/lesson-status';
 import { LessonCard } from '@/screens/lesson/LessonCard';
 import { space } from '@/theme/tokens';
 import { Divider } from '@/ui/Divider';
@@ -21,7 +24,7 @@ import { Text } from '@/ui/Text';
 
 function getFootnote({ booking, now }: LessonView): string | null {
   if (booking.reviewStars !== null) return 'You reviewed this lesson';
-  if (booking.status !== 'accepted' || now >= toInstant(booking.startAt)) return null;
+  if (!isConfirmedFutureLesson(booking, now)) return null;
   if (isLateCancellation(booking.startAt, now)) return 'Free cancellation has ended';
   return `Free to cancel until ${formatRelativeDateTime(getFreeCancellationEnd(booking.startAt), now)}`;
 }

@@ -41,7 +41,7 @@ export function PackageSheet({
   const isOpen = isPackageOpen(lessonPackage);
   const hasLiveLessons = lessonPackage.hoursBooked > 0;
 
-  function openBooking(): void {
+  function openBookingForm(): void {
     onClose();
     router.push(getBookingHref(lessonPackage.instructorId));
   }
@@ -74,7 +74,7 @@ export function PackageSheet({
       }
       action={
         isActive && viewer === 'learner'
-          ? { label: 'Book a lesson', disabled: isOffline, onPress: openBooking }
+          ? { label: 'Book a lesson', disabled: isOffline, onPress: openBookingForm }
           : undefined
       }
     >

@@ -2,6 +2,7 @@ import {
   formatCount,
   formatDate,
   formatHours,
+  getYear,
   SKILL_LEVEL_LABELS,
   toLondonDate,
   type DrivingTotals,
@@ -18,8 +19,10 @@ export const SKILL_LEVEL_DESCRIPTIONS: Record<SkillLevel, string> = {
   5: 'Adapts it to new situations and can say why',
 };
 
+export const UNRATED_LABEL = 'Not started';
+
 export function getLevelLabel(level: SkillLevel | undefined): string {
-  return level ? SKILL_LEVEL_LABELS[level] : 'Not started';
+  return level ? SKILL_LEVEL_LABELS[level] : UNRATED_LABEL;
 }
 
 export function formatDrivingTotals(
@@ -33,8 +36,8 @@ export function formatDrivingTotals(
 /** 'Tue 12 Jan', or 'Tue 15 Dec 2026' in another year. */
 export function formatHistoryDate(instant: string): string {
   const date = toLondonDate(instant);
-  const year = date.slice(0, 4);
-  return toLondonDate(getServerNow()).startsWith(year)
+  const year = getYear(date);
+  return year === getYear(toLondonDate(getServerNow()))
     ? formatDate(date)
     : `${formatDate(date)} ${year}`;
 }

@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { GEARBOX_OPTIONS, TYPE_OPTIONS } from '@/screens/instructor/instructor-options';
 import { Chip } from '@/ui/Chip';
 
-import {
-  countActiveFilters,
-  GEARBOX_OPTIONS,
-  TYPE_OPTIONS,
-  type SearchFilters,
-} from './search-options';
+import { countActiveFilters, type SearchFilters } from './search-options';
 
 const DEFAULT_CHIP_RATING = 4.5;
 

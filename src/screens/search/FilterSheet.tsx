@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { GEARBOX_OPTIONS, TYPE_OPTIONS } from '@/screens/instructor/instructor-options';
 import { Button } from '@/ui/Button';
 import { CheckboxRow } from '@/ui/CheckboxRow';
 import { Field } from '@/ui/Field';
@@ -9,13 +10,7 @@ import { Segments } from '@/ui/Segments';
 import { Sheet } from '@/ui/Sheet';
 
 import { formatResultCount } from './result-count';
-import {
-  countActiveFilters,
-  GEARBOX_OPTIONS,
-  RATING_OPTIONS,
-  TYPE_OPTIONS,
-  type SearchFilters,
-} from './search-options';
+import { countActiveFilters, RATING_OPTIONS, type SearchFilters } from './search-options';
 import type { Search } from './use-search';
 
 const ANY = 'any';

@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoAvatar } from '@/components/PhotoAvatar';
+import { SHORT_GEARBOX_LABELS } from '@/screens/instructor/instructor-options';
 import { describeRating } from '@/screens/instructor/rating';
 import { RatingLine } from '@/screens/instructor/RatingLine';
 import { TypePill } from '@/screens/instructor/TypePill';
@@ -25,7 +26,6 @@ import { Text } from '@/ui/Text';
 import { useWindowClass } from '@/ui/use-window-class';
 
 const OUTSIDE_AREA_LABEL = 'Outside usual area';
-const SHORT_GEARBOX_LABELS = { ...GEARBOX_LABELS, both: 'Both' };
 
 interface InstructorCardProps {
   /** A preview has no search position, so it omits the fields that depend on one. */

@@ -1,12 +1,11 @@
 import {
   BOOKING_HORIZON_MS,
-  getEffectiveStatus,
   getNextWeeklyStart,
-  toBookingState,
   toInstant,
   type Booking,
   type Instant,
 } from '@kerbside/core';
+import { getCurrentStatus } from '@/screens/lesson/lesson-status';
 
 function isConfirmed({ status }: Booking): boolean {
   return status === 'accepted' || status === 'completed';
@@ -27,7 +26,7 @@ export function findLessonToRepeat(
   const lesson = latestFirst.find(
     (booking) =>
       booking.instructorId === instructorId &&
-      (isConfirmed(booking) || getEffectiveStatus(toBookingState(booking), now) === 'requested'),
+      (isConfirmed(booking) || getCurrentStatus(booking, now) === 'requested'),
   );
   const horizon = now + BOOKING_HORIZON_MS;
   return lesson && getNextWeeklyStart(lesson.startAt, now) <= horizon ? lesson : undefined;

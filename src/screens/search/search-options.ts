@@ -1,27 +1,9 @@
-import {
-  GEARBOX_LABELS,
-  INSTRUCTOR_TYPE_DESCRIPTIONS,
-  INSTRUCTOR_TYPES,
-  LESSON_GEARBOXES,
-  type SearchQuery,
-  type SearchSort,
-} from '@kerbside/core';
+import type { SearchQuery, SearchSort } from '@kerbside/core';
 
 /** An inactive filter is undefined, so that equal searches share one cache entry. */
 export type SearchFilters = Pick<SearchQuery, 'gearbox' | 'type' | 'minRating'> & {
   availableThisWeek?: true;
 };
-
-export const GEARBOX_OPTIONS = LESSON_GEARBOXES.map((value) => ({
-  value,
-  label: GEARBOX_LABELS[value],
-}));
-
-export const TYPE_OPTIONS = INSTRUCTOR_TYPES.map((value) => ({
-  value,
-  label: value,
-  description: INSTRUCTOR_TYPE_DESCRIPTIONS[value],
-}));
 
 export const RATING_OPTIONS = [4, 4.5, 4.8].map((value) => ({ value, label: `${value}+` }));
 

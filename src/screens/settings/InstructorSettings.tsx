@@ -1,22 +1,13 @@
-import {
-  formatDate,
-  formatMiles,
-  formatShortPrice,
-  type InstructorProfile,
-  type SetupStep,
-} from '@kerbside/core';
+import { formatDate, formatMiles, formatShortPrice, type InstructorProfile } from '@kerbside/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useInstructorProfile } from '@/api/instructor-profile';
+import { openSetupPage } from '@/screens/setup/setup-navigation';
 import { RowGroup } from '@/ui/RowGroup';
 import { SettingsRow } from '@/ui/SettingsRow';
 
 import { AccountCard } from './AccountCard';
-
-function openSetupStep(step: SetupStep | 'preview'): void {
-  router.push(`/instructor/setup/${step}?from=settings`);
-}
 
 export function InstructorSettings(): ReactNode {
   const profile: Partial<InstructorProfile> = useInstructorProfile().data ?? {};
@@ -31,7 +22,7 @@ export function InstructorSettings(): ReactNode {
           tone="success"
           label="Profile"
           description="Name, phone, photo and car"
-          onPress={() => openSetupStep('profile')}
+          onPress={() => openSetupPage('profile', 'settings')}
         />
         <SettingsRow
           icon="id-card-outline"
@@ -40,7 +31,7 @@ export function InstructorSettings(): ReactNode {
           description={
             badgeExpiry ? `Expiry date ${formatDate(badgeExpiry, 'withYear')}` : undefined
           }
-          onPress={() => openSetupStep('documents')}
+          onPress={() => openSetupPage('documents', 'settings')}
         />
         <SettingsRow
           icon="map-outline"
@@ -49,7 +40,7 @@ export function InstructorSettings(): ReactNode {
           description={
             basePostcode && radiusKm ? `${formatMiles(radiusKm)} around ${basePostcode}` : undefined
           }
-          onPress={() => openSetupStep('area')}
+          onPress={() => openSetupPage('area', 'settings')}
         />
         <SettingsRow
           icon="time-outline"
@@ -58,7 +49,7 @@ export function InstructorSettings(): ReactNode {
           description={
             pricePerHourPence ? `${formatShortPrice(pricePerHourPence)} an hour` : undefined
           }
-          onPress={() => openSetupStep('hours')}
+          onPress={() => openSetupPage('hours', 'settings')}
         />
         <SettingsRow
           icon="star-outline"
@@ -70,7 +61,7 @@ export function InstructorSettings(): ReactNode {
           icon="eye-outline"
           tone="warning"
           label="See what learners see"
-          onPress={() => openSetupStep('preview')}
+          onPress={() => openSetupPage('preview', 'settings')}
         />
       </RowGroup>
     </>

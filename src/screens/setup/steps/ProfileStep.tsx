@@ -1,16 +1,9 @@
-import {
-  formatPhone,
-  GEARBOX_LABELS,
-  GEARBOXES,
-  INSTRUCTOR_TYPE_DESCRIPTIONS,
-  INSTRUCTOR_TYPES,
-  LIMITS,
-  type InstructorProfile,
-} from '@kerbside/core';
+import { formatPhone, LIMITS, type InstructorProfile } from '@kerbside/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useUser } from '@/auth/session-context';
+import { OFFERED_GEARBOX_OPTIONS, TYPE_OPTIONS } from '@/screens/instructor/instructor-options';
 import { FormChoice } from '@/ui/form/FormChoice';
 import { FormTextField } from '@/ui/form/FormTextField';
 import { useFormField } from '@/ui/form/use-form-field';
@@ -22,16 +15,6 @@ import { STEP_TITLES } from '../setup-navigation';
 import { profileStepSchema } from './step-schemas';
 import { StepScreen } from './StepScreen';
 import { useProfileForm } from '../use-profile-form';
-
-const TYPE_OPTIONS = INSTRUCTOR_TYPES.map((value) => ({
-  value,
-  label: value,
-  description: INSTRUCTOR_TYPE_DESCRIPTIONS[value],
-}));
-const GEARBOX_OPTIONS = GEARBOXES.map((value) => ({
-  value,
-  label: value === 'both' ? 'Both' : GEARBOX_LABELS[value],
-}));
 
 export function ProfileStep(): ReactNode {
   return (
@@ -97,7 +80,7 @@ function ProfileForm({ profile }: { profile: InstructorProfile }): ReactNode {
         name="gearbox"
         label="Gearbox"
         variant="segments"
-        options={GEARBOX_OPTIONS}
+        options={OFFERED_GEARBOX_OPTIONS}
       />
       <FormTextField
         form={form}

@@ -1,6 +1,7 @@
 import { SKILL_LEVEL_LABELS, SKILL_LEVELS, type Skill, type SkillLevel } from '@kerbside/core';
 import type { ReactNode } from 'react';
 
+import { UNRATED_LABEL } from '@/screens/progress/progress-text';
 import { createStyles } from '@/theme/create-styles';
 import { playHaptic } from '@/ui/haptics';
 import { Row } from '@/ui/Row';
@@ -25,7 +26,7 @@ export function LevelPicker({
   const styles = useStyles();
   const previousLabel = previousLevel
     ? `Last: ${SKILL_LEVEL_LABELS[previousLevel]}`
-    : 'Not started';
+    : UNRATED_LABEL;
 
   function toggleLevel(level: SkillLevel): void {
     playHaptic('selection');
