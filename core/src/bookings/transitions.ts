@@ -3,7 +3,7 @@ import { updatePackageForBooking, type PackageRecord } from '../packages/package
 import { Refusal } from '../refusal.ts';
 import { getOtherRole, ROLES, type Role } from '../roles.ts';
 import type { Instant } from '../time/instant.ts';
-import type { BookingCommand } from './booking-command.ts';
+import type { BookingAction, BookingCommand } from './booking-command.ts';
 import {
   CLEARED_MOVE,
   type BookingRecord,
