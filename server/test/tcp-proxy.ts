@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
-/** Forwards a loopback port to the server at `targetUrl`, so that a test can cut the link. */
+/** Forwards a loopback port to the server at `targetUrl`, so that a test can interrupt it. */
 export async function startTcpProxy(targetUrl: string, defaultPort: number) {
   const target = new URL(targetUrl);
   const sockets = new Set<Socket>();

@@ -8,7 +8,7 @@ const MESSAGES_BY_FAILURE = {
 
 type FailureKind = keyof typeof MESSAGES_BY_FAILURE;
 
-/** A call that ended without a verdict, so the server may or may not have applied it. */
+/** A call that neither succeeded nor was refused, so the server may or may not have applied it. */
 export class RequestFailure extends Error {
   readonly kind: FailureKind;
 

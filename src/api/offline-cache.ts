@@ -91,7 +91,7 @@ export async function openOfflineCache(
     storage: {
       getItem: (key) => storage.getItem(key),
       removeItem: (key) => storage.removeItem(key),
-      // Writes are throttled, so one can fall due after sign-out.
+      // Writes are throttled, so one can run after sign-out.
       setItem: (key, value) => isOpen && storage.setItem(key, value),
     },
   });

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import type { KeyValueStorage } from '@/device/device-parts';
 
 const STORAGE_KEY = 'kerbside.clock-offset';
-/** A smaller change is network latency, and applying it would make countdowns stutter. */
+/** A smaller change is network latency, and applying it would add jitter to countdowns. */
 const MIN_CORRECTION_MS = 1000;
 
 let offsetMs = 0;

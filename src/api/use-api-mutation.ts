@@ -39,7 +39,7 @@ export function useApiMutation<Name extends RouteName>(
   const api = useApi();
   const queryClient = useQueryClient();
   const isIdempotent = IDEMPOTENT_ROUTES.includes(name);
-  // An input keeps its key until the server gives a verdict, so a manual retry is also safe.
+  // An input keeps its key until it succeeds or is refused, so a manual retry is also safe.
   const [keysByInputHash] = useState(() => new Map<string, string>());
 
   function getIdempotencyKey(input: RouteInput<Name>): string {

@@ -19,7 +19,7 @@ import {
   type AppServices,
 } from './app-services';
 
-/** What an entry point hands to the app. Both values are read once. */
+/** What an entry point passes to the app. Both values are read once. */
 export interface AppEnvironment {
   apiUrl: string;
   device: DeviceParts;

@@ -8,7 +8,7 @@ import { useToast } from '@/ui/ToastProvider';
 
 import { usePushPermission } from './use-push-permission';
 
-/** Returns the function that shows an event as a banner, a haptic and a local notification. */
+/** Returns the function that alerts the user to an event, at most once for each event id. */
 export function useEventNotifier(): (event: EventData) => void {
   const { notifications } = useDevice();
   const { permission } = usePushPermission();

@@ -52,7 +52,7 @@ export function useEventSocket(token: string, reachability: ReachabilityMonitor)
     });
     socket.connect();
 
-    // A socket that was open across a suspension or an outage may be dead without a close event.
+    // A socket that was open across a suspension or an outage may be broken without a close event.
     const reconnectIfResumed = (hasResumed: boolean): void => {
       if (hasResumed) socket.connect();
     };

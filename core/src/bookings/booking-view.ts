@@ -28,7 +28,7 @@ function toPickupView(booking: BookingRecord, viewer: Role): Booking['pickup'] {
   };
 }
 
-/** Projects a booking for the API. Address and phone numbers are shared only while accepted. */
+/** Projects a booking for the API. Contact details are null unless its status is `accepted`. */
 export function toBookingView(
   booking: BookingRecord,
   relations: BookingRelations,

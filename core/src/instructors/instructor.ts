@@ -33,7 +33,7 @@ export type VerifyStatus = (typeof VERIFY_STATUSES)[number];
 /** Days before the badge's expiry date on which the instructor is warned. */
 export const BADGE_WARNING_DAYS = [30, 7] as const;
 
-/** A badge is valid through its expiry date in London. */
+/** `badgeExpiry` is inclusive: validity ends at the following midnight, London time. */
 export function isBadgeValid(badgeExpiry: LondonDate | null, instant: Instant): boolean {
   return badgeExpiry !== null && toLondonDate(instant) <= badgeExpiry;
 }

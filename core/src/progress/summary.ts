@@ -30,7 +30,7 @@ export function listRatings(entries: readonly ProgressEntry[]): SkillRating[] {
   );
 }
 
-/** The latest rating of each skill stands, even if an earlier one was higher. */
+/** A skill's level is its latest rating, even if an earlier one was higher. */
 export function getSkillLevels(entries: readonly ProgressEntry[]): SkillLevels {
   const levels = new Map<SkillId, SkillLevel>();
   for (const { skill, level } of listRatings(entries)) {

@@ -2,7 +2,7 @@ import type pg from 'pg';
 
 /** Keeps the pooled connections of a running server from waiting indefinitely. */
 export const CONNECTION_OPTIONS: pg.ClientConfig = {
-  // Includes lock waits. The app gives up after 15 seconds, and must get its 503 before that.
+  // Includes lock waits. The app times out after 15 seconds, and must get its 503 before that.
   statement_timeout: 7_000,
   // Enforced by the client, so it also applies when the network drops packets silently.
   query_timeout: 8_000,

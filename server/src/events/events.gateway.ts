@@ -80,7 +80,7 @@ export class EventsGateway implements OnGatewayInit, OnGatewayConnection, OnModu
 
   async runHeartbeat(): Promise<void> {
     this.pingSockets();
-    // React Native does not expose ping frames, so the app needs a frame to detect a dead link.
+    // React Native hides ping frames, so the app needs this one to detect a lost connection.
     this.registry.broadcast({ event: 'heartbeat' });
     await this.closeEndedSessions();
   }

@@ -6,7 +6,7 @@ import { DeliveryEntity } from './delivery.entity.ts';
 const RETRY_DELAY_MS = 500;
 const RETRY_TIMEOUT_MS = 45_000;
 
-/** Deletes a sent delivery. It waits out a short outage, because a retried job would send again. */
+/** Deletes a sent delivery. Retries through a short outage, because a failed job would resend. */
 export async function completeDelivery(manager: EntityManager, id: string): Promise<void> {
   const timeout = AbortSignal.timeout(RETRY_TIMEOUT_MS);
   for (;;) {

@@ -42,7 +42,7 @@ test('the learner sees the ratings and the note of a lesson', async () => {
   ]);
 });
 
-test('the latest rating stands and the history is kept', async () => {
+test('a new rating sets the level and keeps the earlier entries', async () => {
   for (const level of [1, 4, 5, 2]) await recordProgress({ ratings: [{ skill, level }] });
 
   const { entries } = await getProgress();

@@ -35,7 +35,7 @@ const listStatement = defineStatement<ReviewRow>(
    LIMIT ${REVIEW_PAGE_SIZE + 1}`,
 );
 
-/** A trigger on `reviews` keeps each instructor's rating and star counts in step. */
+/** A trigger on `reviews` updates each instructor's rating and star counts. */
 @Injectable()
 export class ReviewsService {
   constructor(

@@ -27,7 +27,7 @@ const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 const BOUNDING_BOX_MARGIN = 1.01;
 
 interface SortPlan {
-  /** The order of the index that the search walks. */
+  /** The order of the index that the search scans. */
   indexOrder: string;
   /** The index's own predicate, and a box around the search area that the index can test. */
   indexCondition: string;
@@ -36,9 +36,9 @@ interface SortPlan {
 }
 
 /**
- * Walks an index in sort order and stops once a page, and the rows tied with its last, are found.
- * The planner cannot tell a city from an empty area and would rather sort the whole box; the
- * innermost LIMIT, which it cannot evaluate and which limits nothing, makes it choose the walk.
+ * Scans an index in sort order and stops once a page, and the rows tied with its last, are found.
+ * The planner cannot estimate the row count of an area and defaults to sorting the whole box. The
+ * innermost LIMIT is NULL at run time but unknown at plan time, so it selects the index scan.
  * `distance` is the chord, which at 80 km is half a metre shorter than the surface distance.
  */
 function defineSearchStatement(sort: SearchSort, plan: SortPlan): Statement<Candidate> {

@@ -19,7 +19,7 @@ function refuseDamagedImage(): never {
   throw new Refusal('invalid_input', 'That photo is damaged. Choose another', 'file');
 }
 
-/** Judges `input` by its content, and returns an upright, resized JPEG without metadata. */
+/** Validates `input` by its content, and returns an upright, resized JPEG without metadata. */
 export async function processImage(input: Buffer, kind: UploadKind): Promise<Buffer> {
   if (input.length === 0) refuseFormat();
   // Some phone cameras write JPEGs that decode with warnings. The pixel limit is checked below.

@@ -42,7 +42,7 @@ export class SubmissionsService {
 
       await this.replacePendingSubmission(manager, row);
       await manager.update(InstructorProfileEntity, row.userId, {
-        // An approved submission stays in force while a newer one waits.
+        // A pending renewal must not remove a verified instructor from search.
         verifyStatus: profile.verifyStatus === 'verified' ? 'verified' : 'pending_review',
         rejectReason: null,
       });

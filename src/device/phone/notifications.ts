@@ -53,7 +53,7 @@ async function getDeviceToken(): Promise<string | null> {
     const { data } = await ExpoNotifications.getDevicePushTokenAsync();
     return String(data);
   } catch {
-    // Rejects on Android without Firebase, and in Expo Go.
+    // Expo Go, and an Android build that lacks Firebase, have no push token.
     return null;
   }
 }

@@ -1,6 +1,6 @@
 import { hasHoursFor, type CreateBookingBody, type LessonPackage } from '@kerbside/core';
 
-/** `packageId` draws on a package, `packageHours` starts one, and neither is a single lesson. */
+/** `packageId` deducts from a package, `packageHours` starts one, and neither is a single lesson. */
 export type Payment = Pick<CreateBookingBody, 'packageId' | 'packageHours'>;
 
 export const SINGLE_LESSON: Payment = {};

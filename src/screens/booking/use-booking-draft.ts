@@ -33,7 +33,7 @@ export interface BookingChoices {
 
 export interface BookingDraft extends BookingChoices {
   payment: Payment;
-  /** The package that `payment` draws on. */
+  /** The package that `payment` deducts from. */
   lessonPackage: LessonPackage | undefined;
   totalPence: number;
   /** The total at the prices that the screen opened with. */
