@@ -87,13 +87,14 @@ export function createReviews(
   );
   const reviewed = new Set(random.helpers.arrayElements(candidates, instructor.reviewCount));
   // Carrying the rounding error forward keeps the mean at `instructor.rating`.
-  let carry = 0;
+  let roundingError = 0;
   return candidates
     .filter((lesson) => reviewed.has(lesson))
     .map((lesson) => {
-      const score = instructor.rating + carry + random.number.float({ min: -0.7, max: 0.7 });
+      const score =
+        instructor.rating + roundingError + random.number.float({ min: -0.7, max: 0.7 });
       const stars = ([5, 4] as const).find((candidate) => score >= candidate - 0.5) ?? 3;
-      carry += instructor.rating - stars;
+      roundingError += instructor.rating - stars;
       return { ...createReference(lesson, REVIEW_DELAY_MS), stars, text: textPickers[stars]() };
     });
 }

@@ -14,7 +14,7 @@ import { useApiMutation } from './use-api-mutation';
 
 export interface BookingRequest {
   /** Sending an equal `body` again reuses its idempotency key. */
-  send: (body: CreateBookingBody) => void;
+  sendRequest: (body: CreateBookingBody) => void;
   /** Forgets a refusal or a failure. */
   clearError: () => void;
   isSending: boolean;
@@ -42,7 +42,7 @@ export function useBookingRequest(): BookingRequest {
   }
 
   return {
-    send: (body) => {
+    sendRequest: (body) => {
       setEarlierIds(bookings.map(({ id }) => id));
       mutate({ body });
     },

@@ -23,10 +23,10 @@ const BOOKING_INDEPENDENT_ROUTES: RouteName[] = [
 ];
 
 async function invalidateAllExcept(queryClient: QueryClient, names: RouteName[]): Promise<void> {
-  const predicate = (query: Query): boolean => !isQueryOf(names, query);
+  const isAffected = (query: Query): boolean => !isQueryOf(names, query);
   // Invalidation alone reuses a first fetch that is in flight, whose result may predate the change.
-  await queryClient.cancelQueries({ predicate });
-  await queryClient.invalidateQueries({ predicate });
+  await queryClient.cancelQueries({ predicate: isAffected });
+  await queryClient.invalidateQueries({ predicate: isAffected });
 }
 
 /** Invalidates everything that a change to a booking can affect. */

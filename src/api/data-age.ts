@@ -31,7 +31,7 @@ function getOldestFetchTime(cache: QueryCache): number | null {
 /** When the focused screen's oldest data was fetched, by the phone's clock; null without data. */
 export function useVisibleDataFetchTime(): number | null {
   const cache = useQueryClient().getQueryCache();
-  const subscribe = useCallback(
+  const subscribeToFetchTimes = useCallback(
     (listener: () => void) => {
       listeners.add(listener);
       // The cache also notifies during a render; batchCalls defers the listener until after it.
@@ -43,5 +43,5 @@ export function useVisibleDataFetchTime(): number | null {
     },
     [cache],
   );
-  return useSyncExternalStore(subscribe, () => getOldestFetchTime(cache));
+  return useSyncExternalStore(subscribeToFetchTimes, () => getOldestFetchTime(cache));
 }

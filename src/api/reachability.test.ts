@@ -16,7 +16,7 @@ beforeEach(() => {
   globalThis.fetch = fetchMock.mockReset();
   onlineManager.setOnline(true);
   monitor = new ReachabilityMonitor('https://api.test/health');
-  stopMonitor = monitor.start((listener) => {
+  stopMonitor = monitor.startMonitoring((listener) => {
     reportConnectivity = listener;
     return jest.fn();
   });

@@ -23,7 +23,7 @@ export class ReachabilityMonitor {
     this.healthUrl = healthUrl;
   }
 
-  start(subscribeToConnectivity: DeviceParts['subscribeToConnectivity']): Unsubscribe {
+  startMonitoring(subscribeToConnectivity: DeviceParts['subscribeToConnectivity']): Unsubscribe {
     this.isStarted = true;
     // Removes the default listener, which trusts the browser's `online` event.
     onlineManager.setEventListener(() => undefined);

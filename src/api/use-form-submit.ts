@@ -4,7 +4,7 @@ import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { getErrorMessage, isRefusal } from './api-error';
 
 interface FormSubmission {
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
   isSubmitting: boolean;
   /** A failure that belongs to no field of the form. Show it by the button. */
   errorMessage: string | null;
@@ -29,7 +29,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     }
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     if (isInFlightRef.current) return;
     isInFlightRef.current = true;
     setIsSubmitting(true);
@@ -41,5 +41,5 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     setIsSubmitting(false);
   }
 
-  return { submit, isSubmitting, errorMessage };
+  return { submitForm, isSubmitting, errorMessage };
 }

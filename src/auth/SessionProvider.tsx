@@ -16,7 +16,7 @@ interface SessionProviderProps extends PropsWithChildren {
 }
 
 export function SessionProvider({ store, redirects, children }: SessionProviderProps): ReactNode {
-  const token = useSyncExternalStore(store.subscribe, store.getToken);
+  const token = useSyncExternalStore(store.subscribeToToken, store.getToken);
   const userQuery = useQuery(createQueryOptions(useApi(), 'getMe', token ? {} : skipToken));
   const user = userQuery.data ?? null;
 

@@ -29,7 +29,7 @@ export class SessionStore {
 
   getToken = (): string | null => this.token;
 
-  subscribe = (listener: () => void): Unsubscribe => {
+  subscribeToToken = (listener: () => void): Unsubscribe => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };

@@ -54,7 +54,7 @@ export function subscribeToSystemEvents({
   session,
 }: AppServices): Unsubscribe {
   const stopPersistingClock = persistServerClock(device.storage);
-  const stopMonitoring = reachability.start(device.subscribeToConnectivity);
+  const stopMonitoring = reachability.startMonitoring(device.subscribeToConnectivity);
   // iOS reports `inactive` under a system dialog, while the app keeps running.
   const appStateSubscription = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state !== 'background'),

@@ -19,10 +19,11 @@ export interface QueryFallbackProps {
 /** Returns the function that restarts every mounted query without data, even one in flight. */
 function useRetry(): () => Promise<void> {
   const queryClient = useQueryClient();
-  const predicate = (query: Query): boolean => query.isActive() && query.state.data === undefined;
+  const isMissingData = (query: Query): boolean =>
+    query.isActive() && query.state.data === undefined;
   return async () => {
-    await queryClient.cancelQueries({ predicate });
-    await queryClient.refetchQueries({ predicate });
+    await queryClient.cancelQueries({ predicate: isMissingData });
+    await queryClient.refetchQueries({ predicate: isMissingData });
   };
 }
 
@@ -57,7 +58,7 @@ export function QueryFallback({
   skeleton = <SkeletonList />,
 }: QueryFallbackProps): ReactNode {
   const isOffline = useIsOffline();
-  const retry = useRetry();
+  const retryQueries = useRetry();
 
   if (isOffline) {
     return (
@@ -68,10 +69,11 @@ export function QueryFallback({
       />
     );
   }
-  if (query.error) return <ErrorState message={getErrorMessage(query.error)} onRetry={retry} />;
+  if (query.error)
+    return <ErrorState message={getErrorMessage(query.error)} onRetry={retryQueries} />;
   return (
     <Stack gap="md">
-      <SlowCallNotice onRetry={retry} />
+      <SlowCallNotice onRetry={retryQueries} />
       {skeleton}
     </Stack>
   );

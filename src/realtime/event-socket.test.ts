@@ -42,7 +42,7 @@ beforeEach(() => {
     onFrame,
     onDisconnect,
   });
-  eventSocket.connect();
+  eventSocket.openConnection();
 });
 
 test('authenticates when the socket opens', () => {
@@ -96,7 +96,7 @@ test('replaces a socket that never opens', () => {
 
 test('does not reconnect after disconnect', () => {
   getLatestSocket().onclose?.({ code: 1006 });
-  eventSocket.disconnect();
+  eventSocket.closeConnection();
   jest.advanceTimersByTime(120_000);
   expect(MockWebSocket.instances).toHaveLength(1);
 });

@@ -14,7 +14,7 @@ interface EventSocketOptions {
   onDisconnect: (closeCode?: number) => void;
 }
 
-/** An authenticated WebSocket that reconnects with backoff until `disconnect` is called. */
+/** An authenticated WebSocket that reconnects with backoff until `closeConnection` is called. */
 export class EventSocket {
   private readonly options: EventSocketOptions;
   private socket: WebSocket | null = null;
@@ -27,8 +27,8 @@ export class EventSocket {
   }
 
   /** Replaces the current socket, if there is one. */
-  connect(): void {
-    this.disconnect();
+  openConnection(): void {
+    this.closeConnection();
     const { url, token } = this.options;
     const authenticateFrame: ClientFrame = { event: 'authenticate', data: { token } };
     const socket = new WebSocket(url);
@@ -39,7 +39,7 @@ export class EventSocket {
     this.restartTimeout(CONNECT_TIMEOUT_MS);
   }
 
-  disconnect(): void {
+  closeConnection(): void {
     clearTimeout(this.timer);
     if (!this.socket) return;
     this.socket.onopen = null;
@@ -59,8 +59,8 @@ export class EventSocket {
   }
 
   private handleClose(closeCode?: number): void {
-    this.disconnect();
-    this.timer = setTimeout(() => this.connect(), getBackoffDelayMs(this.failureCount++));
+    this.closeConnection();
+    this.timer = setTimeout(() => this.openConnection(), getBackoffDelayMs(this.failureCount++));
     this.options.onDisconnect(closeCode);
   }
 

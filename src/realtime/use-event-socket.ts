@@ -50,11 +50,11 @@ export function useEventSocket(token: string, reachability: ReachabilityMonitor)
       onFrame: (frame) => handleFrame(frame),
       onDisconnect: (closeCode) => handleDisconnect(closeCode),
     });
-    socket.connect();
+    socket.openConnection();
 
     // A socket that was open across a suspension or an outage may be broken without a close event.
     const reconnectIfResumed = (hasResumed: boolean): void => {
-      if (hasResumed) socket.connect();
+      if (hasResumed) socket.openConnection();
     };
     const unsubscribeFromFocus = focusManager.subscribe(reconnectIfResumed);
     const unsubscribeFromOnline = onlineManager.subscribe(reconnectIfResumed);
@@ -62,7 +62,7 @@ export function useEventSocket(token: string, reachability: ReachabilityMonitor)
     return () => {
       unsubscribeFromFocus();
       unsubscribeFromOnline();
-      socket.disconnect();
+      socket.closeConnection();
     };
   }, [url, token]);
 }

@@ -64,7 +64,7 @@ export function CodeScreen(): ReactNode {
           />
         </Field>
       )}
-      <CodeFields form={form} email={email} onComplete={submission.submit} />
+      <CodeFields form={form} email={email} onComplete={submission.submitForm} />
     </AuthScreen>
   );
 }

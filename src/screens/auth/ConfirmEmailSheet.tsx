@@ -45,7 +45,7 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
     onConfirmed?.();
   });
 
-  const { submit, isSubmitting, errorMessage } = isCodeSent ? codeSubmission : emailSubmission;
+  const { submitForm, isSubmitting, errorMessage } = isCodeSent ? codeSubmission : emailSubmission;
 
   return (
     <Sheet
@@ -57,13 +57,13 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
       action={{
         label: isCodeSent ? 'Confirm email' : 'Send code',
         loading: isSubmitting,
-        onPress: submit,
+        onPress: submitForm,
       }}
       onClose={onClose}
     >
       {isCodeSent ? (
         <>
-          <CodeFields form={codeForm} email={user.email} onComplete={submit} />
+          <CodeFields form={codeForm} email={user.email} onComplete={submitForm} />
           {!user.emailConfirmed && (
             <Button
               variant="text"
@@ -84,7 +84,7 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
               name="email"
               hint="Spotted a mistake? Correct it here."
               enterKeyHint="send"
-              onSubmitEditing={submit}
+              onSubmitEditing={submitForm}
             />
           )}
           {isRefusal(requestCode.error, 'rate_limited') && (

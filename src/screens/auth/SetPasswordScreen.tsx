@@ -44,7 +44,7 @@ export function SetPasswordScreen(): ReactNode {
         name="password"
         label="New password"
         enterKeyHint="done"
-        onSubmitEditing={submission.submit}
+        onSubmitEditing={submission.submitForm}
       />
       <Button variant="text" size="small" label="Not now" onPress={() => router.replace('/')} />
     </AuthScreen>

@@ -55,7 +55,7 @@ export function SignInScreen(): ReactNode {
             name="password"
             label="Password"
             enterKeyHint="go"
-            onSubmitEditing={submission.submit}
+            onSubmitEditing={submission.submitForm}
           />
           <CodeRequestButton
             variant="text"

@@ -63,7 +63,7 @@ function SignUpForm({ role }: { role: Role }): ReactNode {
         name="password"
         label="Password"
         enterKeyHint="go"
-        onSubmitEditing={submission.submit}
+        onSubmitEditing={submission.submitForm}
       />
       <FormProvider {...form}>
         <CodeRequestButton

@@ -66,7 +66,7 @@ export function BookingForm({ slots, onBack, ...sources }: BookingFormProps): Re
   function submitRequest(): void {
     setSubmitCount(submitCount + 1);
     if (request.unconfirmedBody) {
-      request.send(request.unconfirmedBody);
+      request.sendRequest(request.unconfirmedBody);
     } else if (gearboxError) {
       gearboxRef.current?.measure((_x, y) => scrollRef.current?.scrollTo({ y: y - space.md }));
     } else if (noteError) {
@@ -74,7 +74,7 @@ export function BookingForm({ slots, onBack, ...sources }: BookingFormProps): Re
     } else if (!place) {
       setIsChoosingPlace(true);
     } else if (startAt) {
-      request.send({
+      request.sendRequest({
         ...draft.payment,
         instructorId: instructor.id,
         placeId: place.id,

@@ -15,7 +15,7 @@ import { formatRating } from './rating';
 export function RatingSummary({ instructor }: { instructor: PublicInstructor }): ReactNode {
   const { ratingAvg, reviewCount, starCounts } = instructor;
   const rows = starCounts.map((count, index) => ({ stars: index + 1, count })).reverse();
-  const spreadDescription = rows
+  const distributionLabel = rows
     .map(({ stars, count }) => `${formatCount(stars, 'star')}: ${count}`)
     .join(', ');
 
@@ -29,7 +29,7 @@ export function RatingSummary({ instructor }: { instructor: PublicInstructor }):
             {formatCount(reviewCount, 'review')}
           </Text>
         </Stack>
-        <Stack flex gap="xs" accessible role="img" aria-label={spreadDescription}>
+        <Stack flex gap="xs" accessible role="img" aria-label={distributionLabel}>
           {rows.map(({ stars, count }) => (
             <Row key={stars} aria-hidden>
               <Text variant="captionStrong" tabular>

@@ -21,7 +21,7 @@ export function ReportReviewSheet({ review, onClose }: ReportReviewSheetProps): 
   const isOffline = useIsOffline();
   const report = useReportReview();
   const form = useZodForm(reportReviewBodySchema, { reason: '' });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (body) => {
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (body) => {
     await report.mutateAsync({ params: { id: review.id }, body });
     toast.showSuccess('Review reported. Thank you.');
     onClose();
@@ -33,7 +33,12 @@ export function ReportReviewSheet({ review, onClose }: ReportReviewSheetProps): 
       subtitle="Its author won’t know who reported it."
       isDirty={form.formState.isDirty}
       error={isOffline ? 'Reconnect to send your report.' : errorMessage}
-      action={{ label: 'Send report', loading: isSubmitting, disabled: isOffline, onPress: submit }}
+      action={{
+        label: 'Send report',
+        loading: isSubmitting,
+        disabled: isOffline,
+        onPress: submitForm,
+      }}
       onClose={onClose}
     >
       <ReviewCard review={review} />

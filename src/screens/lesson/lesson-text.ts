@@ -38,7 +38,7 @@ function getOutcomeSummary({ booking, viewer, now }: LessonView): string | null 
   const { closedBy, suggestedStartAt } = booking;
   const getSubject = (role: Role): string =>
     role === viewer ? 'You' : getFirstName(booking[role].name);
-  const forfeit = booking.package
+  const packageHoursNote = booking.package
     ? ` It used ${formatHours(booking.durationMin / 60)} of the package.`
     : '';
 
@@ -51,10 +51,10 @@ function getOutcomeSummary({ booking, viewer, now }: LessonView): string | null 
       return `${getSubject(suggestedStartAt ? 'learner' : 'instructor')} didn’t answer in time.`;
     case 'cancelled':
       if (booking.cancelledLate)
-        return `${getSubject('learner')} cancelled within 24 hours of the start.${forfeit}`;
+        return `${getSubject('learner')} cancelled within 24 hours of the start.${packageHoursNote}`;
       return closedBy ? `${getSubject(closedBy)} cancelled.` : 'This lesson was cancelled.';
     case 'no_show':
-      return `${getSubject('instructor')} marked this lesson as missed.${forfeit}`;
+      return `${getSubject('instructor')} marked this lesson as missed.${packageHoursNote}`;
     default:
       return null;
   }

@@ -28,7 +28,7 @@ export function PlaceFormSheet({ place, onSaved, onClose }: PlaceFormSheetProps)
   const updatePlace = useApiMutation('updatePlace');
   const form = useZodForm(placeBodySchema, place ?? EMPTY_PLACE);
 
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (body) => {
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (body) => {
     const savedPlace = place
       ? await updatePlace.mutateAsync({ params: { id: place.id }, body })
       : await createPlace.mutateAsync({ body });
@@ -43,7 +43,7 @@ export function PlaceFormSheet({ place, onSaved, onClose }: PlaceFormSheetProps)
       subtitle="Where your instructor picks you up."
       isDirty={form.formState.isDirty}
       error={errorMessage}
-      action={{ label: 'Save place', loading: isSubmitting, onPress: submit }}
+      action={{ label: 'Save place', loading: isSubmitting, onPress: submitForm }}
       onClose={onClose}
     >
       <FormProvider {...form}>

@@ -22,7 +22,7 @@ export function LessonReportCard({
   viewer: Role;
 }): ReactNode {
   const { lesson, notes, ratings } = report;
-  const occasion = lesson ? formatHours(lesson.durationMin / 60) : 'Between lessons';
+  const lessonLabel = lesson ? formatHours(lesson.durationMin / 60) : 'Between lessons';
   return (
     <Card gap="sm">
       <Row justify="space-between" gap="xs" wrap>
@@ -30,7 +30,7 @@ export function LessonReportCard({
           {formatHistoryDate(report.occurredAt)}
         </Text>
         <Text variant="meta" tone="muted">
-          {viewer === 'learner' ? `${report.instructorName} · ${occasion}` : occasion}
+          {viewer === 'learner' ? `${report.instructorName} · ${lessonLabel}` : lessonLabel}
         </Text>
       </Row>
       {notes.map((note, index) => (

@@ -75,14 +75,14 @@ function EmptyArea({ search, origin, originAction }: EmptyAreaProps): ReactNode 
     );
   }
 
-  const advice = widenAction
+  const nextStepHint = widenAction
     ? 'Someone further away may still take you on.'
     : 'Check again soon, or try another place.';
   return (
     <EmptyState
       icon="search"
       title="No instructors cover this area yet"
-      message={`We looked within ${formatMiles(radiusKm)}. ${advice}`}
+      message={`We looked within ${formatMiles(radiusKm)}. ${nextStepHint}`}
       action={widenAction ?? originAction}
       secondaryAction={widenAction && originAction}
     />

@@ -21,7 +21,7 @@ export function PostcodeSheet({ onSelect, onClose }: PostcodeSheetProps): ReactN
   const lookup = usePostcodeLookup(field.value);
   const [town, setTown] = useState<Town | null>(null);
 
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async ({ postcode }) => {
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async ({ postcode }) => {
     const location = town
       ? { postcode, town: town.name, lat: town.lat, lng: town.lng, approximate: true }
       : (lookup.data ?? (await lookup.refetch({ throwOnError: true })).data);
@@ -32,7 +32,7 @@ export function PostcodeSheet({ onSelect, onClose }: PostcodeSheetProps): ReactN
     <Sheet
       title="Search from a postcode"
       error={errorMessage}
-      action={{ label: 'Search here', loading: isSubmitting, onPress: submit }}
+      action={{ label: 'Search here', loading: isSubmitting, onPress: submitForm }}
       onClose={onClose}
     >
       <PostcodeField
@@ -40,7 +40,7 @@ export function PostcodeSheet({ onSelect, onClose }: PostcodeSheetProps): ReactN
         ref={registerInput}
         townId={town?.townId}
         onTownChange={(_townId, selectedTown) => setTown(selectedTown)}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </Sheet>
   );

@@ -77,7 +77,7 @@ export function PasswordScreen(): ReactNode {
           name="password"
           label="New password"
           enterKeyHint="done"
-          onSubmitEditing={submission.submit}
+          onSubmitEditing={submission.submitForm}
         />
       </Stack>
       <IconLine icon="information-circle-outline" variant="meta" tone="muted">

@@ -18,11 +18,11 @@ export function SubmitChangesSheet({ isVerified, onClose }: SubmitChangesSheetPr
       onClose();
     },
   });
-  const meanwhile = isVerified ? ' Your verified details stay in place meanwhile.' : '';
+  const verifiedNote = isVerified ? ' Your verified details stay in place meanwhile.' : '';
   return (
     <ConfirmSheet
       title="Submit your changes?"
-      message={`They’re saved, but a change to your name or badge counts only once we’ve checked it.${meanwhile}`}
+      message={`They’re saved, but a change to your name or badge counts only once we’ve checked it.${verifiedNote}`}
       confirmLabel="Submit for review"
       loading={submission.isPending}
       error={submission.error && getErrorMessage(submission.error)}

@@ -5,7 +5,7 @@ import { Notice } from '../Notice';
 
 interface SubmitButtonProps {
   label: string;
-  submission: { submit: () => void; isSubmitting: boolean; errorMessage: string | null };
+  submission: { submitForm: () => void; isSubmitting: boolean; errorMessage: string | null };
 }
 
 /** A form's main action, under any failure that belongs to no field. */
@@ -13,7 +13,7 @@ export function SubmitButton({ label, submission }: SubmitButtonProps): ReactNod
   return (
     <>
       {submission.errorMessage ? <Notice tone="danger" message={submission.errorMessage} /> : null}
-      <Button label={label} loading={submission.isSubmitting} onPress={submission.submit} />
+      <Button label={label} loading={submission.isSubmitting} onPress={submission.submitForm} />
     </>
   );
 }

@@ -45,7 +45,7 @@ export function BlockFormSheet({ range, block, onSaved, onClose }: BlockFormShee
   const repeatUntil = useFormField({ form, name: 'repeatUntil' });
   const values = useWatch({ control: form.control, compute: (formValues) => formValues });
 
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (body) => {
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (body) => {
     const request = block
       ? updateBlock.mutateAsync({ params: { id: block.id }, body })
       : createBlock.mutateAsync({ body });
@@ -62,7 +62,12 @@ export function BlockFormSheet({ range, block, onSaved, onClose }: BlockFormShee
       }
       isDirty={form.formState.isDirty}
       error={errorMessage}
-      action={{ label: 'Save block', loading: isSubmitting, disabled: isOffline, onPress: submit }}
+      action={{
+        label: 'Save block',
+        loading: isSubmitting,
+        disabled: isOffline,
+        onPress: submitForm,
+      }}
       onClose={onClose}
     >
       <BlockPeriodFields value={values.period} error={period.error} onChange={period.onChange} />

@@ -49,7 +49,7 @@ export function ClashSheet({ block, onClose }: ClashSheetProps): ReactNode {
   });
   const selectedIds = useWatch({ control: form.control, name: 'bookingIds' });
 
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (body) => {
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (body) => {
     await cancelClashes.mutateAsync({ params: { id: block.id }, body });
     showSuccess('Cancelled. Each learner has been told.');
     onClose();
@@ -71,7 +71,7 @@ export function ClashSheet({ block, onClose }: ClashSheetProps): ReactNode {
         variant: 'danger',
         loading: isSubmitting,
         disabled: isOffline || selectedIds.length === 0,
-        onPress: submit,
+        onPress: submitForm,
       }}
       cancelLabel="Keep bookings"
       onClose={onClose}

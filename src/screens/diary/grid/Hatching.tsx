@@ -11,10 +11,10 @@ const STRIPE_WIDTH = 3;
 export function Hatching({ width, height }: { width: number; height: number }): ReactNode {
   const { colors } = useTheme();
   // Each stripe overshoots both sides, so that its square ends are clipped.
-  const run = width + 2 * STRIPE_WIDTH;
+  const stripeSpan = width + 2 * STRIPE_WIDTH;
   const stripes = Array.from(
-    { length: Math.ceil((height + run) / STRIPE_SPACING) },
-    (_, index) => `M${-STRIPE_WIDTH} ${index * STRIPE_SPACING}l${run} ${-run}`,
+    { length: Math.ceil((height + stripeSpan) / STRIPE_SPACING) },
+    (_, index) => `M${-STRIPE_WIDTH} ${index * STRIPE_SPACING}l${stripeSpan} ${-stripeSpan}`,
   );
   return (
     <View style={styles.layer}>

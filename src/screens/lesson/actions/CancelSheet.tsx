@@ -35,7 +35,7 @@ export function CancelSheet({ booking, viewer, onClose }: ActionSheetProps): Rea
   const isOffline = useIsOffline();
   const form = useZodForm(SCHEMAS_BY_ROLE[viewer], { reason: '' });
   const cancel = useBookingAction('cancel', viewer, { onSuccess: onClose });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, (body) =>
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, (body) =>
     cancel.mutateAsync({ params: { id: booking.id }, body }),
   );
   const { title, confirmLabel, keepLabel, notice } = getCancellationTerms({ booking, viewer, now });
@@ -51,7 +51,7 @@ export function CancelSheet({ booking, viewer, onClose }: ActionSheetProps): Rea
         variant: 'danger',
         loading: isSubmitting,
         disabled: isOffline,
-        onPress: submit,
+        onPress: submitForm,
       }}
       cancelLabel={keepLabel}
       onClose={onClose}

@@ -30,7 +30,7 @@ export function DeclineSheet({ booking, viewer, onClose }: ActionSheetProps): Re
   const form = useZodForm(declineBodySchema, { text: '' });
   const { reason, text } = useWatch({ control: form.control });
   const decline = useBookingAction('decline', viewer, { onSuccess: onClose });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, (body) =>
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, (body) =>
     decline.mutateAsync({ params: { id: booking.id }, body }),
   );
   const time = formatDateTime(getHeldStart(booking));
@@ -46,7 +46,7 @@ export function DeclineSheet({ booking, viewer, onClose }: ActionSheetProps): Re
         variant: 'danger',
         loading: isSubmitting,
         disabled: isOffline,
-        onPress: submit,
+        onPress: submitForm,
       }}
       onClose={onClose}
     >

@@ -33,7 +33,7 @@ export function ReviewSheet({ booking, onClose }: ActionSheetProps): ReactNode {
       onClose();
     },
   });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, (body) =>
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, (body) =>
     createReview.mutateAsync({ params: { id: booking.id }, body }),
   );
 
@@ -43,7 +43,12 @@ export function ReviewSheet({ booking, onClose }: ActionSheetProps): ReactNode {
       subtitle={`${formatDateTime(booking.startAt)} with ${booking.instructor.name}`}
       isDirty={Boolean(form.formState.dirtyFields.text)}
       error={errorMessage}
-      action={{ label: 'Post review', loading: isSubmitting, disabled: isOffline, onPress: submit }}
+      action={{
+        label: 'Post review',
+        loading: isSubmitting,
+        disabled: isOffline,
+        onPress: submitForm,
+      }}
       onClose={onClose}
     >
       <Field error={starsField.error} submitCount={starsField.submitCount}>

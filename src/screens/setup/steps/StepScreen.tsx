@@ -93,7 +93,7 @@ export function StepScreen<Values extends FieldValues>({
             label="Save and leave"
             loading={draftSave.isSubmitting}
             disabled={isUploading || completion.isSubmitting}
-            onPress={draftSave.submit}
+            onPress={draftSave.submitForm}
           />
         )}
         <Button
@@ -101,7 +101,7 @@ export function StepScreen<Values extends FieldValues>({
           label={origin ? 'Save changes' : 'Continue'}
           loading={completion.isSubmitting}
           disabled={isUploading || draftSave.isSubmitting}
-          onPress={completion.submit}
+          onPress={completion.submitForm}
         />
       </Row>
     </>

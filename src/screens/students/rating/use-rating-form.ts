@@ -34,7 +34,7 @@ export function useRatingForm({ student, bookingId, onSaved }: RatingFormOptions
   const form = useZodForm(recordProgressBodySchema, { ratings: [], note: '' });
   const { isDirty } = form.formState;
 
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async (values) => {
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (values) => {
     await recordProgress.mutateAsync({
       params: { id: student.id },
       body: { ...values, bookingId },
@@ -52,7 +52,7 @@ export function useRatingForm({ student, bookingId, onSaved }: RatingFormOptions
       label: 'Save progress',
       loading: isSubmitting,
       disabled: isOffline || !isDirty,
-      onPress: submit,
+      onPress: submitForm,
     },
   };
 }
