@@ -1,7 +1,7 @@
 import 'reflect-metadata';
 import { migrateDatabase } from '../server/src/database/migrate-database.ts';
 import { getDatabaseUrl, runAdminCommand } from '../server/test/postgres.ts';
-import { seedIfEmpty } from './demo/seed.ts';
+import { insertDemoOnce } from './demo/seed.ts';
 
 const DATABASE_NAME = 'kerbside_dev';
 
@@ -16,6 +16,6 @@ export async function prepareDatabase({ reset }: { reset: boolean }): Promise<st
   }
   const databaseUrl = getDatabaseUrl(DATABASE_NAME);
   await migrateDatabase(databaseUrl);
-  await seedIfEmpty(databaseUrl, Date.now());
+  await insertDemoOnce(databaseUrl, Date.now());
   return databaseUrl;
 }

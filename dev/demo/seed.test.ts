@@ -4,11 +4,11 @@ import { DEFAULT_NOW } from '../../server/test/test-server.ts';
 import { useTestServer } from '../../server/test/use-test-server.ts';
 import { buildDemo } from './build-demo.ts';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './logins.ts';
-import { seedIfEmpty } from './seed.ts';
+import { insertDemoOnce } from './seed.ts';
 
 const server = useTestServer({ now: DEFAULT_NOW });
 
-beforeAll(() => seedIfEmpty(server.settings.databaseUrl, DEFAULT_NOW));
+beforeAll(() => insertDemoOnce(server.settings.databaseUrl, DEFAULT_NOW));
 
 async function signIn({ email }: { email: string }) {
   const { token } = await server.api.call('signIn', { body: { email, password: DEMO_PASSWORD } });
@@ -37,7 +37,7 @@ test('the applicant login is in the review queue', async () => {
 
 test('seeding again adds nothing', async () => {
   const countsBefore = await server.query('SELECT count(*) FROM bookings');
-  await seedIfEmpty(server.settings.databaseUrl, DEFAULT_NOW + DAY_MS);
+  await insertDemoOnce(server.settings.databaseUrl, DEFAULT_NOW + DAY_MS);
   expect(await server.query('SELECT count(*) FROM bookings')).toEqual(countsBefore);
 });
 

@@ -69,7 +69,7 @@ async function insertLessons(manager: EntityManager, demo: Demo, now: Instant): 
 }
 
 /** Inserts the demo in one transaction, unless the database already has a user. */
-export async function seedIfEmpty(databaseUrl: string, now: Instant): Promise<void> {
+export async function insertDemoOnce(databaseUrl: string, now: Instant): Promise<void> {
   const dataSource = await new DataSource(createDataSourceOptions(databaseUrl)).initialize();
   try {
     if (await dataSource.manager.exists(UserEntity)) return;

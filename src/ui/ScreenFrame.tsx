@@ -13,10 +13,10 @@ import { createStyles } from '@/theme/create-styles';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { BottomClearanceContext, ScreenBannerContext } from './screen-context';
-import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { Stack } from './Stack';
+import { TitleBar, type TitleBarProps } from './TitleBar';
 
-export interface ScreenFrameProps extends ScreenHeaderProps {
+export interface ScreenFrameProps extends TitleBarProps {
   /** Pinned under the header. */
   toolbar?: ReactNode;
   /** Pinned to the bottom, above the keyboard. */
@@ -93,7 +93,7 @@ export function ScreenFrame({
       <View style={[styles.header, isScrolled && styles.scrolledHeader]}>
         <View style={[columnStyle, styles.gutters]}>
           {banner}
-          <ScreenHeader {...headerProps} />
+          <TitleBar {...headerProps} />
           {toolbar ? (
             <Stack gap="sm" style={styles.toolbar}>
               {toolbar}

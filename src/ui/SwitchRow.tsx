@@ -6,14 +6,14 @@ import { createStyles } from '@/theme/create-styles';
 import { motion } from '@/theme/tokens';
 
 import { animateTo } from './animation';
-import { SettingsRow, type SettingsRowProps } from './SettingsRow';
+import { ListRow, type ListRowProps } from './ListRow';
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 3;
 
 interface SwitchRowProps extends Pick<
-  SettingsRowProps,
+  ListRowProps,
   'label' | 'description' | 'icon' | 'tone' | 'disabled'
 > {
   value: boolean;
@@ -30,7 +30,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
   useEffect(() => offset.set(animateTo(targetOffset, motion.fast)), [offset, targetOffset]);
 
   return (
-    <SettingsRow
+    <ListRow
       {...rowProps}
       role="switch"
       aria-checked={value}

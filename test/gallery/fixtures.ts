@@ -1,6 +1,6 @@
 import { routes } from '@kerbside/core';
 import type { Page, Request, Route } from '@playwright/test';
-import { seedIfEmpty } from '../../dev/demo/seed.ts';
+import { insertDemoOnce } from '../../dev/demo/seed.ts';
 import { createTestDatabase } from '../../server/test/postgres.ts';
 import { startTestServer, type TestServer } from '../../server/test/test-server.ts';
 import { expect, START_INSTANT, test as base } from '../flows/support/fixtures.ts';
@@ -44,7 +44,7 @@ export const test = base.extend<
     async ({}, provide) => {
       const database = await createTestDatabase(process.env.FLOWS_TEMPLATE_DATABASE);
       try {
-        await seedIfEmpty(database.url, START_INSTANT);
+        await insertDemoOnce(database.url, START_INSTANT);
         const server = await startTestServer({ databaseUrl: database.url, now: START_INSTANT });
         await provide({ server, ...(await createGalleryData(server)) });
         await server.close();

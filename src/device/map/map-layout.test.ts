@@ -1,7 +1,7 @@
 import { toMercatorPoint } from '@kerbside/core';
 import fc from 'fast-check';
 
-import { areBoxesOverlapping, fitCamera, MAX_ZOOM, MIN_ZOOM } from './map-layout';
+import { areBoxesOverlapping, getFittedCamera, MAX_ZOOM, MIN_ZOOM } from './map-layout';
 import { placePins } from './place-pins';
 
 const PICKUP = { lat: 53.82, lng: -1.58 };
@@ -40,7 +40,7 @@ test('the fitted camera shows every position', () => {
   fc.assert(
     fc.property(pinsArbitrary, (pins) => {
       const positions = [PICKUP, ...pins];
-      const { center, zoom } = fitCamera(positions, VIEWPORT);
+      const { center, zoom } = getFittedCamera(positions, VIEWPORT);
       const centerPoint = toMercatorPoint(center, zoom);
       for (const { x, y } of positions.map((position) => toMercatorPoint(position, zoom))) {
         expect(Math.abs(x - centerPoint.x)).toBeLessThan(VIEWPORT.width / 2);

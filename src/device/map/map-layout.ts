@@ -33,7 +33,7 @@ export function getBounds(points: readonly Point[]): Box {
 }
 
 /** Returns the closest camera whose `viewport` shows every one of `positions`. */
-export function fitCamera(positions: readonly Coordinates[], viewport: Size): Camera {
+export function getFittedCamera(positions: readonly Coordinates[], viewport: Size): Camera {
   const bounds = getBounds(positions.map((position) => toMercatorPoint(position, 0)));
   const fitAxis = (axis: keyof Size): number =>
     Math.log2(Math.max(viewport[axis] - 2 * FIT_MARGIN, FIT_MARGIN) / bounds[axis]);

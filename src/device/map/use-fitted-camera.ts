@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import { fitCamera, type Camera, type Size } from './map-layout';
+import { getFittedCamera, type Camera, type Size } from './map-layout';
 import type { MapViewProps } from './map-view';
 
 interface FittedCamera {
@@ -16,7 +16,7 @@ export function useFittedCamera({ pickup, pins, bottomInset }: MapViewProps): Fi
   return {
     fit: size && {
       size,
-      camera: fitCamera([pickup, ...pins], { ...size, height: size.height - bottomInset }),
+      camera: getFittedCamera([pickup, ...pins], { ...size, height: size.height - bottomInset }),
     },
     onLayout: (event) => {
       const { width, height } = event.nativeEvent.layout;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/ui/Card';
-import { SettingsRow, type SettingsRowProps } from '@/ui/SettingsRow';
+import { ListRow, type ListRowProps } from '@/ui/ListRow';
 
-export function EmptySectionCard(props: SettingsRowProps): ReactNode {
+export function EmptySectionCard(props: ListRowProps): ReactNode {
   return (
     <Card padded={false}>
-      <SettingsRow {...props} />
+      <ListRow {...props} />
     </Card>
   );
 }

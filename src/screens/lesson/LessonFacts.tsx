@@ -7,14 +7,14 @@ import {
 } from '@kerbside/core';
 import type { ReactNode } from 'react';
 
+import { ListRow, type ListRowProps } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
-import { SettingsRow, type SettingsRowProps } from '@/ui/SettingsRow';
 
 import { DirectionsButton } from './DirectionsButton';
 import { getCurrentStatus, isConfirmedFutureLesson, type LessonView } from './lesson-status';
 import { formatPickupAddress, formatPickupDistance } from './lesson-text';
 
-function getPickupRow({ booking, viewer, now }: LessonView): SettingsRowProps | null {
+function getPickupRow({ booking, viewer, now }: LessonView): ListRowProps | null {
   const { pickup } = booking;
   if (!pickup) return null;
   const address = formatPickupAddress(pickup);
@@ -36,13 +36,13 @@ function getPickupRow({ booking, viewer, now }: LessonView): SettingsRowProps | 
   };
 }
 
-function getNoteRow({ booking, viewer }: LessonView): SettingsRowProps | null {
+function getNoteRow({ booking, viewer }: LessonView): ListRowProps | null {
   if (!booking.note) return null;
   const label = viewer === 'learner' ? 'Your note' : `${getFirstName(booking.learner.name)}’s note`;
   return { icon: 'chatbubble-outline', label, description: booking.note };
 }
 
-function getCancellationRow({ booking, viewer, now }: LessonView): SettingsRowProps | null {
+function getCancellationRow({ booking, viewer, now }: LessonView): ListRowProps | null {
   if (!isConfirmedFutureLesson(booking, now)) return null;
   const deadline = formatDateTime(getFreeCancellationEnd(booking.startAt));
   const cancellation =
@@ -70,7 +70,7 @@ export function LessonFacts({ view }: { view: LessonView }): ReactNode {
   return (
     <RowGroup>
       {rows.map((row) => (
-        <SettingsRow key={row.icon} {...row} />
+        <ListRow key={row.icon} {...row} />
       ))}
     </RowGroup>
   );

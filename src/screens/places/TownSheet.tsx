@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTownSearch } from '@/api/places';
 import { QueryState } from '@/components/QueryState';
+import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
-import { SettingsRow } from '@/ui/SettingsRow';
 import { Sheet } from '@/ui/Sheet';
 import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
@@ -42,7 +42,7 @@ export function TownSheet({ onSelect, onClose }: TownSheetProps): ReactNode {
               ) : (
                 <RowGroup>
                   {towns.map((town) => (
-                    <SettingsRow
+                    <ListRow
                       key={town.townId}
                       label={town.name}
                       description={town.region}

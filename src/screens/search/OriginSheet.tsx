@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '@/device/device-context';
 import { PlaceRadioList } from '@/screens/booking/PlaceRadioList';
 import { PlaceFormSheet } from '@/screens/places/PlaceFormSheet';
+import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
-import { SettingsRow } from '@/ui/SettingsRow';
 import { Sheet } from '@/ui/Sheet';
 import { Spinner } from '@/ui/Spinner';
 
@@ -71,7 +71,7 @@ export function OriginSheet({ search, onClose }: OriginSheetProps): ReactNode {
         onSelect={(place) => selectOrigin(createPlaceOrigin(place))}
       />
       <RowGroup>
-        <SettingsRow
+        <ListRow
           icon="navigate-outline"
           tone="info"
           label="Near me"
@@ -79,13 +79,13 @@ export function OriginSheet({ search, onClose }: OriginSheetProps): ReactNode {
           trailing={location.isPending && <Spinner label="Finding your location" />}
           onPress={locateDevice}
         />
-        <SettingsRow
+        <ListRow
           icon="search-outline"
           tone="neutral"
           label="Enter a postcode"
           onPress={() => openStep('postcode')}
         />
-        <SettingsRow
+        <ListRow
           icon="add"
           tone="success"
           label="Add a pickup place"

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 
 import { useInstructorProfile } from '@/api/instructor-profile';
 import { openSetupPage } from '@/screens/setup/setup-navigation';
+import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
-import { SettingsRow } from '@/ui/SettingsRow';
 
 import { AccountCard } from './AccountCard';
 
@@ -17,14 +17,14 @@ export function InstructorSettings(): ReactNode {
     <>
       <AccountCard photoUrl={photoUrl} />
       <RowGroup title="Your listing">
-        <SettingsRow
+        <ListRow
           icon="person-outline"
           tone="success"
           label="Profile"
           description="Name, phone, photo and car"
           onPress={() => openSetupPage('profile', 'settings')}
         />
-        <SettingsRow
+        <ListRow
           icon="id-card-outline"
           tone="success"
           label="Badge"
@@ -33,7 +33,7 @@ export function InstructorSettings(): ReactNode {
           }
           onPress={() => openSetupPage('documents', 'settings')}
         />
-        <SettingsRow
+        <ListRow
           icon="map-outline"
           tone="success"
           label="Area"
@@ -42,7 +42,7 @@ export function InstructorSettings(): ReactNode {
           }
           onPress={() => openSetupPage('area', 'settings')}
         />
-        <SettingsRow
+        <ListRow
           icon="time-outline"
           tone="success"
           label="Hours and prices"
@@ -51,13 +51,13 @@ export function InstructorSettings(): ReactNode {
           }
           onPress={() => openSetupPage('hours', 'settings')}
         />
-        <SettingsRow
+        <ListRow
           icon="star-outline"
           tone="warning"
           label="Your reviews"
           onPress={() => router.push('/instructor/reviews')}
         />
-        <SettingsRow
+        <ListRow
           icon="eye-outline"
           tone="warning"
           label="See what learners see"

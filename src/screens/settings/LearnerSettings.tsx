@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { usePlaces } from '@/api/places';
+import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
-import { SettingsRow } from '@/ui/SettingsRow';
 
 import { AccountCard } from './AccountCard';
 
@@ -13,14 +13,14 @@ export function LearnerSettings(): ReactNode {
     <>
       <AccountCard />
       <RowGroup title="Your details">
-        <SettingsRow
+        <ListRow
           icon="person-outline"
           tone="success"
           label="Profile"
           description="Name, phone and licence"
           onPress={() => router.push('/settings/profile')}
         />
-        <SettingsRow
+        <ListRow
           icon="location-outline"
           tone="success"
           label="Pickup places"

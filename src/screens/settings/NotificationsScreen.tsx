@@ -9,11 +9,11 @@ import { usePushPermission } from '@/realtime/use-push-permission';
 import { ConfirmEmailSheet } from '@/screens/auth/ConfirmEmailSheet';
 import { Button } from '@/ui/Button';
 import type { IconName } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { Pill } from '@/ui/Pill';
 import { RowGroup } from '@/ui/RowGroup';
 import { Screen } from '@/ui/Screen';
-import { SettingsRow } from '@/ui/SettingsRow';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { useToast } from '@/ui/ToastProvider';
 
@@ -75,7 +75,7 @@ export function NotificationsScreen(): ReactNode {
       }
     >
       <RowGroup title="While Kerbside is running">
-        <SettingsRow
+        <ListRow
           icon={isPushOff ? 'notifications-off-outline' : 'notifications-outline'}
           tone={isPushOff ? 'warning' : 'success'}
           label="Phone notifications"

@@ -5,9 +5,9 @@ import { useSession, useUser } from '@/auth/session-context';
 import { ConfirmEmailSheet } from '@/screens/auth/ConfirmEmailSheet';
 import { useAppearance } from '@/theme/ThemeProvider';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
+import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { Screen } from '@/ui/Screen';
-import { SettingsRow } from '@/ui/SettingsRow';
 
 import { APPEARANCE_OPTIONS, AppearanceSheet } from './AppearanceSheet';
 import { InstructorSettings } from './InstructorSettings';
@@ -25,20 +25,20 @@ export function SettingsScreen(): ReactNode {
       {user.role === 'learner' ? <LearnerSettings /> : <InstructorSettings />}
 
       <RowGroup title="App">
-        <SettingsRow
+        <ListRow
           icon="notifications-outline"
           tone="info"
           label="Notifications"
           onPress={() => router.push('/settings/notifications')}
         />
-        <SettingsRow
+        <ListRow
           icon="contrast-outline"
           tone="info"
           label="Appearance"
           value={APPEARANCE_OPTIONS.find((option) => option.value === appearance)?.label}
           onPress={() => setSheet('appearance')}
         />
-        <SettingsRow
+        <ListRow
           icon="shield-checkmark-outline"
           tone="info"
           label="About and privacy"
@@ -48,9 +48,9 @@ export function SettingsScreen(): ReactNode {
 
       <RowGroup title="Account">
         {user.emailConfirmed ? (
-          <SettingsRow icon="mail-outline" label="Email" value="Confirmed" />
+          <ListRow icon="mail-outline" label="Email" value="Confirmed" />
         ) : (
-          <SettingsRow
+          <ListRow
             icon="mail-unread-outline"
             tone="warning"
             label="Confirm your email"
@@ -58,13 +58,13 @@ export function SettingsScreen(): ReactNode {
             onPress={() => setSheet('email')}
           />
         )}
-        <SettingsRow
+        <ListRow
           icon="key-outline"
           label={user.hasPassword ? 'Change password' : 'Set a password'}
           onPress={() => router.push('/settings/password')}
         />
-        <SettingsRow icon="log-out-outline" label="Sign out" onPress={() => setSheet('signOut')} />
-        <SettingsRow
+        <ListRow icon="log-out-outline" label="Sign out" onPress={() => setSheet('signOut')} />
+        <ListRow
           icon="trash-outline"
           tone="danger"
           label="Delete account"

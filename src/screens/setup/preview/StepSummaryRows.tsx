@@ -9,8 +9,8 @@ import {
 import type { ReactNode } from 'react';
 
 import type { IconName } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
-import { SettingsRow } from '@/ui/SettingsRow';
 
 import { formatWeeklyTotal } from '../hours/hours-text';
 import { openSetupPage, STEP_TITLES } from '../setup-navigation';
@@ -44,7 +44,7 @@ export function StepSummaryRows({ profile, unmetRequirements }: StepSummaryRowsP
       {SETUP_STEPS.map((step) => {
         const unmet = unmetRequirements.find((requirement) => requirement.step === step);
         return (
-          <SettingsRow
+          <ListRow
             key={step}
             icon={unmet ? 'alert-circle-outline' : STEP_ICONS[step]}
             tone={unmet ? 'warning' : 'success'}

@@ -9,14 +9,14 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { useWindowClass } from './use-window-class';
 
-export interface ScreenHeaderProps {
+export interface TitleBarProps {
   title?: string;
   subtitle?: string;
   onBack?: () => void;
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderProps): ReactNode {
+export function TitleBar({ title, subtitle, onBack, actions }: TitleBarProps): ReactNode {
   const { isCompact } = useWindowClass();
   if (!title && !onBack && !actions) return null;
   const hasSmallTitle = Boolean(onBack || (isCompact && actions));

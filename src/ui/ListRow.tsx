@@ -10,7 +10,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface SettingsRowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
+export interface ListRowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
   label: string;
   description?: string;
   icon?: IconName;
@@ -23,7 +23,7 @@ export interface SettingsRowProps extends Pick<ViewProps, 'role' | 'aria-checked
   onPress?: () => void;
 }
 
-export function SettingsRow({
+export function ListRow({
   label,
   description,
   icon,
@@ -34,7 +34,7 @@ export function SettingsRow({
   disabled,
   onPress,
   ...accessibilityProps
-}: SettingsRowProps): ReactNode {
+}: ListRowProps): ReactNode {
   const content = (
     <>
       {icon && <IconBadge icon={icon} tone={tone} />}
