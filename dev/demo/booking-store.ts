@@ -20,7 +20,7 @@ import {
 import type { DemoInstructor, DemoLearner, DemoPlace } from './people.ts';
 import { createId } from './random.ts';
 
-export interface Parties {
+interface Parties {
   learner: DemoLearner;
   instructor: DemoInstructor;
 }

@@ -14,7 +14,7 @@ import type { Runtime } from './runtime/runtime.module.ts';
 const MAX_FRAME_BYTES = 1024;
 const SOCKET_CLOSE_TIMEOUT_MS = 2_000;
 
-export interface ServerOptions extends Omit<Runtime, 'logger'> {
+interface ServerOptions extends Omit<Runtime, 'logger'> {
   /** Defaults to stdout. */
   logDestination?: DestinationStream;
 }

@@ -18,7 +18,7 @@ import { generateToken, hashToken } from '../src/sessions/tokens.ts';
 import { ApiClient } from './api-client.ts';
 
 /** Factories write rows directly, so they are fast and count towards no rate limit. */
-export interface FactoryContext {
+interface FactoryContext {
   pool: pg.Pool;
   clock: Clock;
   /** The base URL of the API. */

@@ -4,7 +4,7 @@ import { WebSocket } from 'ws';
 
 const EVENT_TIMEOUT_MS = 20_000;
 
-export interface ReceivedFrame {
+interface ReceivedFrame {
   event: ServerFrame['event'];
   data: EventData;
 }

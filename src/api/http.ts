@@ -2,7 +2,7 @@ import { SERVER_TIME_HEADER } from '@kerbside/core';
 
 import { RequestFailure } from './api-error';
 
-export interface HttpRequest<Body> {
+interface HttpRequest<Body> {
   method: string;
   url: string;
   timeoutMs: number;

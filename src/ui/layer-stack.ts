@@ -1,7 +1,7 @@
 import { useEffect, useId, useSyncExternalStore } from 'react';
 
 /** Tracks components of which only the most recently mounted may render. */
-export interface LayerStack {
+interface LayerStack {
   /** Returns the function that removes the layer. */
   addLayer: (id: string) => () => void;
   getActiveId: () => string | undefined;

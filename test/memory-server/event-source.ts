@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { UNAUTHENTICATED_CLOSE_CODE, type Notification, type ServerFrame } from '@kerbside/core';
 import type { Store } from './store.ts';
 
-export interface EventSubscriber {
+interface EventSubscriber {
   onFrame: (frame: ServerFrame) => void;
   onClose: (closeCode: number) => void;
 }

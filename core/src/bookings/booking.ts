@@ -62,7 +62,7 @@ export interface BookingRecord extends BookingState {
 }
 
 export const DECLINE_REASONS = ['fully_booked', 'outside_area', 'not_suitable', 'other'] as const;
-export type DeclineReason = (typeof DECLINE_REASONS)[number];
+type DeclineReason = (typeof DECLINE_REASONS)[number];
 
 export const DECLINE_REASON_LABELS: Record<DeclineReason, string> = {
   fully_booked: 'Fully booked',

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant, type Instant } from '../time/ins
 
 const RESPONSE_WINDOW_MS = 24 * HOUR_MS;
 const RESPONSE_CUTOFF_MS = 2 * HOUR_MS;
-export const FREE_CANCELLATION_NOTICE_MS = 24 * HOUR_MS;
+const FREE_CANCELLATION_NOTICE_MS = 24 * HOUR_MS;
 
 /** A suggested time leaves the learner the full response window. */
 export const SUGGESTION_NOTICE_MS = RESPONSE_WINDOW_MS + RESPONSE_CUTOFF_MS;

@@ -6,7 +6,7 @@ import type { BookingState, BookingStatus } from './booking.ts';
 export type HoldFields = Omit<BookingState, 'moveRequestedBy' | 'closedAt' | 'closedBy'>;
 
 /** A lesson time that a booking reserves, without the buffer. */
-export interface Hold extends TimeRange {
+interface Hold extends TimeRange {
   /** When the hold ends without a response; null for a confirmed time. */
   expiresAt: Instant | null;
 }

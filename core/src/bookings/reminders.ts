@@ -6,7 +6,7 @@ import type { BookingOutcome } from './transitions.ts';
 const REQUEST_REMINDER_LEAD_MS = 2 * HOUR_MS;
 const CANCELLATION_REMINDER_LEAD_MS = 2 * HOUR_MS;
 
-export interface Reminder extends Pick<BookingOutcome, 'notification' | 'recipients'> {
+interface Reminder extends Pick<BookingOutcome, 'notification' | 'recipients'> {
   sendAt: Instant;
   /** The deadline that the reminder announces. A reminder is never sent after it. */
   expiresAt: Instant;

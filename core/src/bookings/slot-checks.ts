@@ -12,7 +12,7 @@ import { areRangesOverlapping, type Instant } from '../time/instant.ts';
 export const SLOT_UNAVAILABLE_MESSAGE = 'Slot no longer free';
 export const LEARNER_OVERLAP_MESSAGE = 'You already have a lesson at that time';
 
-export interface SlotCheck {
+interface SlotCheck {
   schedule: Schedule;
   actor: Role;
   now: Instant;

@@ -2,7 +2,7 @@ import type { DiaryEntry, DiaryWeek } from '../api/schemas/diary.ts';
 import { sumLessonHours } from '../money/prices.ts';
 import { getWeekStart, toLondonDate } from '../time/london-calendar.ts';
 
-export interface LessonTotals {
+interface LessonTotals {
   lessonCount: number;
   hours: number;
   valuePence: number;

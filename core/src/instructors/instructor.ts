@@ -38,7 +38,7 @@ export function isBadgeValid(badgeExpiry: LondonDate | null, instant: Instant): 
   return badgeExpiry !== null && toLondonDate(instant) <= badgeExpiry;
 }
 
-export interface BookableCriteria {
+interface BookableCriteria {
   verifyStatus: VerifyStatus;
   /** The expiry date of the approved submission. */
   badgeExpiry: LondonDate | null;

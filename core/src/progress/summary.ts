@@ -7,7 +7,7 @@ import { SKILLS, UNAIDED_LEVEL, type Skill, type SkillId, type SkillLevel } from
 
 const SUGGESTED_SKILL_COUNT = 4;
 
-export type SkillRating = ProgressEntry & { skill: SkillId; level: SkillLevel };
+type SkillRating = ProgressEntry & { skill: SkillId; level: SkillLevel };
 
 /** Iterates from the most recently rated skill. An unrated skill has no key. */
 export type SkillLevels = ReadonlyMap<SkillId, SkillLevel>;

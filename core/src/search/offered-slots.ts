@@ -3,7 +3,7 @@ import { SUGGESTION_NOTICE_MS } from '../bookings/deadlines.ts';
 import { listFreeSlots, type Schedule } from '../slots/free-slots.ts';
 import { DAY_MS, type Instant } from '../time/instant.ts';
 
-export interface SlotRequest {
+interface SlotRequest {
   now: Instant;
   durationMin: number;
   days: number;

@@ -5,7 +5,7 @@ import { fromWallClock, toWallClock } from '../time/uk-offset.ts';
 import { BOOKING_NOTICE_MS } from './free-slots.ts';
 
 export const DAY_PARTS = ['Morning', 'Afternoon', 'Evening'] as const;
-export type DayPart = (typeof DAY_PARTS)[number];
+type DayPart = (typeof DAY_PARTS)[number];
 
 export function getDayPart(start: Instant | string): DayPart {
   const hour = getLondonMinuteOfDay(start) / 60;

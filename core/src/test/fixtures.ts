@@ -28,7 +28,7 @@ export function createBlock(startAt, endAt, overrides = {}) {
   };
 }
 
-export function createPackage(overrides = {}) {
+function createPackage(overrides = {}) {
   return {
     id: 'package',
     learnerId: 'learner',

@@ -14,7 +14,7 @@ import { InjectClock } from '../runtime/runtime.module.ts';
 import { BOOKING_COLUMNS, type JoinedBooking } from './booking-select.ts';
 import { BookingTransaction } from './booking-transaction.ts';
 
-export interface LockScope {
+interface LockScope {
   /** An instructor's lock guards every change to their bookings, packages and blocks. */
   instructorIds: string[];
   /** A learner's lock stops them from booking the same time with two instructors. */

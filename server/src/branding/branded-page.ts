@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 
 /** The content of an email or a web page. Every string is plain text. */
-export interface BrandedPage {
+interface BrandedPage {
   heading: string;
   paragraphs: string[];
   /** A one-time code, shown in large type. */

@@ -15,7 +15,7 @@ export interface JobDefinition<Payload = void> {
   readonly payload?: Payload;
 }
 
-export interface RegisteredJob {
+interface RegisteredJob {
   name: string;
   queue: QueueName;
   cron?: string;

@@ -8,7 +8,7 @@ export interface PostcodeRow {
   lng: number;
 }
 
-export interface PostcodeMatch extends PostcodeRow {
+interface PostcodeMatch extends PostcodeRow {
   /** True when the position is the centre of the outcode. */
   approximate: boolean;
 }

@@ -25,7 +25,7 @@ export interface LessonView {
   now: Instant;
 }
 
-export interface StatusBadge {
+interface StatusBadge {
   label: string;
   tone: Tone;
 }

@@ -12,7 +12,7 @@ import {
 
 import { getCurrentStatus, type LessonView } from './lesson-status';
 
-export interface LessonOutcome {
+interface LessonOutcome {
   /** Who closed the booking, and how. */
   summary: string;
   reason: string | null;

@@ -13,9 +13,9 @@ import {
 
 import { getOpenProposal } from '@/screens/lesson/lesson-status';
 
-export type BookingsByTab = Record<LessonTab, Booking[]>;
+type BookingsByTab = Record<LessonTab, Booking[]>;
 
-export type LessonListItem =
+type LessonListItem =
   { type: 'lesson'; key: string; booking: Booking } | { type: 'month'; key: string; title: string };
 
 function compareByStart(first: Booking, second: Booking): number {

@@ -1,10 +1,10 @@
 import { SETUP_STEPS, type SetupStep } from '@kerbside/core';
 import { router, useLocalSearchParams } from 'expo-router';
 
-export type SetupPage = SetupStep | 'preview';
+type SetupPage = SetupStep | 'preview';
 
 /** The screen that opened a single page for editing. The guided sequence has no origin. */
-export type SetupOrigin = 'settings' | 'dashboard' | 'preview';
+type SetupOrigin = 'settings' | 'dashboard' | 'preview';
 
 export const STEP_TITLES: Record<SetupStep, string> = {
   profile: 'Your profile',

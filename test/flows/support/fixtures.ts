@@ -36,7 +36,7 @@ interface AppOptions extends BrowserContextOptions {
 }
 
 /** Opens the app on a new device, signed in as `user` or signed out for null. */
-export type OpenApp = (
+type OpenApp = (
   user: Pick<TestUser, 'token'> | null,
   path?: string,
   options?: AppOptions,

@@ -4,7 +4,7 @@ import type { RawInput } from '../../../server/test/api-client.ts';
 
 const INPUT_PARTS = ['params', 'query', 'body'] as const;
 
-export interface InputField {
+interface InputField {
   part: (typeof INPUT_PARTS)[number];
   /** Property names from the root of `part`. '0' is the first item of an array. */
   path: string[];

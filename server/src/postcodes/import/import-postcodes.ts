@@ -14,7 +14,7 @@ export interface ImportOptions {
   onProgress: (percent: number) => void;
 }
 
-export interface ImportCounts {
+interface ImportCounts {
   postcodes: number;
   outcodes: number;
   terminated: number;

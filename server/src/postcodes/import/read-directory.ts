@@ -4,7 +4,7 @@ import { parse } from 'csv-parse';
 import { toNormalised } from 'postcode';
 import type { PostcodeRow } from '../postcode-table.ts';
 
-export type DirectoryEntry =
+type DirectoryEntry =
   | { status: 'live'; row: PostcodeRow; rowNumber: number }
   | { status: 'terminated' | 'unpositioned' };
 

@@ -11,7 +11,7 @@ import { getCounterpart, getCurrentStatus, isAborted, type LessonView } from '..
 /** A transition of the booking, or a follow-up that leaves its status unchanged. */
 export type LessonAction = BookingAction | 'review' | 'rate' | 'book-again' | 'find-instructor';
 
-export interface ActionButton {
+interface ActionButton {
   action: LessonAction;
   label: string;
   isPrimary: boolean;

@@ -9,7 +9,7 @@ import {
 
 import { getCounterpart, type LessonView } from '../lesson-status';
 
-export interface CancellationTerms {
+interface CancellationTerms {
   title: string;
   confirmLabel: string;
   keepLabel: string;
