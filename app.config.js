@@ -14,6 +14,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  updates: { enabled: false },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
