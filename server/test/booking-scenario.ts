@@ -1,19 +1,11 @@
-import {
-  addDays,
-  getLessonPrice,
-  getLondonInstant,
-  parseTimeOfDay,
-  toIso,
-  toLondonDate,
-  type CreateBookingBody,
-  type RouteName,
-} from '@kerbside/core';
+import { addDays, toLondonDate, type CreateBookingBody, type RouteName } from '@kerbside/core';
+import { createBookingBody } from './booking-body.ts';
 import type { TestLearner, TestUser } from './factories.ts';
+import { toIsoTime } from './iso-time.ts';
 import type { TestServer } from './test-server.ts';
 
 type ScenarioServer = Pick<TestServer, 'clock' | 'createLearner' | 'createInstructor'>;
 
-const HOURLY_PRICE_PENCE = 4000;
 export const FIVE_HOUR_PACKAGE = { packageHours: 5, expectedPricePence: 19_000 } as const;
 
 /** Posts a booking action and resolves for every status. */
@@ -47,18 +39,10 @@ export async function createBookingScenario(
 
   /** Returns the ISO instant of a London `time`, `dayOffset` days after the scenario's first day. */
   const getStart = (dayOffset: number, time = '10:00') =>
-    toIso(getLondonInstant(addDays(today, dayOffset), parseTimeOfDay(time)));
+    toIsoTime(addDays(today, dayOffset), time);
 
-  const buildBody = (overrides: Partial<CreateBookingBody> = {}): CreateBookingBody => ({
-    instructorId: instructor.id,
-    placeId: learner.placeId,
-    startAt: getStart(7),
-    durationMin: 60,
-    expectedPricePence: overrides.packageId
-      ? 0
-      : getLessonPrice(HOURLY_PRICE_PENCE, overrides.durationMin ?? 60),
-    ...overrides,
-  });
+  const buildBody = (overrides: Partial<CreateBookingBody> = {}): CreateBookingBody =>
+    createBookingBody(learner, instructor, { startAt: getStart(7), ...overrides });
   const requestLesson = (overrides?: Partial<CreateBookingBody>) =>
     learner.api.call('createBooking', { body: buildBody(overrides) });
 

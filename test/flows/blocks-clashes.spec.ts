@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 import type { TestUser } from '../../server/test/factories.ts';
-import { DIARY_PATH, getDiaryDay, toIsoTime, TUESDAY } from './support/diary.ts';
+import { toIsoTime } from '../../server/test/iso-time.ts';
+import { DIARY_PATH, getDiaryDay, TUESDAY } from './support/diary.ts';
 import { expect } from './support/fixtures.ts';
 import { test as base } from './support/lessons.ts';
 

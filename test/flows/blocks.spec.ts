@@ -1,7 +1,8 @@
 import { addDays, formatDate, listDates, toLondonDate } from '@kerbside/core';
 import type { Page } from '@playwright/test';
 import type { TestUser } from '../../server/test/factories.ts';
-import { DIARY_PATH, getDiaryDay, MONDAY, toIsoTime, TUESDAY } from './support/diary.ts';
+import { toIsoTime } from '../../server/test/iso-time.ts';
+import { DIARY_PATH, getDiaryDay, MONDAY, TUESDAY } from './support/diary.ts';
 import { expect } from './support/fixtures.ts';
 import { test } from './support/lessons.ts';
 import { pickDate, pickTime } from './support/pickers.ts';

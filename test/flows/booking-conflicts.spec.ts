@@ -1,7 +1,8 @@
 import { formatDateTime, IDEMPOTENCY_KEY_HEADER } from '@kerbside/core';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, getIsoTime } from './support/fixtures.ts';
-import { DEFAULT_START, getButton, test } from './support/lessons.ts';
+import { DEFAULT_START, test } from './support/lessons.ts';
+import { getButton } from './support/locators.ts';
 import {
   expectRequestsTab,
   getBookingPath,

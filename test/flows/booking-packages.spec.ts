@@ -1,6 +1,7 @@
 import type { LessonDuration } from '@kerbside/core';
 import { expect, expectAccessible, getIsoTime } from './support/fixtures.ts';
-import { getButton, test, type LessonFactory } from './support/lessons.ts';
+import { test, type LessonFactory } from './support/lessons.ts';
+import { getButton } from './support/locators.ts';
 import { getBookingPath, getBookingSummary, listRequests, sendRequest } from './support/search.ts';
 
 const startAt = getIsoTime(12, '14:00');

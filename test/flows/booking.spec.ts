@@ -1,6 +1,7 @@
 import { formatDateTime, formatLessonTime, getFreeCancellationEnd } from '@kerbside/core';
 import { expect, expectAccessible, getIsoTime } from './support/fixtures.ts';
-import { DEFAULT_START, getButton, getLessonCard, test } from './support/lessons.ts';
+import { DEFAULT_START, getLessonCard, test } from './support/lessons.ts';
+import { getButton } from './support/locators.ts';
 import {
   chooseTime,
   getBookingPath,

@@ -1,5 +1,6 @@
 import { addDays, formatDateRange, toLondonDate, WEEKDAYS } from '@kerbside/core';
-import { DIARY_PATH, getDiaryDay, MONDAY, toIsoTime, TUESDAY } from './support/diary.ts';
+import { toIsoTime } from '../../server/test/iso-time.ts';
+import { DIARY_PATH, getDiaryDay, MONDAY, TUESDAY } from './support/diary.ts';
 import { expect, START_INSTANT } from './support/fixtures.ts';
 import { test } from './support/lessons.ts';
 import { pickDate } from './support/pickers.ts';

@@ -2,14 +2,8 @@ import { LIMITS, SECOND_MS } from '@kerbside/core';
 import type { Page } from '@playwright/test';
 import type { TestServer } from '../../server/test/test-server.ts';
 import { expect, expectAccessible, test } from './support/fixtures.ts';
-import {
-  enterEmailedCode,
-  fillFields,
-  getField,
-  getPageTitle,
-  PASSWORD,
-} from './support/joining.ts';
-import { getButton } from './support/lessons.ts';
+import { enterEmailedCode, fillFields, PASSWORD } from './support/joining.ts';
+import { getButton, getField, getPageTitle } from './support/locators.ts';
 
 const EMAIL = 'noor+car@example.com';
 

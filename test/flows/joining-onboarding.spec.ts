@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { ApiClient } from '../../server/test/api-client.ts';
 import { test as base, expect, expectAccessible } from './support/fixtures.ts';
-import { fillFields, getField } from './support/joining.ts';
-import { getButton } from './support/lessons.ts';
+import { fillFields } from './support/joining.ts';
+import { getButton, getField } from './support/locators.ts';
 
 const DETAILS = {
   'Full name': 'Noor Rahman',

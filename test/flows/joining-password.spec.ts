@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test } from './support/fixtures.ts';
-import { fillFields, getField, getPageTitle, PASSWORD } from './support/joining.ts';
-import { getButton } from './support/lessons.ts';
+import { fillFields, PASSWORD } from './support/joining.ts';
+import { getButton, getField, getPageTitle } from './support/locators.ts';
 
 const SIGN_UP_PATH = '/sign-up?role=learner';
 

@@ -3,12 +3,12 @@ import { expect, expectAccessible, getIsoTime } from './support/fixtures.ts';
 import {
   DASHBOARD_PATH,
   DEFAULT_START,
-  getButton,
   getLessonCard,
   PAST_PATH,
   test,
   UPCOMING_PATH,
 } from './support/lessons.ts';
+import { getButton } from './support/locators.ts';
 
 test('the address and phone number appear once the instructor accepts', async ({
   server,

@@ -1,5 +1,6 @@
 import { expect, expectAccessible } from './support/fixtures.ts';
-import { getButton, test } from './support/lessons.ts';
+import { test } from './support/lessons.ts';
+import { getButton } from './support/locators.ts';
 import { getInstructorCard, SEARCH_PATH } from './support/search.ts';
 
 test('the map fits the pickup and every pin, in their true directions', async ({

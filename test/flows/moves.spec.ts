@@ -9,13 +9,12 @@ import { expect, expectAccessible, getIsoTime } from './support/fixtures.ts';
 import {
   DASHBOARD_PATH,
   DEFAULT_START,
-  getButton,
   getLessonCard,
   getRequestCard,
-  getToasts,
   test,
   UPCOMING_PATH,
 } from './support/lessons.ts';
+import { getButton, getToasts } from './support/locators.ts';
 
 const NEW_START = getIsoTime(3, '10:30');
 

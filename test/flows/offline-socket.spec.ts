@@ -1,6 +1,7 @@
 import { DAY_MS } from '@kerbside/core';
 import { expect, START_INSTANT } from './support/fixtures.ts';
-import { DASHBOARD_PATH, getRequestCard, getToasts, test } from './support/lessons.ts';
+import { DASHBOARD_PATH, getRequestCard, test } from './support/lessons.ts';
+import { getToasts } from './support/locators.ts';
 import { interceptServer } from './support/network.ts';
 
 test('a request made while the socket was down appears on reconnect', async ({

@@ -3,12 +3,12 @@ import type { Page } from '@playwright/test';
 import { expect, expectAccessible } from './support/fixtures.ts';
 import {
   DASHBOARD_PATH,
-  getButton,
   getLessonCard,
   getRequestCard,
   test,
   UPCOMING_PATH,
 } from './support/lessons.ts';
+import { getButton } from './support/locators.ts';
 import { interceptServer, readStorage } from './support/network.ts';
 
 function getOfflineBanner(page: Page) {

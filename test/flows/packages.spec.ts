@@ -4,13 +4,13 @@ import { expect, expectAccessible, getIsoTime } from './support/fixtures.ts';
 import {
   DASHBOARD_PATH,
   DEFAULT_START,
-  getButton,
   getLessonCard,
   getRequestCard,
   PAST_PATH,
   test,
   UPCOMING_PATH,
 } from './support/lessons.ts';
+import { getButton } from './support/locators.ts';
 
 const NEW_PACKAGE = { packageHours: 10, expectedPricePence: 37_000, durationMin: 90 } as const;
 

@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible } from './support/fixtures.ts';
-import { fillFields, getField } from './support/joining.ts';
-import { getButton, test } from './support/lessons.ts';
+import { fillFields } from './support/joining.ts';
+import { test } from './support/lessons.ts';
+import { getButton, getField } from './support/locators.ts';
 
 const PLACES_PATH = '/learner/places';
 const WORK = { label: 'Work', address: '1 Park Row', postcode: 'LS2 9JT' };

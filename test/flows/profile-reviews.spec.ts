@@ -1,6 +1,7 @@
 import type { TestLearner } from '../../server/test/factories.ts';
 import { expect, expectAccessible, getIsoTime } from './support/fixtures.ts';
-import { getButton, getToasts, test, type LessonFactory } from './support/lessons.ts';
+import { test, type LessonFactory } from './support/lessons.ts';
+import { getButton, getToasts } from './support/locators.ts';
 import { getProfilePath, scrollListTo } from './support/search.ts';
 
 /** Creates "Review 1", "Review 2" and so on, oldest first. */

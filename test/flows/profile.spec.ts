@@ -1,6 +1,7 @@
 import { formatLessonTime } from '@kerbside/core';
 import { expect, expectAccessible, getIsoTime } from './support/fixtures.ts';
-import { getButton, test } from './support/lessons.ts';
+import { test } from './support/lessons.ts';
+import { getButton } from './support/locators.ts';
 import {
   findDay,
   getBookingSummary,

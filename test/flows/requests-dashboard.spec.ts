@@ -1,12 +1,7 @@
 import { formatLessonTime, HOUR_MS, toInstant } from '@kerbside/core';
 import { expect, expectAccessible, getIsoTime } from './support/fixtures.ts';
-import {
-  DASHBOARD_PATH,
-  DEFAULT_START,
-  getButton,
-  getRequestCard,
-  test,
-} from './support/lessons.ts';
+import { DASHBOARD_PATH, DEFAULT_START, getRequestCard, test } from './support/lessons.ts';
+import { getButton } from './support/locators.ts';
 
 test('a request card shows everything needed to answer', async ({ server, openApp, lessons }) => {
   const instructor = await server.createInstructor({ gearbox: 'both' });

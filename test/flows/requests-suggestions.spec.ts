@@ -8,13 +8,8 @@ import {
   toLondonDate,
 } from '@kerbside/core';
 import { expect, expectAccessible, getIsoTime, START_INSTANT } from './support/fixtures.ts';
-import {
-  DASHBOARD_PATH,
-  getButton,
-  getLessonCard,
-  REQUESTS_PATH,
-  test,
-} from './support/lessons.ts';
+import { DASHBOARD_PATH, getLessonCard, REQUESTS_PATH, test } from './support/lessons.ts';
+import { getButton } from './support/locators.ts';
 
 test('acceptance check 6: suggested time', async ({
   server,

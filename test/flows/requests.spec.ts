@@ -3,14 +3,13 @@ import { expect, expectAccessible } from './support/fixtures.ts';
 import {
   DASHBOARD_PATH,
   DEFAULT_START,
-  getButton,
   getLessonCard,
   getRequestCard,
-  getToasts,
   REQUESTS_PATH,
   test,
   UPCOMING_PATH,
 } from './support/lessons.ts';
+import { getButton, getToasts } from './support/locators.ts';
 
 test('acceptance check 4: instant request notification', async ({
   server,

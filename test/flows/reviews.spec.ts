@@ -1,5 +1,6 @@
 import { expect, expectAccessible } from './support/fixtures.ts';
-import { getButton, getLessonCard, PAST_PATH, test, UPCOMING_PATH } from './support/lessons.ts';
+import { getLessonCard, PAST_PATH, test, UPCOMING_PATH } from './support/lessons.ts';
+import { getButton } from './support/locators.ts';
 
 test('acceptance check 9: one review per lesson', async ({
   openApp,

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible } from './support/fixtures.ts';
-import { getButton, test } from './support/lessons.ts';
+import { test } from './support/lessons.ts';
+import { getButton } from './support/locators.ts';
 import { getInstructorCard, SEARCH_PATH, YORK } from './support/search.ts';
 
 function getOriginButton(page: Page) {

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, getIsoTime } from './support/fixtures.ts';
-import { getButton, test } from './support/lessons.ts';
+import { test } from './support/lessons.ts';
+import { getButton } from './support/locators.ts';
 import {
   getInstructorCard,
   listInstructorNames,

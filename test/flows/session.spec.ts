@@ -1,13 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect } from './support/fixtures.ts';
 import { fillFields, PASSWORD } from './support/joining.ts';
-import {
-  DASHBOARD_PATH,
-  getButton,
-  getLessonCard,
-  test,
-  UPCOMING_PATH,
-} from './support/lessons.ts';
+import { DASHBOARD_PATH, getLessonCard, test, UPCOMING_PATH } from './support/lessons.ts';
+import { getButton } from './support/locators.ts';
 import { readStorage } from './support/network.ts';
 
 test.use({

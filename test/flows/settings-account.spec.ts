@@ -1,6 +1,7 @@
 import { expect, expectAccessible, getIsoTime } from './support/fixtures.ts';
-import { enterEmailedCode, fillFields, getField, PASSWORD } from './support/joining.ts';
-import { getButton, test } from './support/lessons.ts';
+import { enterEmailedCode, fillFields, PASSWORD } from './support/joining.ts';
+import { test } from './support/lessons.ts';
+import { getButton, getField } from './support/locators.ts';
 
 const PASSWORD_PATH = '/settings/password';
 const NEW_PASSWORD = 'a different password';

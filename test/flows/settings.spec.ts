@@ -1,6 +1,7 @@
 import { expect, expectAccessible } from './support/fixtures.ts';
-import { fillFields, getField, getPageTitle } from './support/joining.ts';
-import { getButton, getToasts, test } from './support/lessons.ts';
+import { fillFields } from './support/joining.ts';
+import { test } from './support/lessons.ts';
+import { getButton, getField, getPageTitle, getToasts } from './support/locators.ts';
 
 const DARK_PAGE_COLOR = 'rgb(14, 23, 41)';
 

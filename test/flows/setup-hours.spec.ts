@@ -1,7 +1,6 @@
 import { createRules } from '@kerbside/core';
 import { expect, expectAccessible, test } from './support/fixtures.ts';
-import { getField } from './support/joining.ts';
-import { getButton } from './support/lessons.ts';
+import { getButton, getField } from './support/locators.ts';
 import { pickTime } from './support/pickers.ts';
 import { createNewInstructor, expectScreen } from './support/setup.ts';
 

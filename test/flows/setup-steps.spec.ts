@@ -1,6 +1,5 @@
 import { expect, expectAccessible, test } from './support/fixtures.ts';
-import { getField } from './support/joining.ts';
-import { getButton } from './support/lessons.ts';
+import { getButton, getField } from './support/locators.ts';
 import {
   choosePhoto,
   continueTo,

@@ -1,7 +1,7 @@
 import { addDays, formatDate, toLondonDate } from '@kerbside/core';
 import { expect, expectAccessible, START_INSTANT } from './support/fixtures.ts';
-import { getField } from './support/joining.ts';
-import { DASHBOARD_PATH, getButton, test } from './support/lessons.ts';
+import { DASHBOARD_PATH, test } from './support/lessons.ts';
+import { getButton, getField } from './support/locators.ts';
 import {
   approveSubmission,
   BADGE_EXPIRY,

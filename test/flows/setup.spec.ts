@@ -1,12 +1,7 @@
 import { expect, expectAccessible, test } from './support/fixtures.ts';
-import { enterEmailedCode, getField } from './support/joining.ts';
-import {
-  DEFAULT_START,
-  getButton,
-  getLessonCard,
-  getRequestCard,
-  getToasts,
-} from './support/lessons.ts';
+import { enterEmailedCode } from './support/joining.ts';
+import { DEFAULT_START, getLessonCard, getRequestCard } from './support/lessons.ts';
+import { getButton, getField, getToasts } from './support/locators.ts';
 import {
   chooseTime,
   getInstructorCard,

@@ -1,5 +1,6 @@
 import { DAY_MS, toIso, WEEKDAYS, type Booking, type Role, type RouteInput } from '@kerbside/core';
 import { ApiClient } from '../../../server/test/api-client.ts';
+import { createBookingBody } from '../../../server/test/booking-body.ts';
 
 /** Monday 7 January 2030, 09:00 in both London and UTC. */
 export const NOW = Date.parse('2030-01-07T09:00:00Z');
@@ -32,14 +33,7 @@ export function buildBookingBody(
   instructor: Account,
   fields: BookingFields = {},
 ): RouteInput<'createBooking'>['body'] {
-  return {
-    instructorId: instructor.id,
-    placeId: learner.placeId,
-    startAt: getStartAt(3),
-    durationMin: 60,
-    expectedPricePence: 4000,
-    ...fields,
-  };
+  return createBookingBody(learner, instructor, { startAt: getStartAt(3), ...fields });
 }
 
 /** Requests an hour at 09:00 on Thursday 10 January, unless `fields` says otherwise. */

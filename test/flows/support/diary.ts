@@ -1,13 +1,4 @@
-import {
-  addDays,
-  formatDate,
-  getLondonInstant,
-  getWeekStart,
-  parseTimeOfDay,
-  toIso,
-  toLondonDate,
-  type LondonDate,
-} from '@kerbside/core';
+import { addDays, formatDate, getWeekStart, toLondonDate, type LondonDate } from '@kerbside/core';
 import type { Locator, Page } from '@playwright/test';
 import { START_INSTANT } from './fixtures.ts';
 
@@ -15,10 +6,6 @@ import { START_INSTANT } from './fixtures.ts';
 export const MONDAY = addDays(getWeekStart(toLondonDate(START_INSTANT)), 14);
 export const TUESDAY = addDays(MONDAY, 1);
 export const DIARY_PATH = `/instructor/diary?date=${TUESDAY}`;
-
-export function toIsoTime(date: LondonDate, time: string): string {
-  return toIso(getLondonInstant(date, parseTimeOfDay(time)));
-}
 
 /** Returns the grid column or list section of `date`. */
 export function getDiaryDay(page: Page, date: LondonDate): Locator {

@@ -1,5 +1,5 @@
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its pattern. */
-import { addDays, getLondonInstant, parseTimeOfDay, toIso, toLondonDate } from '@kerbside/core';
+import { addDays, toLondonDate } from '@kerbside/core';
 import {
   test as base,
   expect,
@@ -8,6 +8,7 @@ import {
   type Page,
 } from '@playwright/test';
 import type { TestUser } from '../../../server/test/factories.ts';
+import { toIsoTime } from '../../../server/test/iso-time.ts';
 import { createTestDatabase } from '../../../server/test/postgres.ts';
 import {
   getStartInstant,
@@ -24,9 +25,7 @@ export const START_INSTANT = getStartInstant(process.env.FLOWS_START_DATE);
 
 /** Returns the ISO instant of the London `time` ('HH:mm'), `dayOffset` days after the start date. */
 export function getIsoTime(dayOffset: number, time: string): string {
-  return toIso(
-    getLondonInstant(addDays(toLondonDate(START_INSTANT), dayOffset), parseTimeOfDay(time)),
-  );
+  return toIsoTime(addDays(toLondonDate(START_INSTANT), dayOffset), time);
 }
 
 interface AppOptions extends BrowserContextOptions {

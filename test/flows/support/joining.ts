@@ -1,15 +1,8 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { TestServer } from '../../../server/test/test-server.ts';
+import { getField } from './locators.ts';
 
 export const PASSWORD = 'mirror signal manoeuvre';
-
-export function getField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-export function getPageTitle(page: Page): Locator {
-  return page.getByRole('heading', { level: 1 });
-}
 
 export async function fillFields(page: Page, valuesByLabel: Record<string, string>): Promise<void> {
   for (const [label, value] of Object.entries(valuesByLabel))

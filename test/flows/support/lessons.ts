@@ -1,5 +1,6 @@
 import { formatDateTime, getLessonEnd, type Booking, type CreateBookingBody } from '@kerbside/core';
 import type { Locator, Page } from '@playwright/test';
+import { createBookingBody } from '../../../server/test/booking-body.ts';
 import type { TestLearner, TestUser } from '../../../server/test/factories.ts';
 import type { TestServer } from '../../../server/test/test-server.ts';
 import { getIsoTime, test as base } from './fixtures.ts';
@@ -26,14 +27,7 @@ export class LessonFactory {
 
   createRequested({ learner = this.learner, ...overrides }: LessonOptions = {}): Promise<Booking> {
     return learner.api.call('createBooking', {
-      body: {
-        instructorId: this.instructor.id,
-        placeId: learner.placeId,
-        startAt: DEFAULT_START,
-        durationMin: 60,
-        expectedPricePence: 4000,
-        ...overrides,
-      },
+      body: createBookingBody(learner, this.instructor, { startAt: DEFAULT_START, ...overrides }),
     });
   }
 
@@ -67,10 +61,6 @@ export const test = base.extend<{
     provide(new LessonFactory(server, learner, instructor)),
 });
 
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
 export function getRequestCard(page: Page, learnerName = 'Maya Patel'): Locator {
   return page.getByRole('group', { name: `Request from ${learnerName}` });
 }
@@ -79,8 +69,4 @@ export function getLessonCard(page: Page, startAt = DEFAULT_START): Locator {
   return page.getByRole('group', {
     name: new RegExp(`^Lesson with .*, ${formatDateTime(startAt)}$`),
   });
-}
-
-export function getToasts(page: Page): Locator {
-  return page.getByRole('region', { name: 'Messages' });
 }

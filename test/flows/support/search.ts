@@ -1,7 +1,7 @@
 import { formatDate, formatTime, toLondonDate, type Booking } from '@kerbside/core';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TestUser } from '../../../server/test/factories.ts';
-import { getButton } from './lessons.ts';
+import { getButton } from './locators.ts';
 
 export const SEARCH_PATH = '/learner/search';
 export const YORK = { postcode: 'YO1 7HH', town: 'York', lat: 53.962, lng: -1.082 };

@@ -4,8 +4,7 @@ import { renderBadgeImage } from '../../../dev/demo/badge-image.ts';
 import type { TestUser } from '../../../server/test/factories.ts';
 import type { TestServer } from '../../../server/test/test-server.ts';
 import { expect, START_INSTANT } from './fixtures.ts';
-import { getField, getPageTitle } from './joining.ts';
-import { getButton } from './lessons.ts';
+import { getButton, getField, getPageTitle } from './locators.ts';
 import { pickDate } from './pickers.ts';
 
 export const BADGE_EXPIRY = addDays(toLondonDate(START_INSTANT), 400);
