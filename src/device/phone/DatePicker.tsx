@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { DatePickerProps } from '../device-parts';
+import type { DatePickerProps } from '@/device/device-parts';
 import { toDateValue, toLocalDate } from './picker-values';
 import { PickerDialog } from './PickerDialog';
 

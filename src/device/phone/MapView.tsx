@@ -4,14 +4,14 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, { Polyline, PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
 
+import { MAX_ZOOM, MIN_ZOOM, type Camera, type Size } from '@/device/map/map-layout';
+import type { MapViewProps } from '@/device/map/map-view';
+import { PICKUP_MARKER_NAME, PickupMarker } from '@/device/map/PickupMarker';
+import { placePins } from '@/device/map/place-pins';
+import { PricePin } from '@/device/map/PricePin';
+import { useFittedCamera } from '@/device/map/use-fitted-camera';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { MAX_ZOOM, MIN_ZOOM, type Camera, type Size } from '../map/map-layout';
-import type { MapViewProps } from '../map/map-view';
-import { PICKUP_MARKER_NAME, PickupMarker } from '../map/PickupMarker';
-import { placePins } from '../map/place-pins';
-import { PricePin } from '../map/PricePin';
-import { useFittedCamera } from '../map/use-fitted-camera';
 import { googleMapStyles } from './google-map-style';
 import { MapMarker } from './MapMarker';
 

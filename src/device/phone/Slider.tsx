@@ -1,10 +1,9 @@
 import NativeSlider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 
+import type { SliderProps } from '@/device/device-parts';
 import { createStyles } from '@/theme/create-styles';
 import { useTheme } from '@/theme/ThemeProvider';
-
-import type { SliderProps } from '../device-parts';
 
 export function Slider({
   label,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { TimePickerProps } from '../device-parts';
+import type { TimePickerProps } from '@/device/device-parts';
 import { toLocalDate, toTimeValue } from './picker-values';
 import { PickerDialog } from './PickerDialog';
 

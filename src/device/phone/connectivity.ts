@@ -1,6 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-
-import type { Unsubscribe } from '../device-parts';
+import type { Unsubscribe } from '@/device/device-parts';
 
 /** NetInfo's reachability test pings Google on iOS. The app probes its own server instead. */
 export function configureConnectivity(): void {

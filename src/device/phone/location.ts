@@ -1,6 +1,5 @@
 import * as Location from 'expo-location';
-
-import type { LocationResult } from '../device-parts';
+import type { LocationResult } from '@/device/device-parts';
 
 const MAX_FIX_AGE_MS = 5 * 60_000;
 const FIX_TIMEOUT_MS = 15_000;

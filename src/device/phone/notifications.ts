@@ -1,13 +1,12 @@
 import * as ExpoNotifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-
 import type {
   LocalNotification,
   NotificationData,
   NotificationPermission,
   Notifications,
   Unsubscribe,
-} from '../device-parts';
+} from '@/device/device-parts';
 
 /** Equal to `defaultChannel` in app.config.js. */
 const CHANNEL_ID = 'lessons';

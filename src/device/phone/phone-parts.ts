@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Appearance } from 'react-native';
 
-import type { DeviceParts } from '../device-parts';
+import type { DeviceParts } from '@/device/device-parts';
 import { configureConnectivity, subscribeToConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { getCurrentLocation } from './location';

@@ -1,7 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-
-import type { Photo, PhotoResult, PhotoSource } from '../device-parts';
+import type { Photo, PhotoResult, PhotoSource } from '@/device/device-parts';
 
 /** Keeps a badge number legible and an upload quick on mobile data. */
 const MAX_EDGE_PX = 1600;

@@ -1,6 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-
-import type { Unsubscribe } from '../device-parts';
+import type { Unsubscribe } from '@/device/device-parts';
 
 export function subscribeToScreenReader(listener: (isEnabled: boolean) => void): Unsubscribe {
   void AccessibilityInfo.isScreenReaderEnabled().then(listener);

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
-
-import type { TokenStore } from '../device-parts';
+import type { TokenStore } from '@/device/device-parts';
 
 const TOKEN_KEY = 'kerbside.token';
 /** The iOS keychain survives an uninstall and AsyncStorage does not, so a token needs this marker. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { CheckboxRow, type CheckboxRowProps } from '../CheckboxRow';
-import { Field } from '../Field';
+import { CheckboxRow, type CheckboxRowProps } from '@/ui/CheckboxRow';
+import { Field } from '@/ui/Field';
 import { useFormField, type FormBinding } from './use-form-field';
 
 type FormCheckboxProps<Values extends FieldValues, Output> = FormBinding<Values, Output> &

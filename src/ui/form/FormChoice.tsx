@@ -2,11 +2,11 @@ import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
-import type { ChoiceOption, ChoiceValue } from '../choice';
-import { Field } from '../Field';
-import { useReveal } from '../FormScrollView';
-import { RadioList } from '../RadioList';
-import { Segments } from '../Segments';
+import type { ChoiceOption, ChoiceValue } from '@/ui/choice';
+import { Field } from '@/ui/Field';
+import { useReveal } from '@/ui/FormScrollView';
+import { RadioList } from '@/ui/RadioList';
+import { Segments } from '@/ui/Segments';
 import { useFormField, type FormBinding } from './use-form-field';
 
 interface FormChoiceProps<Values extends FieldValues, Output> extends FormBinding<Values, Output> {

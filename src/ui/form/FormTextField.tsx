@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { TextField, type TextFieldProps } from '../TextField';
+import { TextField, type TextFieldProps } from '@/ui/TextField';
 import { useFormField, type FormBinding } from './use-form-field';
 
 type FormTextFieldProps<Values extends FieldValues, Output> = FormBinding<Values, Output> &

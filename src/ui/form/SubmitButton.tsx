@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
 
 interface SubmitButtonProps {
   label: string;

@@ -11,10 +11,10 @@ import {
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { getItemAccessibleName } from '@/screens/diary/item-appearance';
 import { createStyles } from '@/theme/create-styles';
 import { Touchable } from '@/ui/Touchable';
 
-import { getItemAccessibleName } from '../item-appearance';
 import { BlockTile } from './BlockTile';
 import {
   getItemFrame,

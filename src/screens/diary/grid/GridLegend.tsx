@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ENTRY_APPEARANCES } from '@/screens/diary/item-appearance';
 import { createStyles } from '@/theme/create-styles';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 
-import { ENTRY_APPEARANCES } from '../item-appearance';
 import { Hatching } from './Hatching';
 import { LessonSurface } from './LessonSurface';
 

@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useEdgeColor, type EntryAppearance } from '@/screens/diary/item-appearance';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radius } from '@/theme/tokens';
-
-import { useEdgeColor, type EntryAppearance } from '../item-appearance';
 
 /** Fills its parent with the tint and edge of a lesson. */
 export function LessonSurface({

@@ -8,11 +8,11 @@ import {
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
 
+import type { DiaryViewProps } from '@/screens/diary/diary-view';
 import { space } from '@/theme/tokens';
 import { Card } from '@/ui/Card';
 import { Stack } from '@/ui/Stack';
 
-import type { DiaryViewProps } from '../diary-view';
 import { DayColumn } from './DayColumn';
 import { DayHeadings } from './DayHeadings';
 import {

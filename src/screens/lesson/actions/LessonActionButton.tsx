@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useIsOffline } from '@/api/reachability';
+import type { LessonView } from '@/screens/lesson/lesson-status';
 import { Button, type ButtonProps } from '@/ui/Button';
 
-import type { LessonView } from '../lesson-status';
 import type { LessonAction } from './action-buttons';
 import { getRateSkillsHref, getRebookingHref, openSearch } from './action-navigation';
 import { useLessonActions, type SheetAction } from './lesson-actions-context';

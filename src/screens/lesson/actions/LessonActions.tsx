@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getErrorMessage, isRefusal } from '@/api/api-error';
+import { getCounterpart, type LessonView } from '@/screens/lesson/lesson-status';
 import type { ButtonProps } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { useToast } from '@/ui/ToastProvider';
 
-import { getCounterpart, type LessonView } from '../lesson-status';
 import { listActionButtons, type LessonAction } from './action-buttons';
 import { useLessonActions } from './lesson-actions-context';
 import { LessonActionButton } from './LessonActionButton';

@@ -11,13 +11,13 @@ import { getErrorMessage } from '@/api/api-error';
 import { useSlots } from '@/api/instructors';
 import { useIsOffline } from '@/api/reachability';
 import { QueryFallback } from '@/components/QueryFallback';
+import { getCounterpart } from '@/screens/lesson/lesson-status';
 import { NearestSlots } from '@/screens/slots/NearestSlots';
 import { SlotPicker } from '@/screens/slots/SlotPicker';
 import { SlotPickerSkeleton } from '@/screens/slots/SlotPickerSkeleton';
 import { Sheet } from '@/ui/Sheet';
 import { Stack } from '@/ui/Stack';
 
-import { getCounterpart } from '../lesson-status';
 import type { ActionSheetProps } from './lesson-actions-context';
 import { useBookingAction } from './use-booking-action';
 

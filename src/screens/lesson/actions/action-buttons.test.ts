@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, toIso, type Booking, type Role } from '@kerbside/core';
 
-import { createBooking, NOW, START_AT } from '../test/fixtures';
+import { createBooking, NOW, START_AT } from '@/screens/lesson/test/fixtures';
 import { listActionButtons, splitDetailActions } from './action-buttons';
 
 const LEARNER_MOVE: Partial<Booking> = {

@@ -5,8 +5,12 @@ import {
   toBookingState,
   type BookingAction,
 } from '@kerbside/core';
-
-import { getCounterpart, getCurrentStatus, isAborted, type LessonView } from '../lesson-status';
+import {
+  getCounterpart,
+  getCurrentStatus,
+  isAborted,
+  type LessonView,
+} from '@/screens/lesson/lesson-status';
 
 /** A transition of the booking, or a follow-up that leaves its status unchanged. */
 export type LessonAction = BookingAction | 'review' | 'rate' | 'book-again' | 'find-instructor';

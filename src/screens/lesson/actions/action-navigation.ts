@@ -1,8 +1,7 @@
 import { router, type Href } from 'expo-router';
 
 import { getBookAgainHref, getBookingHref } from '@/screens/booking/booking-href';
-
-import { getCurrentStatus, isAborted, type LessonView } from '../lesson-status';
+import { getCurrentStatus, isAborted, type LessonView } from '@/screens/lesson/lesson-status';
 
 /** From a pushed screen, `navigate` would stack a second set of tabs. */
 export function openSearch(): void {

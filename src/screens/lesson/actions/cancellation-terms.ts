@@ -6,8 +6,7 @@ import {
   isAwaitingResponse,
   isLateCancellation,
 } from '@kerbside/core';
-
-import { getCounterpart, type LessonView } from '../lesson-status';
+import { getCounterpart, type LessonView } from '@/screens/lesson/lesson-status';
 
 interface CancellationTerms {
   title: string;

@@ -5,8 +5,7 @@ import {
   type BookingAction,
   type Role,
 } from '@kerbside/core';
-
-import { getCounterpart } from '../lesson-status';
+import { getCounterpart } from '@/screens/lesson/lesson-status';
 
 const CONFIRMATIONS: Record<BookingAction, (name: string, time: string) => string> = {
   accept: (name, time) => `Accepted ${name} for ${time}`,

@@ -1,7 +1,6 @@
 import type { Booking } from '@kerbside/core';
 import { createContext, use } from 'react';
-
-import type { LessonView } from '../lesson-status';
+import type { LessonView } from '@/screens/lesson/lesson-status';
 
 export type SheetAction = 'decline' | 'suggest' | 'move' | 'cancel' | 'no-show' | 'review';
 

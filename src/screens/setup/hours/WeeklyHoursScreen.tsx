@@ -5,14 +5,14 @@ import { useApiMutation } from '@/api/use-api-mutation';
 import { useFormSubmit } from '@/api/use-form-submit';
 import { DiscardGuard } from '@/navigation/DiscardGuard';
 import { useGoBack } from '@/navigation/use-go-back';
+import { ProfileLoader } from '@/screens/setup/ProfileLoader';
+import { useProfileForm } from '@/screens/setup/use-profile-form';
 import { SubmitButton } from '@/ui/form/SubmitButton';
 import { useFormField } from '@/ui/form/use-form-field';
 import { IconLine } from '@/ui/IconLine';
 import { Screen } from '@/ui/Screen';
 import { useToast } from '@/ui/ToastProvider';
 
-import { ProfileLoader } from '../ProfileLoader';
-import { useProfileForm } from '../use-profile-form';
 import { WeeklyHoursEditor } from './WeeklyHoursEditor';
 
 const TITLE = 'Weekly hours';

@@ -4,12 +4,12 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useApi } from '@/api/api-context';
+import { PictureFrame } from '@/screens/setup/PictureFrame';
 import { Card } from '@/ui/Card';
 import { Field } from '@/ui/Field';
 import { IconLine } from '@/ui/IconLine';
 import { Stack } from '@/ui/Stack';
 
-import { PictureFrame } from '../PictureFrame';
 import { BadgeIllustration } from './BadgeIllustration';
 import { PhotoControls } from './PhotoControls';
 import type { PhotoInput } from './use-photo-input';

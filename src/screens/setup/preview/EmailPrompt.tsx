@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { ConfirmEmailSheet } from '@/screens/auth/ConfirmEmailSheet';
+import { leaveSetup } from '@/screens/setup/setup-navigation';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
-
-import { leaveSetup } from '../setup-navigation';
 
 /** Ends the setup of an instructor whose email is unconfirmed. */
 export function EmailPrompt(): ReactNode {

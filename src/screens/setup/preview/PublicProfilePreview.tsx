@@ -4,11 +4,10 @@ import type { ReactNode } from 'react';
 import { PricesCard } from '@/screens/instructor/PricesCard';
 import { ProfileHeader } from '@/screens/instructor/ProfileHeader';
 import { InstructorCard } from '@/screens/search/InstructorCard';
+import { openSetupPage } from '@/screens/setup/setup-navigation';
 import { Card } from '@/ui/Card';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-
-import { openSetupPage } from '../setup-navigation';
 
 interface PublicProfilePreviewProps {
   profile: InstructorProfile;

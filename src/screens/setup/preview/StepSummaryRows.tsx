@@ -8,12 +8,11 @@ import {
 } from '@kerbside/core';
 import type { ReactNode } from 'react';
 
+import { formatWeeklyTotal } from '@/screens/setup/hours/hours-text';
+import { openSetupPage, STEP_TITLES } from '@/screens/setup/setup-navigation';
 import type { IconName } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
-
-import { formatWeeklyTotal } from '../hours/hours-text';
-import { openSetupPage, STEP_TITLES } from '../setup-navigation';
 
 const STEP_ICONS: Record<SetupStep, IconName> = {
   profile: 'person-outline',

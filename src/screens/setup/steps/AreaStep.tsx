@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 
 import { SliderField } from '@/components/SliderField';
 import { PostcodeField } from '@/screens/places/PostcodeField';
+import { ProfileLoader } from '@/screens/setup/ProfileLoader';
+import { STEP_TITLES } from '@/screens/setup/setup-navigation';
+import { useProfileForm } from '@/screens/setup/use-profile-form';
 import { Card } from '@/ui/Card';
 import { useFormField } from '@/ui/form/use-form-field';
 import { IconLine } from '@/ui/IconLine';
 
-import { ProfileLoader } from '../ProfileLoader';
-import { STEP_TITLES } from '../setup-navigation';
 import { RadiusIllustration } from './RadiusIllustration';
 import { areaStepSchema } from './step-schemas';
 import { StepScreen } from './StepScreen';
-import { useProfileForm } from '../use-profile-form';
 
 const DEFAULT_RADIUS_KM = 10;
 

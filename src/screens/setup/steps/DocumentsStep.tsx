@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 
 import { getServerNow } from '@/api/server-clock';
 import { DateField } from '@/components/DateField';
+import { BadgePhotoField } from '@/screens/setup/photos/BadgePhotoField';
+import { usePhotoInput } from '@/screens/setup/photos/use-photo-input';
+import { ProfileLoader } from '@/screens/setup/ProfileLoader';
+import { STEP_TITLES } from '@/screens/setup/setup-navigation';
+import { useProfileForm } from '@/screens/setup/use-profile-form';
 import { FormTextField } from '@/ui/form/FormTextField';
 import { useFormField } from '@/ui/form/use-form-field';
 
-import { BadgePhotoField } from '../photos/BadgePhotoField';
-import { usePhotoInput } from '../photos/use-photo-input';
-import { ProfileLoader } from '../ProfileLoader';
-import { STEP_TITLES } from '../setup-navigation';
 import { documentsStepSchema } from './step-schemas';
 import { StepScreen } from './StepScreen';
-import { useProfileForm } from '../use-profile-form';
 
 export function DocumentsStep(): ReactNode {
   return (

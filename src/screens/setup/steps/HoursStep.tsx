@@ -1,16 +1,16 @@
 import type { InstructorProfile } from '@kerbside/core';
 import type { ReactNode } from 'react';
 
+import { WeeklyHoursEditor } from '@/screens/setup/hours/WeeklyHoursEditor';
+import { ProfileLoader } from '@/screens/setup/ProfileLoader';
+import { STEP_TITLES } from '@/screens/setup/setup-navigation';
+import { useProfileForm } from '@/screens/setup/use-profile-form';
 import { useFormField } from '@/ui/form/use-form-field';
 
-import { WeeklyHoursEditor } from '../hours/WeeklyHoursEditor';
-import { ProfileLoader } from '../ProfileLoader';
-import { STEP_TITLES } from '../setup-navigation';
 import { formatPriceInput } from './price-text';
 import { PriceFields } from './PriceFields';
 import { hoursStepSchema } from './step-schemas';
 import { StepScreen } from './StepScreen';
-import { useProfileForm } from '../use-profile-form';
 
 export function HoursStep(): ReactNode {
   return (

@@ -10,6 +10,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import type { DraftForm } from '@/screens/setup/use-profile-form';
 import { Button } from '@/ui/Button';
 import { FormTextField } from '@/ui/form/FormTextField';
 import { Pill } from '@/ui/Pill';
@@ -18,7 +19,6 @@ import { Stack } from '@/ui/Stack';
 
 import { describePackageRate, formatPriceInput } from './price-text';
 import { createPriceInputSchema, type HoursStepValues } from './step-schemas';
-import type { DraftForm } from '../use-profile-form';
 
 const priceInputProps = { prefix: '£', inputMode: 'decimal', autoComplete: 'off' } as const;
 

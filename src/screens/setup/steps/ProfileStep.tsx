@@ -4,17 +4,17 @@ import { useWatch } from 'react-hook-form';
 
 import { useUser } from '@/auth/session-context';
 import { OFFERED_GEARBOX_OPTIONS, TYPE_OPTIONS } from '@/screens/instructor/instructor-options';
+import { ProfilePhotoField } from '@/screens/setup/photos/ProfilePhotoField';
+import { usePhotoInput } from '@/screens/setup/photos/use-photo-input';
+import { ProfileLoader } from '@/screens/setup/ProfileLoader';
+import { STEP_TITLES } from '@/screens/setup/setup-navigation';
+import { useProfileForm } from '@/screens/setup/use-profile-form';
 import { FormChoice } from '@/ui/form/FormChoice';
 import { FormTextField } from '@/ui/form/FormTextField';
 import { useFormField } from '@/ui/form/use-form-field';
 
-import { ProfilePhotoField } from '../photos/ProfilePhotoField';
-import { usePhotoInput } from '../photos/use-photo-input';
-import { ProfileLoader } from '../ProfileLoader';
-import { STEP_TITLES } from '../setup-navigation';
 import { profileStepSchema } from './step-schemas';
 import { StepScreen } from './StepScreen';
-import { useProfileForm } from '../use-profile-form';
 
 export function ProfileStep(): ReactNode {
   return (

@@ -2,9 +2,8 @@ import { LIMITS } from '@kerbside/core';
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import { PictureFrame } from '@/screens/setup/PictureFrame';
 import { useTheme } from '@/theme/ThemeProvider';
-
-import { PictureFrame } from '../PictureFrame';
 
 const MIN_CIRCLE_RADIUS = 16;
 const MAX_CIRCLE_RADIUS = 86;

@@ -4,6 +4,14 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 
 import { DiscardGuard } from '@/navigation/DiscardGuard';
 import { useGoBack } from '@/navigation/use-go-back';
+import {
+  leaveSetup,
+  openNextPage,
+  STEP_TITLES,
+  useSetupOrigin,
+} from '@/screens/setup/setup-navigation';
+import { SubmitChangesSheet } from '@/screens/setup/SubmitChangesSheet';
+import type { DraftForm } from '@/screens/setup/use-profile-form';
 import { Button } from '@/ui/Button';
 import { IconLine } from '@/ui/IconLine';
 import { LevelMeter } from '@/ui/LevelMeter';
@@ -12,9 +20,6 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { useToast } from '@/ui/ToastProvider';
 
-import { leaveSetup, openNextPage, STEP_TITLES, useSetupOrigin } from '../setup-navigation';
-import { SubmitChangesSheet } from '../SubmitChangesSheet';
-import type { DraftForm } from '../use-profile-form';
 import { useStepSubmission } from './use-step-submission';
 
 interface StepScreenProps<Values extends FieldValues> extends PropsWithChildren {

@@ -5,8 +5,7 @@ import { Keyboard } from 'react-native';
 import { useSaveProfileDraft, type ProfileDraft } from '@/api/instructor-profile';
 import { getServerNow } from '@/api/server-clock';
 import { useFormSubmit } from '@/api/use-form-submit';
-
-import type { DraftForm } from '../use-profile-form';
+import type { DraftForm } from '@/screens/setup/use-profile-form';
 
 interface StepSubmissionOptions<Values extends FieldValues> {
   form: DraftForm<Values>;
