@@ -26,7 +26,7 @@ test('a student’s card shows hours driven, package balance and next lesson', a
 
   const card = page.getByRole('button', { name: 'Maya Patel' });
   await expect(card).toContainText('1 hour driven');
-  await expect(card).toContainText('4h');
+  await expect(card).toContainText('4 hours left in package');
   await expect(card).toContainText(`Next lesson ${formatDateTime(nextLessonAt)}`);
 });
 

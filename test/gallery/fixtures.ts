@@ -37,7 +37,7 @@ async function waitUntilLoaded(page: Page, pendingRequests: Set<Request>): Promi
 }
 
 export const test = base.extend<
-  { openScene: (scene: Scene) => Promise<Page> },
+  { openScene: (scene: Scene, beforeLoad?: (page: Page) => Promise<void>) => Promise<Page> },
   { gallery: GalleryData & { server: TestServer } }
 >({
   gallery: [
@@ -58,7 +58,7 @@ export const test = base.extend<
   server: ({ gallery }, provide) => provide(gallery.server),
 
   openScene: ({ gallery, openApp, browserErrors }, provide) =>
-    provide(async (scene) => {
+    provide(async (scene, beforeLoad) => {
       const { account, network, notificationPermission, steps = [], sheet } = scene;
       const path = buildScenePath(scene, gallery);
       const isIntercepted = network === 'loading' || network === 'failed';
@@ -69,6 +69,7 @@ export const test = base.extend<
       const page = await openApp(account ? gallery.accounts[account] : null, url, {
         notificationPermission,
         beforeLoad: async (newPage) => {
+          await beforeLoad?.(newPage);
           trackRequests(newPage, pendingRequests);
           if (isIntercepted)
             await newPage.route(`${gallery.server.url}/**`, (route) =>

@@ -25,7 +25,8 @@ test.beforeAll(() => mkdir(OUTPUT_DIRECTORY, { recursive: true }));
 
 for (const scene of SCENES) {
   test(scene.name, async ({ openScene }) => {
-    const page = await openScene(scene);
+    // Installing the clock on a loaded page briefly resets Date.now(), which skews the app's time.
+    const page = await openScene(scene, (newPage) => newPage.clock.install());
     // Stops the countdowns.
     await page.clock.setFixedTime(Date.now());
     for (const viewport of VIEWPORTS) {

@@ -1,10 +1,4 @@
-import {
-  formatHourCount,
-  formatHours,
-  formatRelativeDateTime,
-  type Instant,
-  type Student,
-} from '@kerbside/core';
+import { formatHours, formatRelativeDateTime, type Instant, type Student } from '@kerbside/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -55,15 +49,10 @@ export function StudentCard({ student, now }: StudentCardProps): ReactNode {
           <Text variant="meta" tone="muted">
             {hoursDriven > 0 ? `${formatHours(hoursDriven)} driven` : 'No hours driven yet'}
           </Text>
+          {packageHoursLeft !== null && (
+            <Text variant="metaStrong">{formatHours(packageHoursLeft)} left in package</Text>
+          )}
         </Stack>
-        {packageHoursLeft !== null && (
-          <Stack align="flex-end">
-            <Text variant="price">{formatHourCount(packageHoursLeft)}h</Text>
-            <Text variant="caption" tone="muted">
-              package left
-            </Text>
-          </Stack>
-        )}
       </Row>
       <Divider />
       <Row>

@@ -13,7 +13,7 @@ import { Row } from '@/ui/Row';
 import { getEntryAppearance, hasClash } from '../item-appearance';
 import type { Frame } from './grid-metrics';
 import { LessonSurface } from './LessonSurface';
-import { selectFittingText, TileText } from './TileText';
+import { estimateTextWidth, TileText } from './TileText';
 
 interface LessonTileProps {
   lesson: LessonOccurrence;
@@ -25,9 +25,9 @@ export function LessonTile({ lesson, frame, now }: LessonTileProps): ReactNode {
   const { learnerName, startAt, outcode } = lesson.entry;
   const appearance = getEntryAppearance(lesson, now);
   const { tone, icon } = appearance;
-  const name =
-    selectFittingText([learnerName, getFirstName(learnerName)], frame) ?? getInitials(learnerName);
-  const detail = selectFittingText([`${formatTime(startAt)} ${outcode ?? ''}`], frame);
+  const fitsFrame = (text: string): boolean => estimateTextWidth(text) <= frame.width;
+  const name = [learnerName, getFirstName(learnerName)].find(fitsFrame) ?? getInitials(learnerName);
+  const detail = `${formatTime(startAt)} ${outcode ?? ''}`;
 
   return (
     <LessonSurface appearance={appearance}>
@@ -40,7 +40,7 @@ export function LessonTile({ lesson, frame, now }: LessonTileProps): ReactNode {
         ) : (
           icon && <Icon name={icon} size={12} tone={tone} />
         )}
-        {detail ? (
+        {fitsFrame(detail) ? (
           <TileText variant="caption" tone={tone}>
             {detail}
           </TileText>

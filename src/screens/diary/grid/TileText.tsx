@@ -3,17 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/ui/Text';
 
-import type { Frame } from './grid-metrics';
-
 /** The mean advance of a character in 12-point Inter Bold. */
 const CHARACTER_WIDTH = 7.4;
 const HORIZONTAL_PADDING = 6;
 
-/** Returns the first of `candidates` that is expected to fit on one line of `frame`. */
-export function selectFittingText(candidates: readonly string[], frame: Frame): string | undefined {
-  return candidates.find(
-    ({ length }) => length * CHARACTER_WIDTH + HORIZONTAL_PADDING <= frame.width,
-  );
+/** Returns the tile width that `text` is expected to need on one line. */
+export function estimateTextWidth(text: string): number {
+  return text.length * CHARACTER_WIDTH + HORIZONTAL_PADDING;
 }
 
 export function TileText(props: ComponentProps<typeof Text>): ReactNode {
