@@ -19,7 +19,12 @@ export type ResolvedLocation = PostcodeLocation & { townId: string | null };
 
 function readTowns(path: string): TownRow[] {
   const records = parse<Record<keyof TownRow, string>>(readFileSync(path), { columns: true });
-  return records.map((record) => ({ ...record, lat: Number(record.lat), lng: Number(record.lng) }));
+  return records.map((record) => ({
+    ...record,
+    lat: Number(record.lat),
+    lng: Number(record.lng),
+    population: Number(record.population),
+  }));
 }
 
 /** The postcodes and towns of one data directory. Every `postcode` parameter must be normalised. */

@@ -1,8 +1,26 @@
-import { RADIANS_PER_DEGREE, toSearchKey, type Coordinates, type Town } from '@kerbside/core';
+import {
+  EARTH_RADIUS_KM,
+  getDistanceKm,
+  RADIANS_PER_DEGREE,
+  toSearchKey,
+  type Coordinates,
+  type Town,
+} from '@kerbside/core';
+
+const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+const URBAN_RESIDENTS_PER_SQUARE_KM = 3500;
 
 export interface TownRow extends Town {
   /** ENG, SCT, WLS or NIR. */
   country: string;
+  /** 0 if unknown. */
+  population: number;
+}
+
+/** A circle around the town's centre that is large enough for its population. */
+interface BuiltUpArea extends Coordinates {
+  town: Town;
+  radiusKm: number;
 }
 
 interface SearchableTown {
@@ -18,13 +36,25 @@ function toTownKey(text: string): string {
 
 export class TownIndex {
   private readonly townsById: Map<string, Town>;
-  private readonly townsByLatitude: Town[];
+  private readonly builtUpAreas: BuiltUpArea[];
+  /** The largest area of each name. */
+  private readonly areasByName: Map<string, BuiltUpArea>;
   /** Shortest name first. */
   private readonly searchableTowns: SearchableTown[];
 
   constructor(towns: readonly TownRow[]) {
     this.townsById = new Map(towns.map((town) => [town.townId, town]));
-    this.townsByLatitude = towns.toSorted((left, right) => left.lat - right.lat);
+    this.builtUpAreas = towns.map((town) => ({
+      town,
+      lat: town.lat,
+      lng: town.lng,
+      radiusKm: Math.sqrt(town.population / URBAN_RESIDENTS_PER_SQUARE_KM / Math.PI),
+    }));
+    this.areasByName = new Map(
+      this.builtUpAreas
+        .toSorted((left, right) => left.radiusKm - right.radiusKm)
+        .map((area) => [area.town.name, area]),
+    );
     this.searchableTowns = towns
       .map((town) => {
         const nameKey = toTownKey(town.name);
@@ -57,36 +87,31 @@ export class TownIndex {
       .map(({ town }) => town);
   }
 
-  /** Scans north and south from `lat` until latitude alone rules out any closer town. */
-  findNearest({ lat, lng }: Coordinates): Town {
-    const longitudeScale = Math.cos(lat * RADIANS_PER_DEGREE);
-    const northIndex = this.findFirstIndexNorthOf(lat);
-    let nearest: Town | undefined;
-    let nearestSquaredDegrees = Infinity;
-
-    for (const step of [1, -1]) {
-      for (let index = step === 1 ? northIndex : northIndex - 1; ; index += step) {
-        const town = this.townsByLatitude[index];
-        if (!town || (town.lat - lat) ** 2 >= nearestSquaredDegrees) break;
-        const squaredDegrees = (town.lat - lat) ** 2 + ((town.lng - lng) * longitudeScale) ** 2;
-        if (squaredDegrees < nearestSquaredDegrees) {
-          nearest = town;
-          nearestSquaredDegrees = squaredDegrees;
-        }
-      }
-    }
-    if (!nearest) throw new Error(`No town found for lat=${lat}, lng=${lng}`);
-    return nearest;
+  /**
+   * Returns the town that labels `point`. A suburb gives way to its city wherever the city's area
+   * contains `point`, because most suburbs are unlisted and would get a neighbour's name.
+   */
+  findNearest(point: Coordinates): Town {
+    const { town } = this.findNearestArea(point);
+    const city = this.areasByName.get(town.region.replace(/^Greater /, ''));
+    return city && getDistanceKm(point, city) <= city.radiusKm ? city.town : town;
   }
 
-  private findFirstIndexNorthOf(lat: number): number {
-    let low = 0;
-    let high = this.townsByLatitude.length;
-    while (low < high) {
-      const middle = Math.floor((low + high) / 2);
-      if ((this.townsByLatitude[middle]?.lat ?? Infinity) < lat) low = middle + 1;
-      else high = middle;
+  /** Compares distances to each area's edge, then, among areas that contain `point`, to its centre. */
+  private findNearestArea(point: Coordinates): BuiltUpArea {
+    let nearest: { area: BuiltUpArea; edgeKm: number; centreKm: number } | undefined;
+    for (const area of this.builtUpAreas) {
+      const minEdgeKm = Math.abs(area.lat - point.lat) * KM_PER_DEGREE - area.radiusKm;
+      if (nearest && minEdgeKm > nearest.edgeKm) continue;
+      const centreKm = getDistanceKm(point, area);
+      const edgeKm = Math.max(0, centreKm - area.radiusKm);
+      const isNearer =
+        !nearest ||
+        edgeKm < nearest.edgeKm ||
+        (edgeKm === nearest.edgeKm && centreKm < nearest.centreKm);
+      if (isNearer) nearest = { area, edgeKm, centreKm };
     }
-    return low;
+    if (!nearest) throw new Error(`No town found for lat=${point.lat}, lng=${point.lng}`);
+    return nearest.area;
   }
 }
