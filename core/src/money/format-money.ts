@@ -1,4 +1,5 @@
-const POUNDS_PATTERN = /^£?\s*(\d{1,6}|\d{1,3},\d{3})(?:\.(\d{0,2}))?$/;
+/** A comma can be the decimal separator, because some locales' keypads have no point. */
+const POUNDS_PATTERN = /^£?\s*(\d{1,6}|\d{1,3},\d{3})(?:[.,](\d{0,2}))?$/;
 
 const poundsFormat = new Intl.NumberFormat('en-GB', { style: 'currency', currency: 'GBP' });
 

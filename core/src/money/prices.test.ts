@@ -30,11 +30,14 @@ test('suggestPackagePrices discounts larger packages more', () => {
   expect(suggestPackagePrices(4000)).toEqual({ 5: 19500, 10: 38000, 20: 74000 });
 });
 
-test.each(['40', '£40', '40.00', ' £ 40.0 ', '40.'])('parsePounds("%s") is 4000', (text) => {
-  expect(parsePounds(text)).toBe(4000);
-});
+test.each(['40', '£40', '40.00', '40,00', ' £ 40.0 ', '40.'])(
+  'parsePounds("%s") is 4000',
+  (text) => {
+    expect(parsePounds(text)).toBe(4000);
+  },
+);
 
-test.each(['', 'forty', '40.005', '-40', '40,50', '4e1'])('parsePounds("%s") is null', (text) => {
+test.each(['', 'forty', '40.005', '-40', '40,5000', '4e1'])('parsePounds("%s") is null', (text) => {
   expect(parsePounds(text)).toBeNull();
 });
 

@@ -19,7 +19,7 @@ test.each([
   expect(phoneSchema.parse(text)).toBe('+447700900123');
 });
 
-test.each(['ls63hn', ' LS6  3HN ', 'ls 6 3hn', 'LS6\u00a03HN'])(
+test.each(['ls63hn', ' LS6  3HN ', 'ls 6 3hn', 'LS6-3HN', 'LS6 3HN. ', 'LS6\u00a03HN'])(
   'postcode "%s" is normalised',
   (text) => {
     expect(postcodeSchema.parse(text)).toBe('LS6 3HN');
@@ -38,6 +38,18 @@ test('an email is trimmed and lower-cased', () => {
 
 test.each(["O'Neill", 'Siân', '李', '👩‍🏫', '<b>Sam</b>'])('the name %s is unchanged', (name) => {
   expect(nameSchema.parse(name)).toBe(name);
+});
+
+test.each([' Sam   Okafor ', 'Sam\tOkafor', 'Sam\u00a0 Okafor'])(
+  'the spaces in %j collapse',
+  (name) => {
+    expect(nameSchema.parse(name)).toBe('Sam Okafor');
+  },
+);
+
+test('free text keeps its line breaks', () => {
+  const text = 'Car is off.\n\nSorry.';
+  expect(declineBodySchema.parse({ reason: 'other', text }).text).toBe(text);
 });
 
 test.each(['a\u0000b', 'a\ud800b', '   '])('the name %j is refused', (name) => {

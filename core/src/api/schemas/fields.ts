@@ -10,11 +10,12 @@ const UNSUPPORTED_CHARACTERS = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\u
 const SUPPORTED_YEARS = /^20\d\d-/;
 const YEAR_MESSAGE = 'Choose a date between 2000 and 2099';
 
-/** Trimmed free text. It may be empty unless `requiredMessage` is given. */
+/** Free text, trimmed and with runs of spaces collapsed. It may be empty unless `requiredMessage` is given. */
 export function createTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
   return z
     .string(requiredMessage ?? 'Enter some text')
     .trim()
+    .overwrite((text) => text.replace(/[^\S\r\n]+/g, ' '))
     .min(requiredMessage ? 1 : 0, requiredMessage)
     .max(maxLength, `Use at most ${maxLength} characters`)
     .refine((text) => !UNSUPPORTED_CHARACTERS.test(text), 'Remove the hidden characters');
@@ -67,7 +68,7 @@ export const phoneSchema = createParsedSchema(
 
 /** Outputs the form 'LS6 3HN'. `fix` also corrects O for 0 and I for 1. */
 export const postcodeSchema = createParsedSchema(
-  (text) => toNormalised(fix(text.replace(/\s/g, ''))),
+  (text) => toNormalised(fix(text.replace(/[\s.,-]/g, ''))),
   'Enter a full postcode, like LS6 3HN',
 );
 
