@@ -62,7 +62,7 @@ export async function createServer({ logDestination, ...options }: ServerOptions
       }
       return app.getUrl();
     },
-    publishFrame: (userId, frame) => app.get(EventsService).publish([{ userId, frame }]),
+    publishFrame: (userId, frame) => app.get(EventsService).publishMessages([{ userId, frame }]),
     listPushTokens: (userId) => app.get(PushTokensService).listTokens(userId),
     close: () => app.close(),
   };

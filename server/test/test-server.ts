@@ -42,7 +42,7 @@ export async function runJobHandler(server: Server, name: string, payload?: obje
   const jobs = server.app.get(JobsService).listJobs();
   const job = jobs.find((candidate) => candidate.name === name);
   if (!job) throw new Error(`No job is registered as "${name}"`);
-  await job.handle(payload);
+  await job.handlePayload(payload);
 }
 
 export interface TestServerOptions {

@@ -25,7 +25,7 @@ export class AuthController {
     @Input() { body }: EndpointInput<typeof routes.signUp>,
     @ClientNetwork() network: string,
   ): Promise<Session> {
-    await this.rateLimiter.consume('signUpsPerNetwork', network);
+    await this.rateLimiter.countAttempt('signUpsPerNetwork', network);
     return this.signInService.signUp(body);
   }
 
@@ -34,7 +34,7 @@ export class AuthController {
     @Input() { body }: EndpointInput<typeof routes.signIn>,
     @ClientNetwork() network: string,
   ): Promise<Session> {
-    await this.rateLimiter.consume('signInsPerNetwork', network);
+    await this.rateLimiter.countAttempt('signInsPerNetwork', network);
     return this.signInService.signInWithPassword(body);
   }
 
@@ -43,7 +43,7 @@ export class AuthController {
     @Input() { body }: EndpointInput<typeof routes.requestCode>,
     @ClientNetwork() network: string,
   ): Promise<void> {
-    await this.rateLimiter.consume('codesPerNetwork', network);
+    await this.rateLimiter.countAttempt('codesPerNetwork', network);
     await this.codes.sendCode(body.email);
   }
 
@@ -53,7 +53,7 @@ export class AuthController {
     @ClientNetwork() network: string,
     @Req() request: FastifyRequest,
   ): Promise<RouteResponse<'verifyCode'>> {
-    await this.rateLimiter.consume('signInsPerNetwork', network);
+    await this.rateLimiter.countAttempt('signInsPerNetwork', network);
     return this.signInService.signInWithCode(body, getBearerToken(request));
   }
 

@@ -17,7 +17,7 @@ export class CredentialsController {
     @CurrentUser() user: Principal,
     @Input() { body }: EndpointInput<typeof routes.setPassword>,
   ): Promise<User> {
-    await this.rateLimiter.consume('credentialChangesPerUser', user.id);
+    await this.rateLimiter.countAttempt('credentialChangesPerUser', user.id);
     return this.credentials.setPassword(user, body);
   }
 
@@ -26,7 +26,7 @@ export class CredentialsController {
     @CurrentUser() user: Principal,
     @Input() { body }: EndpointInput<typeof routes.correctEmail>,
   ): Promise<User> {
-    await this.rateLimiter.consume('credentialChangesPerUser', user.id);
+    await this.rateLimiter.countAttempt('credentialChangesPerUser', user.id);
     return this.credentials.correctEmail(user, body.email);
   }
 

@@ -50,7 +50,7 @@ export class OneTimeCodesService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.register(purgeCodesJob, () =>
+    this.jobs.registerJob(purgeCodesJob, () =>
       this.database.manager.delete(OneTimeCodeEntity, {
         createdAt: LessThan(this.clock.now() - HOUR_MS),
       }),

@@ -45,12 +45,12 @@ export class SignInService {
     email,
     password,
   }: ParsedRouteInput<'signIn'>['body']): Promise<Session> {
-    await this.rateLimiter.consume('passwordAttemptsPerEmail', email);
+    await this.rateLimiter.countAttempt('passwordAttemptsPerEmail', email);
     const account = await this.database.manager.findOneBy(UserEntity, { email });
     const passwordHash = account?.passwordHash ?? null;
     if (!(await verifyPassword(passwordHash, password)))
       throw createCredentialRefusal('wrongPassword');
-    await this.rateLimiter.reset('passwordAttemptsPerEmail', email);
+    await this.rateLimiter.resetAttempts('passwordAttemptsPerEmail', email);
 
     return this.database.transaction(async (manager) => {
       // The password may have been changed or cleared while it was being verified.
@@ -68,7 +68,7 @@ export class SignInService {
   ): Promise<RouteResponse<'verifyCode'>> {
     const codeId = await this.codes.checkCode(email, code);
     const caller = await this.sessions.findPrincipal(bearerToken);
-    await this.rateLimiter.reset('passwordAttemptsPerEmail', email);
+    await this.rateLimiter.resetAttempts('passwordAttemptsPerEmail', email);
 
     return this.database.transaction(async (manager) => {
       const account = await this.lockOrCreateAccount(manager, email, role);

@@ -35,7 +35,7 @@ export class BookingJobs implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.register(expireBookingsJob, () => this.processDueBookings());
+    this.jobs.registerJob(expireBookingsJob, () => this.processDueBookings());
   }
 
   private async processDueBookings(): Promise<void> {

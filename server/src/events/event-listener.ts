@@ -51,7 +51,7 @@ export class EventListener implements OnApplicationBootstrap, BeforeApplicationS
   private handleConnect(): void {
     this.isListening = true;
     // Messages sent while disconnected are lost.
-    this.registry.broadcast({ event: 'refetch' });
+    this.registry.broadcastFrame({ event: 'refetch' });
   }
 
   private handleDisconnect(error: Error): void {

@@ -81,7 +81,7 @@ export class EventsGateway implements OnGatewayInit, OnGatewayConnection, OnModu
   async runHeartbeat(): Promise<void> {
     this.pingSockets();
     // React Native hides ping frames, so the app needs this one to detect a lost connection.
-    this.registry.broadcast({ event: 'heartbeat' });
+    this.registry.broadcastFrame({ event: 'heartbeat' });
     await this.closeEndedSessions();
   }
 

@@ -13,7 +13,7 @@ export class EventsService {
   constructor(private readonly database: Database) {}
 
   /** Reaches the sockets on every server, once the transaction of `manager` commits. */
-  async publish(messages: ChannelMessage[], manager?: EntityManager): Promise<void> {
+  async publishMessages(messages: ChannelMessage[], manager?: EntityManager): Promise<void> {
     const payloads = messages.map((message) => JSON.stringify(message));
     await this.database.query(publishStatement, [payloads], manager);
   }

@@ -31,7 +31,7 @@ export class SocketRegistry {
     }
   }
 
-  broadcast(frame: ServerFrame): void {
+  broadcastFrame(frame: ServerFrame): void {
     for (const userId of this.socketsByUserId.keys()) this.sendToUser(userId, frame);
   }
 

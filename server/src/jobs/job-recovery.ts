@@ -33,8 +33,8 @@ export class JobRecovery implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.register(unlockJobsJob, () => this.database.query(unlockStatement, []));
-    this.jobs.register(limitRetryDelaysJob, () =>
+    this.jobs.registerJob(unlockJobsJob, () => this.database.query(unlockStatement, []));
+    this.jobs.registerJob(limitRetryDelaysJob, () =>
       this.database.query(limitRetryDelaysStatement, []),
     );
   }

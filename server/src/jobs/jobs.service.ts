@@ -19,7 +19,7 @@ interface RegisteredJob {
   name: string;
   queue: QueueName;
   cron?: string;
-  handle(payload: unknown): Promise<unknown>;
+  handlePayload(payload: unknown): Promise<unknown>;
 }
 
 export function createTaskList(jobs: RegisteredJob[]): TaskList {
@@ -27,7 +27,7 @@ export function createTaskList(jobs: RegisteredJob[]): TaskList {
   for (const job of jobs) {
     // The result is discarded, because graphile-worker gives a returned array a special meaning.
     taskList[job.name] = async (payload) => {
-      await job.handle(payload);
+      await job.handlePayload(payload);
     };
   }
   return taskList;
@@ -45,17 +45,17 @@ export class JobsService {
   constructor(private readonly database: Database) {}
 
   /** Call from `onModuleInit`. A handler that throws is retried, so it must be idempotent. */
-  register<Payload>(
+  registerJob<Payload>(
     job: JobDefinition<Payload>,
-    handle: (payload: Payload) => Promise<unknown>,
+    handlePayload: (payload: Payload) => Promise<unknown>,
   ): void {
     const { name, queue = 'default', cron } = job;
     if (this.jobsByName.has(name)) throw new Error(`Job "${name}" is already registered`);
-    this.jobsByName.set(name, { name, queue, cron, handle });
+    this.jobsByName.set(name, { name, queue, cron, handlePayload });
   }
 
   /** The job becomes visible to workers when the transaction of `manager` commits. */
-  async enqueue<Payload>(
+  async enqueueJob<Payload>(
     manager: EntityManager,
     job: JobDefinition<Payload>,
     payload: Payload,

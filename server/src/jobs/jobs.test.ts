@@ -40,7 +40,7 @@ test('other jobs run while every mail and push worker is blocked', async () => {
 
   await server.app
     .get(JobsService)
-    .enqueue(server.app.get(Database).manager, { name: 'purge_sessions' }, undefined);
+    .enqueueJob(server.app.get(Database).manager, { name: 'purge_sessions' }, undefined);
 
   await expect.poll(() => listQueuedJobs('purge_sessions')).toEqual([]);
 });

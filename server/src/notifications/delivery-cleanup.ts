@@ -20,7 +20,7 @@ export class DeliveryCleanup implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.register(purgeDeliveriesJob, () =>
+    this.jobs.registerJob(purgeDeliveriesJob, () =>
       this.database.manager.delete(DeliveryEntity, {
         createdAt: LessThan(this.clock.now() - RETRY_PERIOD_MS),
       }),

@@ -30,7 +30,7 @@ export class MailDelivery implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.register(sendMailJob, ({ deliveryId }) => this.sendDelivery(deliveryId));
+    this.jobs.registerJob(sendMailJob, ({ deliveryId }) => this.sendDelivery(deliveryId));
   }
 
   private async sendDelivery(id: string): Promise<void> {
@@ -38,7 +38,7 @@ export class MailDelivery implements OnModuleInit {
     const delivery = await manager.findOneBy(DeliveryEntity, { id });
     if (!delivery) return;
     if (await this.hasEarlierUnsentEmail(delivery)) {
-      return this.jobs.enqueue(manager, sendMailJob, { deliveryId: id }, REQUEUE_DELAY_S);
+      return this.jobs.enqueueJob(manager, sendMailJob, { deliveryId: id }, REQUEUE_DELAY_S);
     }
     const { email } = await manager.findOneByOrFail(UserEntity, { id: delivery.userId });
     if (email) {

@@ -35,7 +35,7 @@ export class NotificationsController {
 
   @Endpoint(routes.sendTestNotification)
   async sendTestNotification(@CurrentUser() user: Principal): Promise<void> {
-    await this.rateLimiter.consume('testNotificationsPerUser', user.id);
+    await this.rateLimiter.countAttempt('testNotificationsPerUser', user.id);
     const text = getAccountNotificationText({ kind: 'test' });
     await this.notifications.notify(this.database.manager, [
       { userId: user.id, event: 'account.updated', text, emailCategory: 'booking' },

@@ -27,7 +27,7 @@ export class PushDelivery implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.register(sendPushJob, ({ deliveryId }) => this.sendDelivery(deliveryId));
+    this.jobs.registerJob(sendPushJob, ({ deliveryId }) => this.sendDelivery(deliveryId));
   }
 
   registerToken(token: string): Promise<void> {

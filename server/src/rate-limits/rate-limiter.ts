@@ -33,13 +33,13 @@ export class RateLimiter implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.register(purgeRateLimitsJob, () =>
+    this.jobs.registerJob(purgeRateLimitsJob, () =>
       this.dataSource.manager.delete(RateLimitEntity, { expire: LessThan(String(Date.now())) }),
     );
   }
 
   /** Counts one use by `subject`, or throws a `RateLimitRefusal`. Call it outside transactions. */
-  async consume(name: RateLimitName, subject: string): Promise<void> {
+  async countAttempt(name: RateLimitName, subject: string): Promise<void> {
     try {
       await this.createLimiter(name).consume(hash('sha256', subject));
     } catch (error) {
@@ -48,7 +48,7 @@ export class RateLimiter implements OnModuleInit {
     }
   }
 
-  async reset(name: RateLimitName, subject: string): Promise<void> {
+  async resetAttempts(name: RateLimitName, subject: string): Promise<void> {
     await this.createLimiter(name).delete(hash('sha256', subject));
   }
 

@@ -17,7 +17,7 @@ async function startSecondServer() {
 
 async function exhaustSignUps(network: string) {
   for (let index = 0; index < RATE_LIMITS.signUpsPerNetwork.limit; index++) {
-    await server.app.get(RateLimiter).consume('signUpsPerNetwork', network);
+    await server.app.get(RateLimiter).countAttempt('signUpsPerNetwork', network);
   }
 }
 

@@ -32,7 +32,7 @@ export class SessionsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.register(purgeSessionsJob, () =>
+    this.jobs.registerJob(purgeSessionsJob, () =>
       this.database.manager.delete(SessionEntity, {
         lastUsedAt: LessThanOrEqual(this.getExpiryCutoff()),
       }),
@@ -75,7 +75,7 @@ export class SessionsService implements OnModuleInit {
   ): Promise<void> {
     const sessions = await manager.findBy(SessionEntity, where);
     await manager.delete(SessionEntity, where);
-    await this.events.publish(
+    await this.events.publishMessages(
       sessions.map(({ id, userId }) => ({ userId, revokedSessionId: id })),
       manager,
     );

@@ -29,7 +29,7 @@ export class UploadsController {
     @Input() { query }: EndpointInput<typeof routes.createUpload>,
     @Req() request: FastifyRequest,
   ): Promise<RouteResponse<'createUpload'>> {
-    await this.rateLimiter.consume('uploadsPerUser', user.id);
+    await this.rateLimiter.countAttempt('uploadsPerUser', user.id);
     const input = await readUploadedFile(request);
     return { url: await this.uploads.storeImage(user, query.kind, input) };
   }

@@ -39,7 +39,7 @@ export class UploadsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.register(purgeUploadsJob, () =>
+    this.jobs.registerJob(purgeUploadsJob, () =>
       this.database.query(purgeUploadsStatement, [
         new Date(this.clock.now() - UNATTACHED_LIFETIME_MS),
       ]),

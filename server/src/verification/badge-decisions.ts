@@ -26,7 +26,7 @@ export class BadgeDecisions implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.register(applyDecisionJob, ({ submissionId }) => this.applyDecision(submissionId));
+    this.jobs.registerJob(applyDecisionJob, ({ submissionId }) => this.applyDecision(submissionId));
   }
 
   private async applyDecision(id: string): Promise<void> {
@@ -35,15 +35,15 @@ export class BadgeDecisions implements OnModuleInit {
       isDecisionUnannounced: true,
     });
     if (!submission) return;
-    const announce = (manager: EntityManager): Promise<void> =>
+    const notifyInstructor = (manager: EntityManager): Promise<void> =>
       this.announceDecision(manager, submission);
     if (submission.status === 'revoked') {
       await this.termination.terminateBookings(
         { userId: submission.instructorId, role: 'instructor', reason: REVOCATION_REASON },
-        announce,
+        notifyInstructor,
       );
     } else {
-      await this.database.transaction(announce);
+      await this.database.transaction(notifyInstructor);
     }
   }
 

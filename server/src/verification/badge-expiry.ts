@@ -32,7 +32,7 @@ export class BadgeExpiry implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.register(expireBadgesJob, () => this.checkBadges());
+    this.jobs.registerJob(expireBadgesJob, () => this.checkBadges());
   }
 
   /** Requires the instructor's lock. Returns true if this call expired the badge. */

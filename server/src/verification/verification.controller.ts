@@ -14,7 +14,7 @@ export class VerificationController {
 
   @Endpoint(routes.submitInstructorProfile)
   async submitInstructorProfile(@CurrentUser() user: Principal): Promise<InstructorProfile> {
-    await this.rateLimiter.consume('submissionsPerUser', user.id);
+    await this.rateLimiter.countAttempt('submissionsPerUser', user.id);
     return this.submissions.submitProfile(user);
   }
 
