@@ -10,7 +10,7 @@ const TOWN_RESULT_LIMIT = 10;
 const UNKNOWN_POSTCODE_MESSAGE =
   'We could not find that postcode. Check it, or choose your nearest town.';
 
-export interface LocationInput {
+interface LocationInput {
   postcode: string;
   townId?: string | null;
 }

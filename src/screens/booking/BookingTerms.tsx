@@ -7,6 +7,7 @@ import {
 } from '@kerbside/core';
 import type { ReactNode } from 'react';
 
+import { OUTSIDE_AREA_LABEL } from '@/screens/instructor/instructor-options';
 import { IconLine } from '@/ui/IconLine';
 import { Notice } from '@/ui/Notice';
 
@@ -29,7 +30,7 @@ export function BookingTerms({ instructor, draft }: BookingTermsProps): ReactNod
         <Notice
           tone="warning"
           icon="location-outline"
-          title="Outside usual area"
+          title={OUTSIDE_AREA_LABEL}
           message={`You can still ask, but ${firstName} may not travel this far.`}
         />
       )}

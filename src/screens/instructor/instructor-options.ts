@@ -6,6 +6,7 @@ import {
   LESSON_GEARBOXES,
 } from '@kerbside/core';
 
+export const OUTSIDE_AREA_LABEL = 'Outside usual area';
 export const SHORT_GEARBOX_LABELS = { ...GEARBOX_LABELS, both: 'Both' };
 
 /** The gearboxes that a learner can choose. */

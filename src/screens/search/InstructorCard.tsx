@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoAvatar } from '@/components/PhotoAvatar';
-import { SHORT_GEARBOX_LABELS } from '@/screens/instructor/instructor-options';
+import { OUTSIDE_AREA_LABEL, SHORT_GEARBOX_LABELS } from '@/screens/instructor/instructor-options';
 import { describeRating } from '@/screens/instructor/rating';
 import { RatingLine } from '@/screens/instructor/RatingLine';
 import { TypePill } from '@/screens/instructor/TypePill';
@@ -24,8 +24,6 @@ import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useWindowClass } from '@/ui/use-window-class';
-
-const OUTSIDE_AREA_LABEL = 'Outside usual area';
 
 interface InstructorCardProps {
   /** A preview has no search position, so it omits the fields that depend on one. */
