@@ -69,6 +69,11 @@ function buildWeeklyMask(rules: readonly AvailabilityRule[]): Uint8Array {
   return mask;
 }
 
+function getWeeklyCellIndex(cellStart: Instant): number {
+  // The quotient is already whole. `| 0` makes the remainder an integer operation, which is faster.
+  return (((toWallClock(cellStart) / CELL_MS) | 0) + EPOCH_CELL_INDEX) % CELLS_PER_WEEK;
+}
+
 function listBusyRanges(schedule: Schedule, range: TimeRange): TimeRange[] {
   return [
     ...schedule.instructorLessons.map(({ start, end }) => ({
@@ -102,8 +107,7 @@ export function listFreeSlots(schedule: Schedule, options: SlotOptions): Instant
   for (let cellEnd = range.start + CELL_MS; cellEnd <= range.end; cellEnd += CELL_MS) {
     const cellStart = cellEnd - CELL_MS;
     while (nextBusy && nextBusy.end <= cellStart) nextBusy = busyRanges[++busyIndex];
-    const cellIndex = (toWallClock(cellStart) / CELL_MS + EPOCH_CELL_INDEX) % CELLS_PER_WEEK;
-    if (!weeklyMask[cellIndex] || (nextBusy && nextBusy.start < cellEnd)) {
+    if ((nextBusy && nextBusy.start < cellEnd) || !weeklyMask[getWeeklyCellIndex(cellStart)]) {
       freeSince = cellEnd;
     } else if (cellEnd - freeSince >= durationMs) {
       starts.push(cellEnd - durationMs);

@@ -29,9 +29,18 @@ const DATE_PATTERNS = {
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
 
+/** Screens format the same few dates on every render, and luxon parses its pattern each time. */
+const formattedDates = new Map<string, string>();
+
 export function formatDate(date: LondonDate, style: DateStyle = 'short'): string {
-  // For en-US, luxon uses its own English names instead of Intl. The patterns set the British order.
-  return DateTime.fromISO(date, { zone: 'utc', locale: 'en-US' }).toFormat(DATE_PATTERNS[style]);
+  const key = `${style} ${date}`;
+  let text = formattedDates.get(key);
+  if (text === undefined) {
+    // For en-US, luxon uses its own English names instead of Intl. The patterns set the British order.
+    text = DateTime.fromISO(date, { zone: 'utc', locale: 'en-US' }).toFormat(DATE_PATTERNS[style]);
+    formattedDates.set(key, text);
+  }
+  return text;
 }
 
 /** '11–17 January' or '25 Jan – 7 Feb' */

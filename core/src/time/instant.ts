@@ -18,8 +18,34 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const WEEK_MS = 7 * DAY_MS;
 
+const ISO_DATE_LENGTH = 'YYYY-MM-DD'.length;
+const isoDatesByEpochDay = new Map<number, string>();
+const isoTimesByMinute = new Map<number, string>();
+
+/** Returns the UTC date as 'YYYY-MM-DD'. */
+export function toIsoDate(instant: Instant): string {
+  const epochDay = Math.floor(instant / DAY_MS);
+  let date = isoDatesByEpochDay.get(epochDay);
+  if (date === undefined) {
+    date = new Date(instant).toISOString().slice(0, ISO_DATE_LENGTH);
+    isoDatesByEpochDay.set(epochDay, date);
+  }
+  return date;
+}
+
+/**
+ * Equals `toISOString`, which is too slow for the thousand slots of one response. Whole minutes
+ * are therefore joined from a memoised date and a memoised time.
+ */
 export function toIso(instant: Instant): string {
-  return new Date(instant).toISOString();
+  const minuteOfDay = (instant - Math.floor(instant / DAY_MS) * DAY_MS) / MINUTE_MS;
+  if (!Number.isInteger(minuteOfDay)) return new Date(instant).toISOString();
+  let time = isoTimesByMinute.get(minuteOfDay);
+  if (time === undefined) {
+    time = new Date(instant).toISOString().slice(ISO_DATE_LENGTH);
+    isoTimesByMinute.set(minuteOfDay, time);
+  }
+  return toIsoDate(instant) + time;
 }
 
 export function toIsoOrNull(instant: Instant | null): string | null {

@@ -1,4 +1,11 @@
-import { DAY_MS, MINUTE_MS, toInstant, toIso, type Instant, type TimeRange } from './instant.ts';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  toInstant,
+  toIsoDate,
+  type Instant,
+  type TimeRange,
+} from './instant.ts';
 import { fromWallClock, toWallClock } from './uk-offset.ts';
 
 /** A calendar date in London, as 'YYYY-MM-DD'. Such strings sort chronologically. */
@@ -7,7 +14,7 @@ export type LondonDate = string;
 export const MINUTES_PER_DAY = 24 * 60;
 
 export function toLondonDate(instant: Instant | string): LondonDate {
-  return toIso(toWallClock(toInstant(instant))).slice(0, 10);
+  return toIsoDate(toWallClock(toInstant(instant)));
 }
 
 /** Returns the London wall-clock time as minutes after midnight. */
@@ -25,7 +32,7 @@ export function getLondonDayRange(date: LondonDate, dayCount = 1): TimeRange {
 }
 
 export function addDays(date: LondonDate, dayCount: number): LondonDate {
-  return toIso(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
+  return toIsoDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 export function countDaysBetween(from: LondonDate, to: LondonDate): number {

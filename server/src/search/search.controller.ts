@@ -1,8 +1,7 @@
-import { routes, type PublicInstructor, type RouteResponse } from '@kerbside/core';
+import { routes, toIso, type PublicInstructor, type RouteResponse } from '@kerbside/core';
 import { Controller } from '@nestjs/common';
 import { Endpoint, Input, type EndpointInput } from '../http/endpoint.ts';
 import { CurrentUser, type Principal } from '../sessions/principal.ts';
-import { formatStarts } from './format-starts.ts';
 import { SearchService } from './search.service.ts';
 import { SlotsService } from './slots.service.ts';
 
@@ -33,6 +32,6 @@ export class SearchController {
     @Input() { params, query }: EndpointInput<typeof routes.listSlots>,
   ): Promise<RouteResponse<'listSlots'>> {
     const starts = await this.slots.listSlots(user.id, params.id, query);
-    return { starts: formatStarts(starts) };
+    return { starts: starts.map(toIso) };
   }
 }
