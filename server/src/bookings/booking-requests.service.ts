@@ -50,7 +50,12 @@ export class BookingRequestsService {
     const { now, manager } = transaction;
     const { instructorId, placeId, packageId } = body;
     const values = [learnerId, instructorId, placeId, packageId, idempotencyKey, new Date(now)];
-    const [context] = await transaction.query(requestContextStatement, values);
+    const range = getLessonRange(toInstant(body.startAt), body.durationMin);
+    // The connection is pipelined, so both reads share one round trip.
+    const [[context], schedule] = await Promise.all([
+      transaction.query(requestContextStatement, values),
+      loadSchedule(this.database, { instructorId, learnerId, now, range }, manager),
+    ]);
     // zod outputs keys in schema order, so equal bodies have equal hashes.
     const requestHash = idempotencyKey && hash('sha256', JSON.stringify(body));
 
@@ -61,12 +66,6 @@ export class BookingRequestsService {
       return transaction.getBooking(context.previousRequest.bookingId);
     }
 
-    const range = getLessonRange(toInstant(body.startAt), body.durationMin);
-    const schedule = await loadSchedule(
-      this.database,
-      { instructorId, learnerId, now, range },
-      manager,
-    );
     if (!context?.profile || !schedule)
       throw new Refusal('not_found', INSTRUCTOR_UNAVAILABLE_MESSAGE, 'instructorId');
     assertLearnerNamed(context.learner.name);

@@ -15,6 +15,10 @@ export const OPEN_BOOKING_CONDITION = "status IN ('requested', 'suggested', 'acc
 export const PENDING_BOOKING_CONDITION =
   "(status IN ('requested', 'suggested') OR move_start_at IS NOT NULL)";
 
+/** The predicate of the partial index on accepted lessons that the learner cancelled. */
+export const LEARNER_CANCELLATION_CONDITION =
+  "status = 'cancelled' AND closed_by = 'learner' AND accepted_at IS NOT NULL";
+
 /** A booking with the columns that exist only for the exclusion constraint and the jobs. */
 export interface BookingRow extends BookingRecord {
   held: string;

@@ -4,6 +4,7 @@ import { InstantColumn } from '../database/columns.ts';
 import { PackageEntity } from '../packages/package.entity.ts';
 import { UserEntity } from '../users/user.entity.ts';
 import {
+  LEARNER_CANCELLATION_CONDITION,
   OPEN_BOOKING_CONDITION,
   PENDING_BOOKING_CONDITION,
   type BookingRow,
@@ -23,8 +24,8 @@ import {
 })
 @Index('bookings_pending_idx', ['instructorId'], { where: PENDING_BOOKING_CONDITION })
 @Index('bookings_learner_open_idx', ['learnerId'], { where: OPEN_BOOKING_CONDITION })
-@Index('bookings_accepted_pair_idx', ['instructorId', 'learnerId'], {
-  where: 'accepted_at IS NOT NULL',
+@Index('bookings_learner_cancellation_idx', ['instructorId', 'startAt'], {
+  where: LEARNER_CANCELLATION_CONDITION,
 })
 @Index(['instructorId', 'deadlineAt'], { where: 'deadline_at IS NOT NULL' })
 @Index(['deadlineAt'], { where: 'deadline_at IS NOT NULL' })

@@ -7,17 +7,23 @@ import {
   type DashboardSource,
 } from '@kerbside/core';
 import { Injectable } from '@nestjs/common';
-import { OPEN_BOOKING_CONDITION } from '../bookings/booking-row.ts';
+import {
+  LEARNER_CANCELLATION_CONDITION,
+  OPEN_BOOKING_CONDITION,
+  PENDING_BOOKING_CONDITION,
+} from '../bookings/booking-row.ts';
 import { BOOKING_COLUMNS, buildReturningLearnerCondition } from '../bookings/booking-select.ts';
 import { Database, defineStatement } from '../database/database.ts';
 import { toInstantSql } from '../database/sql.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
 
 const MAY_NEED_RESPONSE = `(booking.status = 'requested' OR booking.move_start_at IS NOT NULL)`;
+const SELECT_AFTER_TODAY = 'SELECT * FROM bookings WHERE instructor_id = $1 AND start_at >= $3';
 const REQUESTED_START = 'coalesce(booking.move_start_at, booking.start_at)';
 
 /**
  * Reads a superset of the dashboard's bookings, which `buildDashboard` then classifies.
+ * The branches are disjoint, and each has an index, so a full diary is never scanned.
  * Parameters: instructor id, start of today, end of today.
  */
 const dashboardStatement = defineStatement<DashboardSource>(
@@ -35,12 +41,12 @@ const dashboardStatement = defineStatement<DashboardSource>(
    FROM (
      SELECT * FROM bookings WHERE instructor_id = $1 AND ${OPEN_BOOKING_CONDITION} AND start_at < $2
      UNION ALL
-     SELECT * FROM bookings WHERE instructor_id = $1 AND start_at >= $2 AND (
-       start_at < $3 OR status IN ('requested', 'suggested') OR move_start_at IS NOT NULL
-       OR (status = 'cancelled' AND closed_by = 'learner' AND accepted_at IS NOT NULL)
-       OR id = (SELECT id FROM bookings
-                WHERE instructor_id = $1 AND status = 'accepted' AND start_at >= $3
-                ORDER BY start_at LIMIT 1))
+     SELECT * FROM bookings WHERE instructor_id = $1 AND start_at >= $2 AND start_at < $3
+     UNION ALL ${SELECT_AFTER_TODAY} AND ${PENDING_BOOKING_CONDITION}
+     UNION ALL ${SELECT_AFTER_TODAY} AND ${LEARNER_CANCELLATION_CONDITION}
+     UNION ALL
+     SELECT * FROM (${SELECT_AFTER_TODAY} AND status = 'accepted' ORDER BY start_at LIMIT 1) AS next
+     WHERE NOT ${PENDING_BOOKING_CONDITION}
    ) AS booking`,
 );
 

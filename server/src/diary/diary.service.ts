@@ -11,7 +11,7 @@ import {
   type LondonDate,
 } from '@kerbside/core';
 import { Injectable } from '@nestjs/common';
-import { OPEN_BOOKING_CONDITION } from '../bookings/booking-row.ts';
+import { PENDING_BOOKING_CONDITION } from '../bookings/booking-row.ts';
 import { Database, defineStatement } from '../database/database.ts';
 import { toInstantSql } from '../database/sql.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
@@ -43,7 +43,7 @@ const diaryStatement = defineStatement<DiarySource>(
           SELECT * FROM bookings WHERE instructor_id = $1 AND ${MAY_OVERLAP_WEEK}
           UNION ALL
           SELECT * FROM bookings
-          WHERE instructor_id = $1 AND ${OPEN_BOOKING_CONDITION} AND NOT (${MAY_OVERLAP_WEEK})
+          WHERE instructor_id = $1 AND ${PENDING_BOOKING_CONDITION} AND NOT (${MAY_OVERLAP_WEEK})
             AND coalesce(suggested_start_at, move_start_at) IS NOT NULL
         ) AS booking
       ) AS entry) AS bookings

@@ -30,13 +30,16 @@ const notifyStatement = defineStatement(
          ELSE "emailCategory" = 'account' END
        FROM users WHERE id = "userId")
      RETURNING id, channel
+   ), jobs AS (
+     SELECT array_agg(json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
+       'identifier',
+       CASE channel WHEN 'push' THEN '${sendPushJob.name}' ELSE '${sendMailJob.name}' END,
+       'payload', json_build_object('deliveryId', id)))) AS specs
+     FROM queued
    )
    SELECT
      (SELECT count(pg_notify('${EVENT_CHANNEL}', message)) FROM unnest($1::text[]) AS message),
-     (SELECT count(graphile_worker.add_job(
-        CASE channel WHEN 'push' THEN '${sendPushJob.name}' ELSE '${sendMailJob.name}' END,
-        json_build_object('deliveryId', id)))
-      FROM queued)`,
+     (SELECT count(*) FROM jobs, graphile_worker.add_jobs(specs) WHERE specs IS NOT NULL)`,
 );
 
 @Injectable()

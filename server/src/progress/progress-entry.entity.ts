@@ -6,10 +6,11 @@ import { UserEntity } from '../users/user.entity.ts';
 
 @Entity('progress_entries')
 @Index(['learnerId', 'createdAt'])
+@Index(['instructorId', 'learnerId'])
 export class ProgressEntryEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @Column('uuid') @ForeignKey(() => UserEntity) learnerId!: string;
-  @Column('uuid') @ForeignKey(() => UserEntity) @Index() instructorId!: string;
+  @Column('uuid') @ForeignKey(() => UserEntity) instructorId!: string;
   @Column('uuid', { nullable: true }) @ForeignKey(() => BookingEntity) bookingId!: string | null;
   @Column('text', { nullable: true }) skill!: ProgressEntry['skill'];
   @Column('smallint', { nullable: true }) level!: ProgressEntry['level'];

@@ -14,10 +14,12 @@ import {
 import type { Keyset } from '../database/cursor.ts';
 import { defineStatement, type Database, type Statement } from '../database/database.ts';
 import { toEarthPoint } from '../instructors/earth-point.ts';
+import { buildBusyTimeColumns, type BusyTimeRow } from './busy-times.ts';
 import { buildBookableCondition, SUMMARY_COLUMNS, type WithPhotoId } from './profile-query.ts';
+import { getFirstWindow, toWindowBounds } from './start-windows.ts';
 
-/** An instructor who passes every filter except availability. */
-export interface Candidate extends WithPhotoId<SearchMatch>, Keyset {
+/** An instructor who passes every filter except availability, with the first window's busy times. */
+export interface Candidate extends WithPhotoId<SearchMatch>, Keyset, BusyTimeRow {
   rules: AvailabilityRule[];
   badgeExpiry: LondonDate;
 }
@@ -59,20 +61,22 @@ function defineSearchStatement(sort: SearchSort, plan: SortPlan): Statement<Cand
        ORDER BY ${plan.indexOrder} FETCH FIRST $9 ROWS WITH TIES
      )
      SELECT ${SUMMARY_COLUMNS}, rules, approved_badge_expiry AS "badgeExpiry",
-       distance AS "distanceKm", to_json(sort_key) AS "sortKey"
-     FROM matching ORDER BY sort_key, user_id LIMIT $9`,
+       distance AS "distanceKm", to_json(sort_key) AS "sortKey",
+       ${buildBusyTimeColumns({ instructorId: 'page.user_id', from: '$10', to: '$11' })}
+     FROM (SELECT * FROM matching ORDER BY sort_key, user_id LIMIT $9) AS page
+     ORDER BY sort_key, user_id`,
   );
 }
 
 /** The subqueries hide the values from the planner, which would otherwise replan every search. */
 const LAT_LNG_BOX = `
-  public_lat BETWEEN (SELECT $10::float8) AND (SELECT $11::float8)
-  AND public_lng BETWEEN (SELECT $12::float8) AND (SELECT $13::float8)`;
+  public_lat BETWEEN (SELECT $12::float8) AND (SELECT $13::float8)
+  AND public_lng BETWEEN (SELECT $14::float8) AND (SELECT $15::float8)`;
 
 const STATEMENTS: Record<SearchSort, Statement<Candidate>> = {
   distance: defineSearchStatement('distance', {
     indexOrder: 'distance',
-    indexCondition: 'position <@ cube_enlarge($1, $10, 3)',
+    indexCondition: 'position <@ cube_enlarge($1, $12, 3)',
     sortKey: 'distance',
   }),
   price: defineSearchStatement('price', {
@@ -113,6 +117,7 @@ export function listCandidates(
     after.sortKey,
     after.id,
     limit,
+    ...toWindowBounds(getFirstWindow(now)),
     ...(query.sort === 'distance' ? [maxDistanceKm] : getBoundingBox(query, maxDistanceKm)),
   ]);
 }

@@ -1,25 +1,17 @@
-import {
-  BOOKING_HORIZON_DAYS,
-  BOOKING_NOTICE_MS,
-  DAY_MS,
-  findNextFreeStart,
-  MINUTE_MS,
-  NEXT_FREE_DURATION_MIN,
-  type Instant,
-} from '@kerbside/core';
+import { findNextFreeStart, type Instant } from '@kerbside/core';
 import { defineStatement, type Database } from '../database/database.ts';
+import { buildBusyTimeColumns, listInstructorLessons, type BusyTimeRow } from './busy-times.ts';
 import type { Candidate } from './candidate-query.ts';
 import {
-  buildBusyTimeColumns,
-  listInstructorLessons,
-  toBusyTimeBounds,
-  type BusyTimeRow,
-} from './busy-times.ts';
+  getFirstWindow,
+  listLaterWindows,
+  toWindowBounds,
+  type StartWindow,
+} from './start-windows.ts';
 
-/** Most instructors are free within days, so later weeks are read only for those who are not. */
-const WINDOW_END_DAYS = [2, 7, BOOKING_HORIZON_DAYS];
+type IdentifiedBusyTimes = BusyTimeRow & { id: string };
 
-const busyTimesStatement = defineStatement<BusyTimeRow & { id: string }>(
+const busyTimesStatement = defineStatement<IdentifiedBusyTimes>(
   'list_busy_times',
   `SELECT id, ${buildBusyTimeColumns({ instructorId: 'candidate.id', from: '$2', to: '$3' })}
    FROM unnest($1::uuid[]) AS candidate (id)`,
@@ -33,15 +25,10 @@ export async function findNextFreeStarts(
 ): Promise<Map<string, Instant>> {
   const startsById = new Map<string, Instant>();
   const unresolvedById = new Map(candidates.map((candidate) => [candidate.id, candidate]));
-  let earliestStart = now + BOOKING_NOTICE_MS;
 
-  for (const windowEndDays of WINDOW_END_DAYS) {
-    const latestStart = now + Math.min(windowEndDays, days) * DAY_MS;
-    if (unresolvedById.size === 0 || earliestStart > latestStart) break;
-    const range = { start: earliestStart, end: latestStart + NEXT_FREE_DURATION_MIN * MINUTE_MS };
-    const values = [[...unresolvedById.keys()], ...toBusyTimeBounds(range)];
-
-    for (const row of await database.query(busyTimesStatement, values)) {
+  function resolveStarts(rows: readonly IdentifiedBusyTimes[], window: StartWindow): void {
+    const options = { now, ...window };
+    for (const row of rows) {
       const candidate = unresolvedById.get(row.id);
       if (!candidate) continue;
       const schedule = {
@@ -51,12 +38,18 @@ export async function findNextFreeStarts(
         instructorLessons: listInstructorLessons(row, now),
         learnerLessons: [],
       };
-      const start = findNextFreeStart(schedule, { now, earliestStart, latestStart });
+      const start = findNextFreeStart(schedule, options);
       if (start === null) continue;
       startsById.set(row.id, start);
       unresolvedById.delete(row.id);
     }
-    earliestStart = latestStart + 1;
+  }
+
+  resolveStarts(candidates, getFirstWindow(now));
+  for (const window of listLaterWindows(now, days)) {
+    if (unresolvedById.size === 0) break;
+    const values = [[...unresolvedById.keys()], ...toWindowBounds(window)];
+    resolveStarts(await database.query(busyTimesStatement, values), window);
   }
   return startsById;
 }

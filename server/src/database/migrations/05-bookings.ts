@@ -79,8 +79,8 @@ export class Bookings1799000000005 implements MigrationInterface {
         WHERE status IN ('requested', 'suggested', 'accepted');
       CREATE INDEX bookings_learner_open_idx ON bookings (learner_id)
         WHERE status IN ('requested', 'suggested', 'accepted');
-      CREATE INDEX bookings_accepted_pair_idx ON bookings (instructor_id, learner_id)
-        WHERE accepted_at IS NOT NULL;
+      CREATE INDEX bookings_learner_cancellation_idx ON bookings (instructor_id, start_at)
+        WHERE status = 'cancelled' AND closed_by = 'learner' AND accepted_at IS NOT NULL;
       CREATE INDEX ON bookings (instructor_id, deadline_at) WHERE deadline_at IS NOT NULL;
       CREATE INDEX ON bookings (deadline_at) WHERE deadline_at IS NOT NULL;
       CREATE INDEX ON bookings (remind_at) WHERE remind_at IS NOT NULL;

@@ -15,7 +15,7 @@ export class Progress1799000000007 implements MigrationInterface {
         sequence bigserial
       );
       CREATE INDEX ON progress_entries (learner_id, created_at);
-      CREATE INDEX ON progress_entries (instructor_id);
+      CREATE INDEX ON progress_entries (instructor_id, learner_id);
 
       CREATE TABLE students (
         instructor_id uuid REFERENCES users,
