@@ -1,20 +1,9 @@
-import {
-  getRespondent,
-  MINUTE_MS,
-  toBookingState,
-  type Booking,
-  type Instant,
-  type Role,
-} from '@kerbside/core';
+import { getRespondent, MINUTE_MS, toBookingState, type Role } from '@kerbside/core';
 import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '@/api/api-context';
 import { createListOptions, createQueryOptions } from '@/api/query-options';
 import { useServerNow } from '@/api/server-clock';
-
-function isAwaitingLearner(booking: Booking, now: Instant): boolean {
-  return getRespondent(toBookingState(booking), now) === 'learner';
-}
 
 /** The number of bookings that wait for this person's answer. Shares its queries with the tabs. */
 export function useWaitingCount(role: Role): number {
@@ -26,8 +15,7 @@ export function useWaitingCount(role: Role): number {
     createListOptions(api, 'listBookings', isLearner ? { query: {} } : skipToken),
   );
 
-  const waitingBookings = isLearner
-    ? bookings.data?.pages[0]?.items.filter((booking) => isAwaitingLearner(booking, now))
-    : dashboard.data?.requests;
-  return waitingBookings?.length ?? 0;
+  const candidates = (isLearner ? bookings.data?.pages[0]?.items : dashboard.data?.requests) ?? [];
+  return candidates.filter((booking) => getRespondent(toBookingState(booking), now) === role)
+    .length;
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { DAY_MS, MINUTE_MS } from '@kerbside/core';
+import { act, screen } from '@testing-library/react-native';
 
 import { requestLesson } from '../contract/support/scenario';
 import { expectText, fillField, pressButton, pressControl } from './support/gestures';
@@ -49,6 +50,18 @@ test('with notifications denied, a warning shows and the request stays visible',
 
   await expectText('Notifications are off');
   expect(await screen.findByLabelText(/^Request from Maya/)).toBeOnTheScreen();
+});
+
+test('a request that expires while offline leaves the tab count', async () => {
+  await renderWithRequest();
+  await screen.findByRole('tab', { name: 'Dashboard, 1 waiting' });
+  globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
+
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+
+  await expectText('No requests waiting');
+  expect(screen.queryByRole('tab', { name: /waiting/ })).toBeNull();
 });
 
 test('accepting confirms the lesson and clears the card', async () => {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { renderRouter } from 'expo-router/testing-library';
@@ -27,6 +28,7 @@ configure({ asyncUtilTimeout: 5000 });
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  onlineManager.setOnline(true);
   await AsyncStorage.clear();
   await AsyncStorage.setItem(INSTALLATION_MARKER_KEY, 'true');
   notifications.addNotificationResponseReceivedListener.mockReturnValue({ remove: jest.fn() });
