@@ -26,8 +26,8 @@ export class AccountDeletionService {
 
   async getPreview({ id, role }: Principal): Promise<DeletionPreview> {
     const [openBookings, packages] = await Promise.all([
-      this.database.query(listOpenBookingsStatements[role], [id]),
-      this.database.query(listPackagesStatements[role], [id, null]),
+      this.database.runStatement(listOpenBookingsStatements[role], [id]),
+      this.database.runStatement(listPackagesStatements[role], [id, null]),
     ]);
     return buildDeletionPreview(openBookings, packages, this.clock.now());
   }

@@ -59,7 +59,7 @@ export class AuthController {
 
   @Endpoint(routes.signOut)
   signOut(@CurrentUser() user: Principal): Promise<void> {
-    return this.database.transaction((manager) =>
+    return this.database.runTransaction((manager) =>
       this.sessions.revokeSessions(manager, { id: user.sessionId }),
     );
   }

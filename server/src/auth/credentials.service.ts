@@ -46,7 +46,7 @@ export class CredentialsService {
     { password, currentPassword }: ParsedRouteInput<'setPassword'>['body'],
   ): Promise<User> {
     const passwordHash = await hashPassword(password);
-    return this.database.transaction(async (manager) => {
+    return this.database.runTransaction(async (manager) => {
       const user = await lockCurrentUser(manager, principal);
       const hasRecentCode = await manager.existsBy(SessionEntity, {
         id: principal.sessionId,
@@ -64,7 +64,7 @@ export class CredentialsService {
   }
 
   correctEmail(principal: Principal, email: string): Promise<User> {
-    return this.database.transaction(async (manager) => {
+    return this.database.runTransaction(async (manager) => {
       const user = await lockCurrentUser(manager, principal);
       if (user.emailConfirmedAt !== null) {
         throw createCredentialRefusal('emailConfirmed');
@@ -76,7 +76,7 @@ export class CredentialsService {
   async confirmEmail(principal: Principal, code: string): Promise<User> {
     const { email } = await this.users.getUser(principal.id);
     const codeId = await this.codes.checkCode(email, code);
-    return this.database.transaction(async (manager) => {
+    return this.database.runTransaction(async (manager) => {
       const user = await lockCurrentUser(manager, principal);
       // The code proves only the address that it was sent to.
       if (user.email !== email) throw createCredentialRefusal('expiredCode');

@@ -109,7 +109,7 @@ export class OneTimeCodesService implements OnModuleInit {
   }
 
   private storeCode(email: string, codeHash: string): Promise<OneTimeCodeEntity> {
-    return this.database.transaction(async (manager) => {
+    return this.database.runTransaction(async (manager) => {
       // The email may have no user row to lock.
       await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [email]);
       const now = this.clock.now();

@@ -34,7 +34,7 @@ export class SignInService {
 
   async signUp({ email, password, role }: ParsedRouteInput<'signUp'>['body']): Promise<Session> {
     const passwordHash = await hashPassword(password);
-    return this.database.transaction(async (manager) => {
+    return this.database.runTransaction(async (manager) => {
       const user = await this.createAccount(manager, { email, role, passwordHash });
       const token = await this.sessions.createSession(manager, user.id, 'password');
       return { token, user: toUserView(user) };
@@ -52,7 +52,7 @@ export class SignInService {
       throw createCredentialRefusal('wrongPassword');
     await this.rateLimiter.resetAttempts('passwordAttemptsPerEmail', email);
 
-    return this.database.transaction(async (manager) => {
+    return this.database.runTransaction(async (manager) => {
       // The password may have been changed or cleared while it was being verified.
       const user = await lockUser(manager, { email });
       if (user?.passwordHash !== passwordHash) throw createCredentialRefusal('wrongPassword');
@@ -70,7 +70,7 @@ export class SignInService {
     const caller = await this.sessions.findPrincipal(bearerToken);
     await this.rateLimiter.resetAttempts('passwordAttemptsPerEmail', email);
 
-    return this.database.transaction(async (manager) => {
+    return this.database.runTransaction(async (manager) => {
       const account = await this.lockOrCreateAccount(manager, email, role);
       await this.codes.consumeCode(manager, codeId);
       const isTakeover = isAccountTakeover(toUserView(account), caller?.id);

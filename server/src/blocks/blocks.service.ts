@@ -128,7 +128,7 @@ export class BlocksService {
   }
 
   private async listClashes(manager: EntityManager, block: BlockRecord): Promise<JoinedBooking[]> {
-    const bookings = await this.database.query(
+    const bookings = await this.database.runStatement(
       listOpenBookingsStatements.instructor,
       [block.instructorId],
       manager,

@@ -31,7 +31,7 @@ export class BookingActionsService {
 
   async applyAction(user: Principal, bookingId: string, input: ActionInput): Promise<Booking> {
     // A booking's parties never change, so they can be read before their locks are taken.
-    const [parties] = await this.database.query(getPartiesStatement, [bookingId, user.id]);
+    const [parties] = await this.database.runStatement(getPartiesStatement, [bookingId, user.id]);
     if (!parties) throw createNotFoundRefusal('lesson');
     const { instructorId, learnerId } = parties;
 

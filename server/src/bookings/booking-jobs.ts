@@ -39,7 +39,7 @@ export class BookingJobs implements OnModuleInit {
   }
 
   private async processDueBookings(): Promise<void> {
-    const rows = await this.database.query(listDueInstructorsStatement, [
+    const rows = await this.database.runStatement(listDueInstructorsStatement, [
       new Date(this.clock.now()),
     ]);
     // A failure in one diary must not delay the others.
@@ -66,7 +66,7 @@ async function queueDueReminders(
   instructorId: string,
 ): Promise<void> {
   const { now } = transaction;
-  for (const booking of await transaction.query(claimRemindersStatement, [
+  for (const booking of await transaction.runStatement(claimRemindersStatement, [
     instructorId,
     new Date(now),
   ])) {

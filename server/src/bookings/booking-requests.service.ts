@@ -53,7 +53,7 @@ export class BookingRequestsService {
     const range = getLessonRange(toInstant(body.startAt), body.durationMin);
     // The connection is pipelined, so both reads share one round trip.
     const [[context], schedule] = await Promise.all([
-      transaction.query(requestContextStatement, values),
+      transaction.runStatement(requestContextStatement, values),
       loadSchedule(this.database, { instructorId, learnerId, now, range }, manager),
     ]);
     // zod outputs keys in schema order, so equal bodies have equal hashes.

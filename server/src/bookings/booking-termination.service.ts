@@ -65,7 +65,7 @@ export class BookingTermination {
     manager?: EntityManager,
   ): Promise<string[]> {
     if (role === 'instructor') return [userId];
-    const rows = await this.database.query(listInstructorIdsStatement, [userId], manager);
+    const rows = await this.database.runStatement(listInstructorIdsStatement, [userId], manager);
     return rows.map(({ id }) => id);
   }
 }
@@ -75,7 +75,7 @@ async function cancelLiveBookings(
   { userId, role, reason }: Termination,
 ): Promise<void> {
   const { now } = transaction;
-  const openBookings = await transaction.query(listOpenBookingsStatements[role], [userId]);
+  const openBookings = await transaction.runStatement(listOpenBookingsStatements[role], [userId]);
   await transaction.updateBookings(
     openBookings.filter((booking) => isBookingLive(booking, now)),
     (aggregate) => terminateBooking(aggregate, { actor: role, now, reason }),
@@ -86,7 +86,7 @@ async function closeOpenPackages(
   transaction: BookingTransaction,
   { userId, role }: Termination,
 ): Promise<void> {
-  const packages = await transaction.query(listPackagesStatements[role], [userId, null]);
+  const packages = await transaction.runStatement(listPackagesStatements[role], [userId, null]);
   for (const source of packages.filter(({ status }) => status === 'active')) {
     await transaction.savePackage(closePackage(source, 0));
     transaction.queueNotifications(listPackageClosedNotifications(source, role));

@@ -53,8 +53,8 @@ export class BookingTransactionRunner {
     const { instructorIds, learnerId, actorId } = scope;
     const userIds = learnerId ? [learnerId, ...instructorIds] : instructorIds;
     try {
-      return await this.database.transaction(async (manager) => {
-        const users = await this.database.query(lockUsersStatement, [userIds], manager);
+      return await this.database.runTransaction(async (manager) => {
+        const users = await this.database.runStatement(lockUsersStatement, [userIds], manager);
         if (users.some(({ id, isDeleted }) => id === actorId && isDeleted))
           throw createSignedOutRefusal();
 
@@ -82,6 +82,9 @@ async function applyPassedDeadlines(
   instructorId: string,
 ): Promise<void> {
   const { now } = transaction;
-  const overdueBookings = await transaction.query(listOverdueStatement, [instructorId, toIso(now)]);
+  const overdueBookings = await transaction.runStatement(listOverdueStatement, [
+    instructorId,
+    toIso(now),
+  ]);
   await transaction.updateBookings(overdueBookings, (aggregate) => applyDeadlines(aggregate, now));
 }

@@ -37,12 +37,12 @@ export class BookingTransaction {
     readonly now: Instant,
   ) {}
 
-  query<Row>(statement: Statement<Row>, values: unknown[]): Promise<Row[]> {
-    return this.database.query(statement, values, this.manager);
+  runStatement<Row>(statement: Statement<Row>, values: unknown[]): Promise<Row[]> {
+    return this.database.runStatement(statement, values, this.manager);
   }
 
   async getBooking(bookingId: string): Promise<JoinedBooking> {
-    const [booking] = await this.query(getBookingStatement, [bookingId]);
+    const [booking] = await this.runStatement(getBookingStatement, [bookingId]);
     if (!booking) throw createNotFoundRefusal('lesson');
     return booking;
   }
@@ -54,13 +54,13 @@ export class BookingTransaction {
   ): Promise<JoinedBooking> {
     const row = { ...toBookingRow(outcome.booking, this.now), ...identity };
     if (outcome.lessonPackage) await this.savePackage(outcome.lessonPackage);
-    await this.query(insertBookingStatement, listInsertValues(row));
+    await this.runStatement(insertBookingStatement, listInsertValues(row));
     return this.notifyParties(outcome, parties);
   }
 
   async updateBooking(outcome: BookingOutcome, parties: BookingParties): Promise<JoinedBooking> {
     if (outcome.lessonPackage) await this.savePackage(outcome.lessonPackage);
-    await this.query(
+    await this.runStatement(
       updateBookingStatement,
       listUpdateValues(toBookingRow(outcome.booking, this.now)),
     );
@@ -84,7 +84,7 @@ export class BookingTransaction {
   }
 
   async savePackage(lessonPackage: PackageRecord): Promise<void> {
-    await this.query(upsertPackageStatement, listPackageValues(lessonPackage));
+    await this.runStatement(upsertPackageStatement, listPackageValues(lessonPackage));
   }
 
   queueNotifications(notifications: Notification[]): void {
@@ -93,7 +93,7 @@ export class BookingTransaction {
 
   /** Writes the queued notifications in one statement. They are delivered after the commit. */
   flushNotifications(): Promise<void> {
-    return this.notifications.notify(this.manager, this.pendingNotifications.splice(0));
+    return this.notifications.notifyUsers(this.manager, this.pendingNotifications.splice(0));
   }
 
   /** Returns the booking as it is after `outcome`. */

@@ -48,7 +48,7 @@ export class BookingsService {
   ) {}
 
   async getBooking(user: Principal, bookingId: string): Promise<Booking> {
-    const [booking] = await this.database.query(getBookingStatement, [bookingId]);
+    const [booking] = await this.database.runStatement(getBookingStatement, [bookingId]);
     if (!booking || booking[`${user.role}Id`] !== user.id) throw createNotFoundRefusal('lesson');
     return toJoinedBookingView(booking, user.role);
   }
@@ -61,14 +61,17 @@ export class BookingsService {
   /** Returns every booking that can be in Upcoming or Requests, and one page of older ones. */
   private async listFirstPage({ id, role }: Principal): Promise<Page<Booking>> {
     const currentFrom = this.clock.now() - CURRENT_BOOKINGS_LOOKBACK_MS;
-    const rows = await this.database.query(firstPageStatements[role], [id, new Date(currentFrom)]);
+    const rows = await this.database.runStatement(firstPageStatements[role], [
+      id,
+      new Date(currentFrom),
+    ]);
     const currentCount = rows.filter(({ startAt }) => startAt >= currentFrom).length;
     return toBookingPage(rows, currentCount + PAST_BOOKINGS_PAGE_SIZE, role);
   }
 
   private async listNextPage({ id, role }: Principal, after: Keyset): Promise<Page<Booking>> {
     const values = [id, getTimestampBound(after), after.id];
-    const rows = await this.database.query(nextPageStatements[role], values);
+    const rows = await this.database.runStatement(nextPageStatements[role], values);
     return toBookingPage(rows, PAST_BOOKINGS_PAGE_SIZE, role);
   }
 }

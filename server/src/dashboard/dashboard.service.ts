@@ -61,6 +61,6 @@ export class DashboardService {
     const now = this.clock.now();
     const today = getLondonDayRange(toLondonDate(now));
     const values = [instructorId, new Date(today.start), new Date(today.end)];
-    return buildDashboard(await this.database.query(dashboardStatement, values), now);
+    return buildDashboard(await this.database.runStatement(dashboardStatement, values), now);
   }
 }

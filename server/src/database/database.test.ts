@@ -16,9 +16,9 @@ test.each(['UTC', 'Europe/London', 'Asia/Kathmandu', 'America/St_Johns'])(
   async (timeZone) => {
     const database = server.app.get(Database);
 
-    const rows = await database.transaction(async (manager) => {
+    const rows = await database.runTransaction(async (manager) => {
       await manager.query(`SET LOCAL TIME ZONE '${timeZone}'`);
-      return database.query(echoStatement, [DATES], manager);
+      return database.runStatement(echoStatement, [DATES], manager);
     });
 
     expect(rows).toEqual(DATES.map((date) => ({ instant: date.getTime() })));

@@ -34,12 +34,12 @@ export class Database {
   }
 
   /** Every query in `work` must use its `manager`; a second connection can exhaust the pool. */
-  transaction<Result>(work: (manager: EntityManager) => Promise<Result>): Promise<Result> {
+  runTransaction<Result>(work: (manager: EntityManager) => Promise<Result>): Promise<Result> {
     return this.dataSource.transaction(work);
   }
 
   /** Runs a prepared statement on the pool, or in the transaction of `manager`. */
-  async query<Row>(
+  async runStatement<Row>(
     statement: Statement<Row>,
     values: unknown[],
     manager?: EntityManager,

@@ -41,7 +41,7 @@ test('requests get a 503 during an outage and succeed after it', async () => {
 });
 
 test('a connection lost inside a transaction counts as an outage', async () => {
-  const transaction = server.app.get(Database).transaction(async (manager) => {
+  const transaction = server.app.get(Database).runTransaction(async (manager) => {
     proxy.disconnect();
     await server.api.send('getHealth');
     await manager.query('SELECT 1');

@@ -62,7 +62,7 @@ export class DiaryService {
     const now = this.clock.now();
     const weekStart = getWeekStart(date ?? toLondonDate(now));
     const { start, end } = getLondonDayRange(weekStart, 7);
-    const [source] = await this.database.query(diaryStatement, [
+    const [source] = await this.database.runStatement(diaryStatement, [
       instructorId,
       new Date(start),
       new Date(end),

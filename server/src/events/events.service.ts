@@ -15,6 +15,6 @@ export class EventsService {
   /** Reaches the sockets on every server, once the transaction of `manager` commits. */
   async publishMessages(messages: ChannelMessage[], manager?: EntityManager): Promise<void> {
     const payloads = messages.map((message) => JSON.stringify(message));
-    await this.database.query(publishStatement, [payloads], manager);
+    await this.database.runStatement(publishStatement, [payloads], manager);
   }
 }

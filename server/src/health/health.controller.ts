@@ -25,7 +25,7 @@ export class HealthController {
   /** A degraded server still answers 200, because phones and load balancers read a 503 as offline. */
   @Endpoint(routes.getHealth)
   async getHealth(): Promise<EndpointOutput<typeof routes.getHealth>> {
-    const check = this.database.query(checkDatabaseStatement, []);
+    const check = this.database.runStatement(checkDatabaseStatement, []);
     const [row] = await awaitWithTimeout(check, CHECK_TIMEOUT_MS).catch((cause) => {
       throw new ServiceUnavailableException('The database is unreachable', { cause });
     });

@@ -42,7 +42,7 @@ export class InstructorProfilesService {
   ) {}
 
   async loadRow(userId: string, manager?: EntityManager): Promise<ProfileRow> {
-    const [row] = await this.database.query(getProfileStatement, [userId], manager);
+    const [row] = await this.database.runStatement(getProfileStatement, [userId], manager);
     if (!row) throw createSignedOutRefusal();
     return row;
   }
@@ -56,10 +56,10 @@ export class InstructorProfilesService {
     principal: Principal,
     change: (manager: EntityManager, current: ProfileRow) => Promise<unknown>,
   ): Promise<InstructorProfile> {
-    return this.database.transaction(async (manager) => {
+    return this.database.runTransaction(async (manager) => {
       const { id: userId } = await lockCurrentUser(manager, principal);
       await change(manager, await this.loadRow(userId, manager));
-      await this.notifications.notify(manager, [{ userId, event: 'account.updated' }]);
+      await this.notifications.notifyUsers(manager, [{ userId, event: 'account.updated' }]);
       return this.getProfile(userId, manager);
     });
   }

@@ -33,9 +33,9 @@ export class JobRecovery implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.registerJob(unlockJobsJob, () => this.database.query(unlockStatement, []));
+    this.jobs.registerJob(unlockJobsJob, () => this.database.runStatement(unlockStatement, []));
     this.jobs.registerJob(limitRetryDelaysJob, () =>
-      this.database.query(limitRetryDelaysStatement, []),
+      this.database.runStatement(limitRetryDelaysStatement, []),
     );
   }
 }

@@ -62,7 +62,7 @@ export class JobsService {
     delaySeconds = 0,
   ): Promise<void> {
     const values = [job.name, JSON.stringify(payload ?? {}), delaySeconds];
-    await this.database.query(addJobStatement, values, manager);
+    await this.database.runStatement(addJobStatement, values, manager);
   }
 
   listJobs(): RegisteredJob[] {

@@ -19,7 +19,7 @@ const server = useTestServer({
 
 async function deliverNotification(overrides: Partial<Notification>, email?: string) {
   const user = await server.createLearner({ email });
-  await server.app.get(NotificationsService).notify(server.app.get(Database).manager, [
+  await server.app.get(NotificationsService).notifyUsers(server.app.get(Database).manager, [
     {
       userId: user.id,
       event: 'booking.updated',

@@ -37,7 +37,7 @@ export class NotificationsController {
   async sendTestNotification(@CurrentUser() user: Principal): Promise<void> {
     await this.rateLimiter.countAttempt('testNotificationsPerUser', user.id);
     const text = getAccountNotificationText({ kind: 'test' });
-    await this.notifications.notify(this.database.manager, [
+    await this.notifications.notifyUsers(this.database.manager, [
       { userId: user.id, event: 'account.updated', text, emailCategory: 'booking' },
     ]);
   }

@@ -54,7 +54,7 @@ export class NotificationsService {
    * Publishes socket events and queues push and email, all on the commit of `manager`. Unsent
    * reminders of the same bookings are dropped.
    */
-  async notify(manager: EntityManager, notifications: Notification[]): Promise<void> {
+  async notifyUsers(manager: EntityManager, notifications: Notification[]): Promise<void> {
     if (notifications.length === 0) return;
     const events = notifications.map((notification) => ({
       ...notification,
@@ -73,6 +73,6 @@ export class NotificationsService {
       this.pushSender !== null,
       events.flatMap(({ bookingId }) => bookingId ?? []),
     ];
-    await this.database.query(notifyStatement, values, manager);
+    await this.database.runStatement(notifyStatement, values, manager);
   }
 }

@@ -10,14 +10,14 @@ const text = { title: 'New request from Maya', body: 'Wed 9 Jan, 10:00.' };
 
 afterEach(() => vi.restoreAllMocks());
 
-function notify(
+function notifyUser(
   userId: string,
   overrides: Partial<Notification> = {},
   manager = server.app.get(Database).manager,
 ) {
   return server.app
     .get(NotificationsService)
-    .notify(manager, [
+    .notifyUsers(manager, [
       { userId, event: 'request.created', text, emailCategory: 'booking', ...overrides },
     ]);
 }
@@ -27,7 +27,7 @@ test('socket, push and email carry the same wording, and push shares the event i
   const socket = await server.connectSocket(user.token);
   const bookingId = randomUUID();
 
-  await notify(user.id, { bookingId });
+  await notifyUser(user.id, { bookingId });
   await server.drainJobs();
 
   const event = await socket.waitForEvent('request.created');
@@ -44,7 +44,7 @@ test('the email links to a page that opens the booking in the app', async () => 
   const user = await server.createInstructor();
   const bookingId = randomUUID();
 
-  await notify(user.id, { bookingId });
+  await notifyUser(user.id, { bookingId });
   await server.drainJobs();
 
   const page = await server.api.send('openBooking', { params: { id: bookingId } });
@@ -59,8 +59,8 @@ test('a rolled-back transaction notifies nobody', async () => {
   const user = await server.createInstructor();
   const socket = await server.connectSocket(user.token);
 
-  const transaction = server.app.get(Database).transaction(async (manager) => {
-    await notify(user.id, {}, manager);
+  const transaction = server.app.get(Database).runTransaction(async (manager) => {
+    await notifyUser(user.id, {}, manager);
     throw new Error('rollback');
   });
   await expect(transaction).rejects.toThrow('rollback');
@@ -77,7 +77,7 @@ test('a notification without text reaches only the socket', async () => {
   const user = await server.createInstructor();
   const socket = await server.connectSocket(user.token);
 
-  await notify(user.id, { text: undefined });
+  await notifyUser(user.id, { text: undefined });
   await server.drainJobs();
 
   expect(await socket.waitForEvent('request.created')).toEqual({ id: expect.any(String) });
@@ -94,7 +94,7 @@ test.for([
   await server.query(`UPDATE users SET ${change} WHERE id = $1`, [user.id]);
 
   for (const emailCategory of ['booking', 'reminder', 'account', undefined] as const) {
-    await notify(user.id, { emailCategory, text: { title: String(emailCategory), body: '' } });
+    await notifyUser(user.id, { emailCategory, text: { title: String(emailCategory), body: '' } });
   }
   await server.drainJobs();
 
@@ -104,7 +104,7 @@ test.for([
 test('a failed email is retried and sent once', async () => {
   const user = await server.createLearner();
   vi.spyOn(server.mail, 'send').mockRejectedValueOnce(new Error('connection refused'));
-  await notify(user.id);
+  await notifyUser(user.id);
 
   await server.drainJobs();
   expect(server.mail.listMessagesTo(user.email)).toHaveLength(0);
@@ -117,7 +117,7 @@ test('a failed email is retried and sent once', async () => {
 test('a mail error that quotes the recipient reaches neither the log nor the job', async () => {
   const user = await server.createLearner();
   vi.spyOn(server.mail, 'send').mockRejectedValueOnce(new Error(`451 <${user.email}> greylisted`));
-  await notify(user.id);
+  await notifyUser(user.id);
 
   await server.drainJobs();
 
@@ -129,7 +129,7 @@ test('a mail error that quotes the recipient reaches neither the log nor the job
 
 test('an email is abandoned after two days', async () => {
   const user = await server.createLearner();
-  await notify(user.id);
+  await notifyUser(user.id);
 
   server.clock.advance(2 * DAY_MS + 1);
   await server.runJob('purge_deliveries');
@@ -142,7 +142,7 @@ test('an email is abandoned after two days', async () => {
 test('a PushSender that throws is not called again', async () => {
   const user = await server.createLearner();
   const send = vi.spyOn(server.push, 'send').mockRejectedValue(new Error('provider error'));
-  await notify(user.id);
+  await notifyUser(user.id);
 
   await server.drainJobs();
   await server.drainJobs();
@@ -168,7 +168,7 @@ test('an email-only notification raises no banner and no push', async () => {
   const user = await server.createInstructor();
   const socket = await server.connectSocket(user.token);
 
-  await notify(user.id, { isEmailOnly: true });
+  await notifyUser(user.id, { isEmailOnly: true });
   await server.drainJobs();
 
   expect(await socket.waitForEvent('request.created')).toEqual({ id: expect.any(String) });
@@ -179,13 +179,13 @@ test('an email-only notification raises no banner and no push', async () => {
 test('a later notification of a booking drops its unsent reminder', async () => {
   const user = await server.createInstructor();
   const bookingId = randomUUID();
-  await notify(user.id, {
+  await notifyUser(user.id, {
     bookingId,
     emailCategory: 'reminder',
     text: { title: 'Reminder', body: '' },
   });
 
-  await notify(user.id, { bookingId });
+  await notifyUser(user.id, { bookingId });
   await server.drainJobs();
 
   expect(server.push.listMessagesTo(user.id)).toMatchObject([{ title: text.title }]);

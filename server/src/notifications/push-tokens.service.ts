@@ -16,7 +16,7 @@ export class PushTokensService {
   /** Replaces the session's previous token, and takes `token` over from any other account. */
   async saveToken(principal: Principal, token: string): Promise<void> {
     const { id: userId, sessionId } = principal;
-    await this.database.transaction(async (manager) => {
+    await this.database.runTransaction(async (manager) => {
       await lockCurrentUser(manager, principal);
       await manager.delete(PushTokenEntity, { sessionId });
       const row = { tokenHash: hashToken(token), token, userId, sessionId };

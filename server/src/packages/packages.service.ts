@@ -26,7 +26,7 @@ export class PackagesService {
   ) {}
 
   async listPackages(user: Principal, learnerId?: string): Promise<RouteResponse<'listPackages'>> {
-    const sources = await this.database.query(listPackagesStatements[user.role], [
+    const sources = await this.database.runStatement(listPackagesStatements[user.role], [
       user.id,
       learnerId,
     ]);
@@ -52,7 +52,11 @@ export class PackagesService {
     packageId: string,
     manager?: EntityManager,
   ): Promise<PackageSource> {
-    const [source] = await this.database.query(getPackageStatement, [packageId, user.id], manager);
+    const [source] = await this.database.runStatement(
+      getPackageStatement,
+      [packageId, user.id],
+      manager,
+    );
     if (!source) throw createNotFoundRefusal('package');
     return source;
   }

@@ -32,7 +32,7 @@ export class PlacesService {
   ) {}
 
   listPlaces(learnerId: string): Promise<Place[]> {
-    return this.database.query(listStatement, [learnerId]);
+    return this.database.runStatement(listStatement, [learnerId]);
   }
 
   createPlace(learner: Principal, body: ParsedRouteInput<'createPlace'>['body']): Promise<Place> {
@@ -44,7 +44,7 @@ export class PlacesService {
       isDefault: false,
       createdAt: this.clock.now(),
     };
-    return this.database.transaction(async (manager) => {
+    return this.database.runTransaction(async (manager) => {
       await lockCurrentUser(manager, learner);
       assertCanAddPlace(await manager.countBy(PlaceEntity, { learnerId: learner.id }));
       await manager.insert(PlaceEntity, place);
@@ -58,7 +58,7 @@ export class PlacesService {
     id: string,
     body: ParsedRouteInput<'updatePlace'>['body'],
   ): Promise<Place> {
-    return this.database.transaction(async (manager) => {
+    return this.database.runTransaction(async (manager) => {
       await lockCurrentUser(manager, learner);
       const current = await getOwnPlace(manager, learner.id, id);
       const { label, address } = { ...current, ...body };
@@ -70,7 +70,7 @@ export class PlacesService {
   }
 
   deletePlace(learner: Principal, id: string): Promise<void> {
-    return this.database.transaction(async (manager) => {
+    return this.database.runTransaction(async (manager) => {
       await lockCurrentUser(manager, learner);
       const place = await getOwnPlace(manager, learner.id, id);
       await manager.delete(PlaceEntity, place.id);

@@ -30,7 +30,7 @@ export class ProgressService {
   ) {}
 
   async getProgress(learnerId: string): Promise<Progress> {
-    const [row] = await this.database.query(progressStatement, [learnerId]);
+    const [row] = await this.database.runStatement(progressStatement, [learnerId]);
     return toProgress(row ?? { entries: null, lessons: null });
   }
 
@@ -40,7 +40,7 @@ export class ProgressService {
     body: ParsedRouteInput<'recordProgress'>['body'],
   ): Promise<void> {
     const instructorId = instructor.id;
-    return this.database.transaction(async (manager) => {
+    return this.database.runTransaction(async (manager) => {
       if (!(await manager.existsBy(StudentEntity, { instructorId, learnerId }))) {
         throw createNotFoundRefusal('student');
       }
@@ -59,7 +59,7 @@ export class ProgressService {
         ProgressEntryEntity,
         entries.map((entry) => ({ ...entry, createdAt })),
       );
-      await this.notifications.notify(
+      await this.notifications.notifyUsers(
         manager,
         [learnerId, instructorId].map((userId) => ({ userId, event: 'account.updated' })),
       );

@@ -30,14 +30,14 @@ export class StudentsService {
     // Names are matched here, because case and accent folding in SQL depends on the database locale.
     const limit = q ? null : STUDENT_PAGE_SIZE + 1;
     const values = [instructorId, new Date(this.clock.now()), sortKey, id, limit];
-    const rows = await this.database.query(listStudentsStatement, values);
+    const rows = await this.database.runStatement(listStudentsStatement, values);
     const matches = q ? rows.filter(({ name }) => includesSearchText(name ?? '', q)) : rows;
     return createPage(matches, STUDENT_PAGE_SIZE, toStudent);
   }
 
   async getStudent(instructorId: string, learnerId: string): Promise<StudentDetail> {
     const values = [instructorId, new Date(this.clock.now()), learnerId];
-    const [row] = await this.database.query(getStudentStatement, values);
+    const [row] = await this.database.runStatement(getStudentStatement, values);
     if (!row) throw createNotFoundRefusal('student');
     return { ...toStudent(row), ...toProgress(row) };
   }

@@ -49,7 +49,7 @@ export class ReviewsService {
     bookingId: string,
     body: ParsedRouteInput<'createReview'>['body'],
   ): Promise<Review> {
-    return this.database.transaction(async (manager) => {
+    return this.database.runTransaction(async (manager) => {
       const booking = await manager.findOneBy(BookingEntity, {
         id: bookingId,
         learnerId: learner.id,
@@ -66,7 +66,7 @@ export class ReviewsService {
       const createdAt = this.clock.now();
       const review = { ...body, id: randomUUID(), bookingId, learnerId, instructorId, createdAt };
       await manager.insert(ReviewEntity, review);
-      await this.notifications.notify(
+      await this.notifications.notifyUsers(
         manager,
         [learnerId, instructorId].map((userId) => ({
           userId,
@@ -81,7 +81,7 @@ export class ReviewsService {
   async listReviews(instructorId: string, cursor: string | undefined): Promise<Page<Review>> {
     const after = decodeCursor(cursor) ?? START_KEYSET;
     const values = [instructorId, getTimestampBound(after), after.id];
-    const rows = await this.database.query(listStatement, values);
+    const rows = await this.database.runStatement(listStatement, values);
     return createPage(
       rows.map((row) => ({ ...row, sortKey: [row.createdAt] })),
       REVIEW_PAGE_SIZE,
@@ -91,7 +91,7 @@ export class ReviewsService {
 
   /** A second report by the same user replaces their first. */
   reportReview(reporter: Principal, reviewId: string, reason: string): Promise<void> {
-    return this.database.transaction(async (manager) => {
+    return this.database.runTransaction(async (manager) => {
       await lockCurrentUser(manager, reporter);
       const review = await manager.findOne(ReviewEntity, {
         where: { id: reviewId, isHidden: false },

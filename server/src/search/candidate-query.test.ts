@@ -38,7 +38,7 @@ describe.each(['force_generic_plan', 'force_custom_plan'])('with %s', (planCache
   test.each(SEARCH_SORTS)('a page by %s reads under a tenth of a dense area', async (sort) => {
     const database = server.app.get(Database);
 
-    await database.transaction(async (manager) => {
+    await database.runTransaction(async (manager) => {
       const countReadRows = async (): Promise<number> => {
         const [{ count }] = await manager.query(
           `SELECT (seq_tup_read + idx_tup_fetch)::integer AS count
@@ -50,7 +50,9 @@ describe.each(['force_generic_plan', 'force_custom_plan'])('with %s', (planCache
       const initialCount = await countReadRows();
 
       const candidates = await listCandidates(
-        { query: (statement, values) => database.query(statement, values, manager) } as Database,
+        {
+          query: (statement, values) => database.runStatement(statement, values, manager),
+        } as Database,
         { ...LONDON, radiusKm: 5, sort },
         { now: server.clock.now(), after: START_KEYSET, limit: SEARCH_PAGE_SIZE },
       );

@@ -107,7 +107,7 @@ export function listCandidates(
   { now, after, limit }: { now: Instant; after: Keyset; limit: number },
 ): Promise<Candidate[]> {
   const maxDistanceKm = Math.max(query.radiusKm, LIMITS.maxRadiusKm);
-  return database.query(STATEMENTS[query.sort], [
+  return database.runStatement(STATEMENTS[query.sort], [
     `(${toEarthPoint(query).join(',')})`,
     query.radiusKm,
     toLondonDate(now),

@@ -49,7 +49,7 @@ export async function findNextFreeStarts(
   for (const window of listLaterWindows(now, days)) {
     if (unresolvedById.size === 0) break;
     const values = [[...unresolvedById.keys()], ...toWindowBounds(window)];
-    resolveStarts(await database.query(busyTimesStatement, values), window);
+    resolveStarts(await database.runStatement(busyTimesStatement, values), window);
   }
   return startsById;
 }

@@ -40,7 +40,7 @@ export async function loadSchedule(
   manager?: EntityManager,
 ): Promise<Schedule | null> {
   const values = [instructorId, learnerId, excludedBookingId, ...toBusyTimeBounds(range)];
-  const [row] = await database.query(scheduleStatement, values, manager);
+  const [row] = await database.runStatement(scheduleStatement, values, manager);
   if (!row) return null;
   return {
     rules: row.rules,

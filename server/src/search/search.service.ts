@@ -62,7 +62,7 @@ export class SearchService {
 
   async getInstructor(id: string): Promise<PublicInstructor> {
     const today = toLondonDate(this.clock.now());
-    const [row] = await this.database.query(publicProfileStatement, [id, today]);
+    const [row] = await this.database.runStatement(publicProfileStatement, [id, today]);
     if (!row) throw new Refusal('not_found', INSTRUCTOR_UNAVAILABLE_MESSAGE);
     return { ...row, photoUrl: getPhotoUrl(row.photoUploadId) };
   }

@@ -58,7 +58,11 @@ export class SlotsService {
     instructorId: string,
     userId: string,
   ): Promise<RescheduledBooking> {
-    const [booking] = await this.database.query(ownBookingStatement, [id, instructorId, userId]);
+    const [booking] = await this.database.runStatement(ownBookingStatement, [
+      id,
+      instructorId,
+      userId,
+    ]);
     if (!booking) throw createNotFoundRefusal('lesson', 'forBookingId');
     return booking;
   }

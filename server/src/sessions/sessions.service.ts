@@ -58,7 +58,7 @@ export class SessionsService implements OnModuleInit {
 
   async findPrincipal(token: string | undefined): Promise<Principal | null> {
     if (!token) return null;
-    const [session] = await this.database.query(findSessionStatement, [hashToken(token)]);
+    const [session] = await this.database.runStatement(findSessionStatement, [hashToken(token)]);
     if (!session || session.lastUsedAt <= this.getExpiryCutoff()) return null;
     const { lastUsedAt, ...principal } = session;
     const now = this.clock.now();

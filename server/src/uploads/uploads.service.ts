@@ -40,7 +40,7 @@ export class UploadsService implements OnModuleInit {
 
   onModuleInit(): void {
     this.jobs.registerJob(purgeUploadsJob, () =>
-      this.database.query(purgeUploadsStatement, [
+      this.database.runStatement(purgeUploadsStatement, [
         new Date(this.clock.now() - UNATTACHED_LIFETIME_MS),
       ]),
     );
@@ -49,7 +49,7 @@ export class UploadsService implements OnModuleInit {
   /** Returns the URL of the stored image. */
   async storeImage(principal: Principal, kind: UploadKind, input: Buffer): Promise<string> {
     const content = await processImage(input, kind);
-    const { id } = await this.database.transaction(async (manager) => {
+    const { id } = await this.database.runTransaction(async (manager) => {
       await lockCurrentUser(manager, principal);
       return manager.save(UploadEntity, {
         ownerId: principal.id,

@@ -20,7 +20,7 @@ export class UsersService {
   constructor(private readonly database: Database) {}
 
   async getUser(userId: string): Promise<User> {
-    const [user] = await this.database.query(getUserStatement, [userId]);
+    const [user] = await this.database.runStatement(getUserStatement, [userId]);
     return toUserView(user);
   }
 
@@ -28,7 +28,7 @@ export class UsersService {
     principal: Principal,
     changes: ParsedRouteInput<'updateMe'>['body'],
   ): Promise<User> {
-    return this.database.transaction(async (manager) => {
+    return this.database.runTransaction(async (manager) => {
       const user = await lockCurrentUser(manager, principal);
       return toUserView(await updateUser(manager, user, changes));
     });

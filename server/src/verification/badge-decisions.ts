@@ -43,7 +43,7 @@ export class BadgeDecisions implements OnModuleInit {
         notifyInstructor,
       );
     } else {
-      await this.database.transaction(notifyInstructor);
+      await this.database.runTransaction(notifyInstructor);
     }
   }
 
@@ -62,7 +62,7 @@ export class BadgeDecisions implements OnModuleInit {
     if (!affected) return;
     // A badge can expire while its submission waits.
     if (!rejectReason && (await this.badgeExpiry.expireIfDue(manager, instructorId))) return;
-    await this.notifications.notify(manager, [
+    await this.notifications.notifyUsers(manager, [
       createBadgeNotification(
         instructorId,
         rejectReason

@@ -41,7 +41,7 @@ export class BadgeExpiry implements OnModuleInit {
     const { verifyStatus } = getSubmissionState(row, this.clock.now());
     if (verifyStatus === row.verifyStatus) return false;
     await manager.update(InstructorProfileEntity, userId, { verifyStatus });
-    await this.notifications.notify(manager, [
+    await this.notifications.notifyUsers(manager, [
       createBadgeNotification(userId, { kind: 'badge_expired' }),
     ]);
     return true;
@@ -54,7 +54,7 @@ export class BadgeExpiry implements OnModuleInit {
       where: { verifyStatus: 'verified', approvedBadgeExpiry: LessThanOrEqual(lastWarnedDate) },
     });
     for (const { userId } of candidates) {
-      await this.database.transaction(async (manager) => {
+      await this.database.runTransaction(async (manager) => {
         if (!(await lockUser(manager, { id: userId }))) return;
         await this.expireIfDue(manager, userId);
         await this.warnIfDue(manager, userId);
@@ -74,7 +74,7 @@ export class BadgeExpiry implements OnModuleInit {
     const { badgeWarningDays } = await manager.findOneByOrFail(InstructorProfileEntity, { userId });
     if (dueWarningDays >= (badgeWarningDays ?? Infinity)) return;
     await manager.update(InstructorProfileEntity, userId, { badgeWarningDays: dueWarningDays });
-    await this.notifications.notify(manager, [
+    await this.notifications.notifyUsers(manager, [
       createBadgeNotification(userId, { kind: 'badge_expiring', badgeExpiry }),
     ]);
   }
