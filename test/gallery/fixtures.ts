@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its pattern. */
 import { routes } from '@kerbside/core';
 import type { Page, Request, Route } from '@playwright/test';
 import { insertDemoOnce } from '../../dev/demo/seed.ts';
