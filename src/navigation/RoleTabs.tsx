@@ -2,18 +2,15 @@ import type { Role } from '@kerbside/core';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
-import { DarkThemeScope } from '@/theme/ThemeProvider';
 import { BottomClearanceContext } from '@/ui/screen-context';
 import { useWindowClass } from '@/ui/use-window-class';
 
 import { FloatingTabBar, useTabBarClearance } from './FloatingTabBar';
-import { SideRail } from './SideRail';
 import type { TabItem } from './tab-item';
 import { tabsByRole } from './tabs';
 import { useWaitingCount } from './use-waiting-count';
 
 function TabBar({ role, state, navigation }: BottomTabBarProps & { role: Role }): ReactNode {
-  const { isWide } = useWindowClass();
   const waitingCount = useWaitingCount(role);
 
   const items = tabsByRole[role].map((tab): TabItem => ({
@@ -24,22 +21,18 @@ function TabBar({ role, state, navigation }: BottomTabBarProps & { role: Role })
     onPress: () => navigation.navigate(tab.name, undefined, { merge: true }),
   }));
 
-  if (!isWide) return <FloatingTabBar items={items} />;
-  return (
-    <DarkThemeScope>
-      <SideRail items={items} />
-    </DarkThemeScope>
-  );
+  return <FloatingTabBar items={items} />;
 }
 
+/** In a wide window, SideRailLayout replaces the tab bar. */
 export function RoleTabs({ role }: { role: Role }): ReactNode {
   const { isWide } = useWindowClass();
   const tabBarClearance = useTabBarClearance();
   return (
     <BottomClearanceContext value={isWide ? 0 : tabBarClearance}>
       <Tabs
-        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
-        tabBar={(props) => <TabBar {...props} role={role} />}
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => (isWide ? null : <TabBar {...props} role={role} />)}
       >
         {tabsByRole[role].map(({ name }) => (
           <Tabs.Screen key={name} name={name} />

@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useSession } from '@/auth/session-context';
 import { useDevice } from '@/device/device-context';
 
+import { SideRailLayout } from './SideRailLayout';
 import { stackOptions } from './stack-options';
 import { getWindowTitle } from './window-title';
 
@@ -17,26 +18,28 @@ export function RootNavigator(): ReactNode {
   useEffect(() => setWindowTitle?.(title), [setWindowTitle, title]);
 
   return (
-    <Stack screenOptions={stackOptions}>
-      {/* Listed first, which makes it the fallback when a guard removes a screen. */}
-      <Stack.Screen name="index" options={{ animation: 'none' }} />
-      <Stack.Protected guard={!user}>
-        <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
-        <Stack.Screen name="sign-up" />
-        <Stack.Screen name="sign-in" />
-        <Stack.Screen name="code" />
-      </Stack.Protected>
-      <Stack.Protected guard={user?.role === 'learner'}>
-        <Stack.Screen name="learner" />
-      </Stack.Protected>
-      <Stack.Protected guard={user?.role === 'instructor'}>
-        <Stack.Screen name="instructor" />
-      </Stack.Protected>
-      <Stack.Protected guard={user !== null}>
-        <Stack.Screen name="bookings/[id]" />
-        <Stack.Screen name="settings" />
-        <Stack.Screen name="set-password" />
-      </Stack.Protected>
-    </Stack>
+    <SideRailLayout>
+      <Stack screenOptions={stackOptions}>
+        {/* Listed first, which makes it the fallback when a guard removes a screen. */}
+        <Stack.Screen name="index" options={{ animation: 'none' }} />
+        <Stack.Protected guard={!user}>
+          <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
+          <Stack.Screen name="sign-up" />
+          <Stack.Screen name="sign-in" />
+          <Stack.Screen name="code" />
+        </Stack.Protected>
+        <Stack.Protected guard={user?.role === 'learner'}>
+          <Stack.Screen name="learner" />
+        </Stack.Protected>
+        <Stack.Protected guard={user?.role === 'instructor'}>
+          <Stack.Screen name="instructor" />
+        </Stack.Protected>
+        <Stack.Protected guard={user !== null}>
+          <Stack.Screen name="bookings/[id]" />
+          <Stack.Screen name="settings" />
+          <Stack.Screen name="set-password" />
+        </Stack.Protected>
+      </Stack>
+    </SideRailLayout>
   );
 }
