@@ -36,6 +36,9 @@ export function useEventSocket(token: string, reachability: ReachabilityMonitor)
 
   const handleDisconnect = useEffectEvent((closeCode?: number) => {
     if (closeCode === UNAUTHENTICATED_CLOSE_CODE) {
+      // Deleting the account closes the socket before its response arrives. In any other case,
+      // the reconnection gets this code again.
+      if (queryClient.isMutating() > 0) return;
       // A slow handshake gets this code too, so only an HTTP 401 ends the session.
       void queryClient.invalidateQueries({ queryKey: getQueryKey('getMe', {}) });
     } else if (onlineManager.isOnline()) {

@@ -97,3 +97,18 @@ test('a deleted learner shows as "Former learner" to the instructor', async ({
   const instructorPage = await openApp(instructor, `/bookings/${booking.id}`);
   await expect(instructorPage.getByRole('main')).toContainText('Former learner');
 });
+
+test('deleting an account sends no request with the revoked token', async ({
+  learner,
+  openApp,
+}) => {
+  const page = await openApp(learner, '/settings/delete-account');
+  const statuses: number[] = [];
+  page.on('response', (response) => statuses.push(response.status()));
+
+  await getButton(page, 'Delete my account').click();
+  await getButton(page, 'Delete for good').click();
+
+  await expect(page).toHaveURL('/welcome');
+  expect(statuses).not.toContain(401);
+});
