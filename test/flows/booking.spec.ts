@@ -110,6 +110,20 @@ test('the learner must name a gearbox when the instructor offers both', async ({
   expect(await listRequests(learner)).toMatchObject([{ gearbox: 'auto' }]);
 });
 
+test('a returning learner keeps the gearbox of earlier lessons', async ({
+  server,
+  openApp,
+  learner,
+  lessons,
+}) => {
+  const instructor = await server.createInstructor({ gearbox: 'both' });
+  await lessons.createRequested({ instructorId: instructor.id, gearbox: 'auto' });
+
+  const page = await openApp(learner, getBookingPath(instructor));
+
+  await expect(page.getByRole('radio', { name: 'Auto' })).toBeChecked();
+});
+
 test('a note is sent once it is within the limit', async ({ openApp, learner, instructor }) => {
   const page = await openApp(learner, getBookingPath(instructor, { startAt: DEFAULT_START }));
   const note = page.getByRole('textbox', { name: 'Note for Sam' });

@@ -1,5 +1,6 @@
 import {
   getRequestTotal,
+  type Booking,
   type LessonDuration,
   type LessonGearbox,
   type LessonPackage,
@@ -7,6 +8,8 @@ import {
   type PublicInstructor,
 } from '@kerbside/core';
 import { useState } from 'react';
+
+import { useBookings } from '@/api/bookings';
 
 import type { BookingPrefill } from './booking-href';
 import { findPackageToUse, SINGLE_LESSON, type Payment } from './payment';
@@ -40,12 +43,19 @@ export interface BookingDraft extends BookingChoices {
   initialTotalPence: number;
 }
 
+/** Returns the gearbox that all of `bookings` agree on, if there is one. */
+function findUsualGearbox(bookings: readonly Booking[]): LessonGearbox | undefined {
+  const gearboxes = [...new Set(bookings.flatMap(({ gearbox }) => gearbox ?? []))];
+  return gearboxes.length === 1 ? gearboxes[0] : undefined;
+}
+
 export function useBookingDraft({
   instructor,
   places,
   packages,
   prefill,
 }: DraftSources): [BookingDraft, (changes: Partial<BookingChoices>) => void] {
+  const { data: bookings = [] } = useBookings();
   const [initialPrices] = useState(instructor);
   const [choices, setChoices] = useState<BookingChoices>({
     startAt: prefill.startAt ?? null,
@@ -69,7 +79,10 @@ export function useBookingDraft({
   const draft = {
     ...choices,
     payment,
-    gearbox: instructor.gearbox === 'both' ? choices.gearbox : instructor.gearbox,
+    gearbox:
+      instructor.gearbox === 'both'
+        ? (choices.gearbox ?? findUsualGearbox(bookings))
+        : instructor.gearbox,
     place: choices.place ?? places.find(({ id }) => id === prefill.placeId) ?? places[0],
     lessonPackage: packages.find(({ id }) => id === payment.packageId),
     totalPence: getRequestTotal(instructor, pricedChoice),
