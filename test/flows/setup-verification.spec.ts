@@ -13,6 +13,17 @@ import {
 
 const TODAY = toLondonDate(START_INSTANT);
 
+test('the empty request list of an unverified instructor names the cause', async ({
+  server,
+  openApp,
+}) => {
+  const instructor = await server.createInstructor({ verifyStatus: 'pending_review' });
+
+  const page = await openApp(instructor, DASHBOARD_PATH);
+
+  await expect(page.getByText('Learners can ask once your badge is verified.')).toBeVisible();
+});
+
 test('a rejected instructor reads the reason, corrects the photo and submits again', async ({
   server,
   openApp,

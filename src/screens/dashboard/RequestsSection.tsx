@@ -1,7 +1,13 @@
-import { listDashboardBookings, type Dashboard, type Instant } from '@kerbside/core';
+import {
+  getEffectiveVerifyStatus,
+  listDashboardBookings,
+  type Dashboard,
+  type Instant,
+} from '@kerbside/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useInstructorProfile } from '@/api/instructor-profile';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { SectionHeader } from '@/ui/SectionHeader';
@@ -13,7 +19,17 @@ const EMPTY_TITLE = 'No requests waiting';
 const EMPTY_MESSAGE = 'They appear here the moment a learner asks.';
 
 /** The illustrated form would push other sections off the screen, so it needs an empty dashboard. */
-function NoRequests({ dashboard }: { dashboard: Dashboard }): ReactNode {
+function NoRequests({ dashboard, now }: { dashboard: Dashboard; now: Instant }): ReactNode {
+  const { data: profile } = useInstructorProfile();
+  if (profile && getEffectiveVerifyStatus(profile, now) !== 'verified') {
+    return (
+      <EmptySectionCard
+        icon="notifications-outline"
+        label={EMPTY_TITLE}
+        description="Learners can ask once your badge is verified."
+      />
+    );
+  }
   if (listDashboardBookings(dashboard).length > 0) {
     return (
       <EmptySectionCard
@@ -54,7 +70,7 @@ export function RequestsSection({
       {requests.map((request) => (
         <RequestCard key={request.id} request={request} now={now} />
       ))}
-      {requests.length === 0 && <NoRequests dashboard={dashboard} />}
+      {requests.length === 0 && <NoRequests dashboard={dashboard} now={now} />}
     </>
   );
 }
