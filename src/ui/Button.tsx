@@ -89,7 +89,8 @@ const useStyles = createStyles(({ colors, layout, opacity, radius, space }) => (
   secondary: { borderWidth: 1, borderColor: colors.borderStrong },
   danger: { backgroundColor: colors.danger },
   text: { paddingHorizontal: space.none },
-  flex: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink too, Yoga gives a row's only flexible child a zero basis, so it never wraps.
+  flex: { flexGrow: 1 },
   disabled: { opacity: opacity.disabled },
   hidden: { opacity: 0 },
 }));

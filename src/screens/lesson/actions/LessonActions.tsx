@@ -58,7 +58,7 @@ export function LessonActions({
             label={label}
             size={size}
             variant={variant ?? (isPrimary ? 'primary' : 'secondary')}
-            flex
+            flex={variant !== 'text'}
             style={isPrimary && styles.primary}
           />
         ))}
