@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { createStyles } from '@/theme/create-styles';
 import { layout } from '@/theme/tokens';
@@ -30,8 +30,17 @@ interface DayStripProps {
 export function DayStrip({ days, selectedKey, onSelect, label = 'Day' }: DayStripProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useWindowClass();
+  const scrollRef = useRef<ScrollView>(null);
+
+  /** With large text, the selected day can start beyond the viewport. */
+  function revealCell(event: LayoutChangeEvent): void {
+    const { x, width } = event.nativeEvent.layout;
+    scrollRef.current?.scrollTo({ x: Math.max(0, x - width), animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -47,6 +56,7 @@ export function DayStrip({ days, selectedKey, onSelect, label = 'Day' }: DayStri
           day={day}
           selected={day.key === selectedKey}
           onPress={() => onSelect(day.key)}
+          onLayout={day.key === selectedKey ? revealCell : undefined}
         />
       ))}
     </ScrollView>
@@ -57,9 +67,10 @@ interface DayCellProps {
   day: DayStripDay;
   selected: boolean;
   onPress: () => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-function DayCell({ day, selected, onPress }: DayCellProps): ReactNode {
+function DayCell({ day, selected, onPress, onLayout }: DayCellProps): ReactNode {
   const styles = useStyles();
   const { isCompact, fontScale } = useWindowClass();
   // In narrow cells only some counts would wrap, so all of them do.
@@ -74,6 +85,7 @@ function DayCell({ day, selected, onPress }: DayCellProps): ReactNode {
       aria-checked={selected}
       disabled={day.disabled}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.target, { width: layout.touchTarget * fontScale }]}
     >
       <View style={[styles.cell, day.disabled && styles.disabled, selected && styles.selected]}>

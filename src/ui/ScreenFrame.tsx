@@ -2,6 +2,7 @@ import { use, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
+  useWindowDimensions,
   View,
   type RefreshControlProps,
   type ScrollViewProps,
@@ -16,10 +17,13 @@ import { BottomClearanceContext, ScreenBannerContext } from './screen-context';
 import { Stack } from './Stack';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
+/** A footer taller than this share of the window would leave no room for an input above it. */
+const MAX_RAISED_FOOTER_RATIO = 0.25;
+
 export interface ScreenFrameProps extends TitleBarProps {
   /** Pinned under the header. */
   toolbar?: ReactNode;
-  /** Pinned to the bottom, above the keyboard. */
+  /** Pinned to the bottom, and above the keyboard unless it is too tall. */
   footer?: ReactNode;
   /** Limits the column to the width of a form. */
   narrow?: boolean;
@@ -73,14 +77,17 @@ export function ScreenFrame({
   const bottomInset = Math.max(use(BottomClearanceContext), insets.bottom);
   const refreshControl = useRefreshControl(onRefresh);
   const [isScrolled, setIsScrolled] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isFooterTall =
+    footerHeight - bottomInset > useWindowDimensions().height * MAX_RAISED_FOOTER_RATIO;
+  const keyboardOverlap = isFooterTall ? footerHeight : bottomInset;
   const columnStyle = narrow ? styles.narrowColumn : styles.column;
 
   return (
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
-      // The keyboard covers the bottom inset, so that padding need not stay above it.
-      keyboardVerticalOffset={footer ? -bottomInset : 0}
+      keyboardVerticalOffset={footer ? -keyboardOverlap : 0}
       style={[
         styles.page,
         {
@@ -114,7 +121,10 @@ export function ScreenFrame({
         },
       })}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + space.md }]}>
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: bottomInset + space.md }]}
+        >
           <Stack gap="sm" style={[columnStyle, styles.gutters]}>
             {footer}
           </Stack>

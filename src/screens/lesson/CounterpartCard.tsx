@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getInstructorHref } from '@/screens/instructor/instructor-href';
+import { layout } from '@/theme/tokens';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
@@ -65,4 +66,6 @@ export function CounterpartCard({ view }: { view: LessonView }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ identity: { flex: 1 } });
+const styles = StyleSheet.create({
+  identity: { flex: 1, justifyContent: 'center', minHeight: layout.touchTarget },
+});

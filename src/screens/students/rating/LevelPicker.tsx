@@ -8,6 +8,7 @@ import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { Tile } from '@/ui/Tile';
+import { useWindowClass } from '@/ui/use-window-class';
 
 interface LevelPickerProps {
   skill: Skill;
@@ -24,6 +25,8 @@ export function LevelPicker({
   onChange,
 }: LevelPickerProps): ReactNode {
   const styles = useStyles();
+  const { isCompact } = useWindowClass();
+  const Heading = isCompact ? Stack : Row;
   const previousLabel = previousLevel
     ? `Last: ${SKILL_LEVEL_LABELS[previousLevel]}`
     : UNRATED_LABEL;
@@ -35,19 +38,18 @@ export function LevelPicker({
 
   return (
     <Stack gap="sm">
-      <Row>
+      <Heading>
         <Text variant="bodyStrong" flex>
           {skill.name}
         </Text>
         <Text
           variant={value ? 'metaStrong' : 'meta'}
           tone={value ? 'success' : 'muted'}
-          align="right"
-          style={styles.status}
+          style={!isCompact && styles.status}
         >
           {value ? SKILL_LEVEL_LABELS[value] : previousLabel}
         </Text>
-      </Row>
+      </Heading>
       <Row role="radiogroup" aria-label={skill.name}>
         {SKILL_LEVELS.map((level) => (
           <Tile
@@ -69,7 +71,7 @@ export function LevelPicker({
 
 const useStyles = createStyles(({ colors }) => ({
   // A fixed width keeps the name from rewrapping, and the buttons from moving, after a tap.
-  status: { width: '40%' },
+  status: { width: '40%', textAlign: 'right' },
   level: { flexBasis: 0 },
   previousLevel: { borderColor: colors.muted, borderStyle: 'dashed' },
 }));
