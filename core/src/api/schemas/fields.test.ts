@@ -47,9 +47,9 @@ test.each([' Sam   Okafor ', 'Sam\tOkafor', 'Sam\u00a0 Okafor'])(
   },
 );
 
-test('free text keeps its line breaks', () => {
-  const text = 'Car is off.\n\nSorry.';
-  expect(declineBodySchema.parse({ reason: 'other', text }).text).toBe(text);
+test('free text keeps at most one blank line in a row', () => {
+  const text = 'Car is off.\n\n \n\nSorry.';
+  expect(declineBodySchema.parse({ reason: 'other', text }).text).toBe('Car is off.\n\nSorry.');
 });
 
 test.each(['a\u0000b', 'a\ud800b', '   '])('the name %j is refused', (name) => {

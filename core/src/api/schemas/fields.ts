@@ -10,12 +10,15 @@ const UNSUPPORTED_CHARACTERS = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\u
 const SUPPORTED_YEARS = /^20\d\d-/;
 const YEAR_MESSAGE = 'Choose a date between 2000 and 2099';
 
-/** Free text, trimmed and with runs of spaces collapsed. It may be empty unless `requiredMessage` is given. */
+/**
+ * Trimmed free text, with runs of spaces and of blank lines collapsed.
+ * It may be empty unless `requiredMessage` is given.
+ */
 export function createTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
   return z
     .string(requiredMessage ?? 'Enter some text')
     .trim()
-    .overwrite((text) => text.replace(/[^\S\r\n]+/g, ' '))
+    .overwrite((text) => text.replace(/[^\S\r\n]+/g, ' ').replace(/\n\s*\n/g, '\n\n'))
     .min(requiredMessage ? 1 : 0, requiredMessage)
     .max(maxLength, `Use at most ${maxLength} characters`)
     .refine((text) => !UNSUPPORTED_CHARACTERS.test(text), 'Remove the hidden characters');
