@@ -185,6 +185,7 @@ testPairContract(
   async ({ api, learner, instructor }) => {
     const { id } = await requestLesson(learner, instructor);
 
+    expect(String(await api.call('openApp'))).toContain('href="kerbside://"');
     expect(String(await api.call('openBooking', { params: { id } }))).toContain(
       `kerbside://bookings/${id}`,
     );

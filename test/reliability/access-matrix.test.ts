@@ -49,6 +49,7 @@ test('only the expected routes are public', () => {
     'getBadgeImageForReview',
     'getHealth',
     'getPhoto',
+    'openApp',
     'openBooking',
     'requestCode',
     'signIn',

@@ -25,7 +25,7 @@ export function getAccountNotificationText(notification: AccountNotification): N
       };
     case 'badge_rejected':
       return {
-        title: 'We could not verify your badge',
+        title: 'We couldn’t verify your badge',
         body: `Correct your details and submit them again. Reason: ${notification.reason}`,
       };
     case 'badge_expiring':
@@ -36,7 +36,7 @@ export function getAccountNotificationText(notification: AccountNotification): N
     case 'badge_expired':
       return {
         title: 'Your badge has expired',
-        body: 'You are hidden from search until we have verified your new badge.',
+        body: 'You’re hidden from search until we’ve verified your new badge.',
       };
     case 'package_closed': {
       const { otherPartyName, lessonPackage } = notification;

@@ -69,17 +69,19 @@ export class MailDelivery implements OnModuleInit {
 
   private renderBody(delivery: DeliveryEntity, recipientEmail: string): MailBody {
     const { title, body, bookingId, calendar, createdAt } = delivery;
-    const page = { heading: title, paragraphs: [body], footer: FOOTER };
-    if (!bookingId) return renderBrandedEmail(page);
-
     const { publicUrl, mailFrom } = this.settings;
-    const bookingUrl = publicUrl + buildRouteUrl('openBooking', { params: { id: bookingId } });
+    const path = bookingId
+      ? buildRouteUrl('openBooking', { params: { id: bookingId } })
+      : buildRouteUrl('openApp', {});
+    const url = publicUrl + path;
     const parts = renderBrandedEmail({
-      ...page,
-      action: { label: 'Open in Kerbside', url: bookingUrl },
+      heading: title,
+      paragraphs: [body],
+      action: { label: 'Open in Kerbside', url },
+      footer: FOOTER,
     });
-    if (!calendar) return parts;
-    const options = { bookingId, bookingUrl, mailFrom, recipientEmail, createdAt };
+    if (!bookingId || !calendar) return parts;
+    const options = { bookingId, bookingUrl: url, mailFrom, recipientEmail, createdAt };
     return { ...parts, calendar: createCalendarInvitation(calendar, options) };
   }
 }

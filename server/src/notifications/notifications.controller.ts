@@ -8,6 +8,16 @@ import { CurrentUser, type Principal } from '../sessions/principal.ts';
 import { NotificationsService } from './notifications.service.ts';
 import { PushTokensService } from './push-tokens.service.ts';
 
+/** Mail clients do not follow custom URL schemes, so emails link to this page. */
+function renderAppLinkPage(heading: string, appPath: string): string {
+  return renderBrandedHtml({
+    heading,
+    paragraphs: ['The details are in the Kerbside app.'],
+    action: { label: 'Open Kerbside', url: `kerbside://${appPath}` },
+    footer: 'Nothing happened? Open this link on the phone where you use Kerbside.',
+  });
+}
+
 @Controller()
 export class NotificationsController {
   constructor(
@@ -42,15 +52,15 @@ export class NotificationsController {
     ]);
   }
 
-  /** Mail clients do not follow custom URL schemes, so emails link to this page. */
   @Endpoint(routes.openBooking)
   @Header('Content-Type', 'text/html; charset=utf-8')
   openBooking(@Input() { params }: EndpointInput<typeof routes.openBooking>): string {
-    return renderBrandedHtml({
-      heading: 'Open this lesson',
-      paragraphs: ['The details are in the Kerbside app.'],
-      action: { label: 'Open Kerbside', url: `kerbside://bookings/${params.id}` },
-      footer: 'Nothing happened? Open this link on the phone where you use Kerbside.',
-    });
+    return renderAppLinkPage('Open this lesson', `bookings/${params.id}`);
+  }
+
+  @Endpoint(routes.openApp)
+  @Header('Content-Type', 'text/html; charset=utf-8')
+  openApp(): string {
+    return renderAppLinkPage('Open your account', '');
   }
 }

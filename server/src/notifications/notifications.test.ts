@@ -55,6 +55,17 @@ test('the email links to a page that opens the booking in the app', async () => 
   expect(String(page.body)).toContain(`href="kerbside://bookings/${bookingId}"`);
 });
 
+test('an email about no booking links to the app', async () => {
+  const user = await server.createInstructor();
+
+  await user.api.call('sendTestNotification', {});
+  await server.drainJobs();
+
+  expect(server.mail.listMessagesTo(user.email)[0]?.html).toContain(
+    'href="https://kerbside.example/open"',
+  );
+});
+
 test('a rolled-back transaction notifies nobody', async () => {
   const user = await server.createInstructor();
   const socket = await server.connectSocket(user.token);

@@ -25,6 +25,10 @@ export const handlers: Handlers = {
   ...searchHandlers,
   ...uploadHandlers,
   getHealth: () => ({ status: 'ok', stuckJobCount: 0, isRelayingEvents: true }),
+  openApp: () =>
+    new Response('<a href="kerbside://">Open Kerbside</a>', {
+      headers: { 'content-type': 'text/html' },
+    }),
   openBooking: ({ params }) =>
     new Response(`<a href="kerbside://bookings/${params.id}">Open Kerbside</a>`, {
       headers: { 'content-type': 'text/html' },

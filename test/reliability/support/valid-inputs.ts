@@ -146,5 +146,6 @@ export const VALID_INPUTS: Record<RouteName, InputFactory> = {
   },
 
   getHealth: createEmptyInput,
+  openApp: createEmptyInput,
   openBooking: async ({ bookLesson }) => toInput(await bookLesson()),
 };

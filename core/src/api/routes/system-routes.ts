@@ -10,6 +10,12 @@ export const systemRoutes = {
     summary: 'Respond 200 when ready to serve, otherwise 503',
     response: z.looseObject({ status: z.string() }),
   },
+  openApp: {
+    method: 'GET',
+    path: '/open',
+    access: 'public',
+    summary: 'Get the page behind the links of account emails, which opens the app',
+  },
   openBooking: {
     method: 'GET',
     path: '/open/bookings/:id',
