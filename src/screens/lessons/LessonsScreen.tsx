@@ -9,6 +9,7 @@ import { useServerNow } from '@/api/server-clock';
 import { loadNextPage } from '@/api/use-api-query';
 import { NextPageFooter } from '@/components/NextPageFooter';
 import { QueryFallback } from '@/components/QueryFallback';
+import { UnconfirmedEmailNotice } from '@/screens/auth/UnconfirmedEmailNotice';
 import { LessonActionsProvider } from '@/screens/lesson/actions/LessonActionsProvider';
 import { getOpenProposal, RULE_REFRESH_INTERVAL_MS } from '@/screens/lesson/lesson-status';
 import { isPackageCurrent, isPackageVisible } from '@/screens/packages/package-visibility';
@@ -85,6 +86,9 @@ export function LessonsScreen(): ReactNode {
       />
       {tab === 'upcoming' && latestCompleted && shouldPromptReview(latestCompleted, now) && (
         <ReviewPrompt booking={latestCompleted} now={now} />
+      )}
+      {tab === 'requests' && items.length > 0 && (
+        <UnconfirmedEmailNotice message="Email is how you hear the answer while Kerbside is closed." />
       )}
       {isPast && progress.data && <HistoryTotals lessons={progress.data.lessons} />}
       {isPast &&

@@ -1,16 +1,15 @@
 import type { Role } from '@kerbside/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '@/api/api-error';
 import { useIsOffline } from '@/api/reachability';
 import { useApiMutation } from '@/api/use-api-mutation';
 import { useUser } from '@/auth/session-context';
 import { usePushPermission } from '@/realtime/use-push-permission';
-import { ConfirmEmailSheet } from '@/screens/auth/ConfirmEmailSheet';
+import { UnconfirmedEmailNotice } from '@/screens/auth/UnconfirmedEmailNotice';
 import { Button } from '@/ui/Button';
 import type { IconName } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
-import { Notice } from '@/ui/Notice';
 import { Pill } from '@/ui/Pill';
 import { RowGroup } from '@/ui/RowGroup';
 import { Screen } from '@/ui/Screen';
@@ -48,12 +47,10 @@ const EMAIL_SETTINGS: EmailSetting[] = [
 ];
 
 export function NotificationsScreen(): ReactNode {
-  const { emailConfirmed } = useUser();
   const toast = useToast();
   const goBack = useGoBackToSettings();
   const isOffline = useIsOffline();
   const { permission, enablePush } = usePushPermission();
-  const [isConfirmingEmail, setIsConfirmingEmail] = useState(false);
   const sendTest = useApiMutation('sendTestNotification', {
     onError: (error) => toast.showFailure(getErrorMessage(error)),
   });
@@ -95,15 +92,7 @@ export function NotificationsScreen(): ReactNode {
           <EmailSwitch key={setting.field} {...setting} />
         ))}
       </RowGroup>
-      {!emailConfirmed && (
-        <Notice
-          tone="warning"
-          title="We can’t email you yet"
-          message="These emails start once your address is confirmed."
-          action={{ label: 'Confirm your email', onPress: () => setIsConfirmingEmail(true) }}
-        />
-      )}
-      {isConfirmingEmail && <ConfirmEmailSheet onClose={() => setIsConfirmingEmail(false)} />}
+      <UnconfirmedEmailNotice message="These emails start once you confirm it." />
     </Screen>
   );
 }
