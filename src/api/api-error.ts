@@ -23,6 +23,11 @@ export function isRefusal(error: unknown, code?: RefusalCode): error is Refusal 
   return error instanceof Refusal && (code === undefined || error.code === code);
 }
 
+/** True for an unknown id, and for a malformed one such as a truncated link holds. */
+export function isRecordMissing(error: unknown): boolean {
+  return isRefusal(error) && (error.code === 'not_found' || error.field === 'id');
+}
+
 /** The sentence that a screen shows for any error. */
 export function getErrorMessage(error: unknown): string {
   if (isRefusal(error)) return error.message;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { isRefusal } from '@/api/api-error';
+import { isRecordMissing } from '@/api/api-error';
 
 import { QueryFallback, type QueryFallbackProps } from './QueryFallback';
 
@@ -18,7 +18,7 @@ export function QueryState<Data>({
   notFound,
   children,
 }: QueryStateProps<Data>): ReactNode {
-  if (notFound && isRefusal(query.error, 'not_found')) return notFound;
+  if (notFound && isRecordMissing(query.error)) return notFound;
   if (query.data === undefined) return <QueryFallback query={query} skeleton={skeleton} />;
   return children(query.data);
 }

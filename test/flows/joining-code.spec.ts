@@ -124,3 +124,9 @@ test('the first code explains the removed password, and a new one is optional', 
   await getButton(page, 'Not now').click();
   await expect(page).toHaveURL('/learner/search');
 });
+
+test('a code link with a malformed email opens Sign in', async ({ openApp }) => {
+  const page = await openApp(null, '/code?email=x');
+
+  await expect(page).toHaveURL('/sign-in');
+});

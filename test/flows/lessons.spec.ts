@@ -1,10 +1,12 @@
 import { formatDateTime, getFreeCancellationEnd, HOUR_MS, toInstant } from '@kerbside/core';
 import { expect, expectAccessible, getIsoTime } from './support/fixtures.ts';
+import { enterEmailedCode } from './support/joining.ts';
 import {
   DASHBOARD_PATH,
   DEFAULT_START,
   getLessonCard,
   PAST_PATH,
+  REQUESTS_PATH,
   test,
   UPCOMING_PATH,
 } from './support/lessons.ts';
@@ -194,4 +196,29 @@ test('Past totals the whole history and pages to the oldest lesson', async ({
   }).toPass();
 
   expect(await page.getByRole('group', { name: 'Lesson with' }).count()).toBeLessThan(lessonCount);
+});
+
+test('a learner who waits for an answer can confirm their email', async ({
+  server,
+  openApp,
+  lessons,
+}) => {
+  const learner = await server.createLearner({ emailConfirmed: false });
+  await lessons.createRequested({ learner });
+  const page = await openApp(learner, REQUESTS_PATH);
+
+  await getButton(page, 'Confirm your email').click();
+  await getButton(page, 'Send code').click();
+  await enterEmailedCode(page, server, learner.email);
+
+  await expect(page.getByText('Your email isn’t confirmed')).toBeHidden();
+});
+
+test('a link with a malformed booking id shows "Lesson not found"', async ({
+  openApp,
+  learner,
+}) => {
+  const page = await openApp(learner, '/bookings/98b65609-f096');
+
+  await expect(page.getByText('Lesson not found')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { confirmEmailBodySchema, type Role } from '@kerbside/core';
+import { confirmEmailBodySchema, emailSchema, type Role } from '@kerbside/core';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
@@ -40,7 +40,7 @@ export function CodeScreen(): ReactNode {
     }
   });
 
-  if (!email) return <Redirect href="/sign-in" />;
+  if (!emailSchema.safeParse(email).success) return <Redirect href="/sign-in" />;
 
   return (
     <AuthScreen

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { isRefusal } from '@/api/api-error';
+import { isRecordMissing } from '@/api/api-error';
 import { useInstructor } from '@/api/instructors';
 import { usePackages } from '@/api/packages';
 import { usePlaces } from '@/api/places';
@@ -24,7 +24,7 @@ export function BookingScreen(): ReactNode {
   const packages = usePackages();
   const slots = useSlotsByDuration(instructorId);
 
-  const isUnavailable = isRefusal(instructor.error, 'not_found');
+  const isUnavailable = isRecordMissing(instructor.error);
   if (isUnavailable || !instructor.data || !places.data || !packages.data) {
     const error = instructor.error ?? places.error ?? packages.error;
     return (

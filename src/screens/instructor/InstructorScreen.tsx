@@ -2,7 +2,7 @@ import { getFirstName } from '@kerbside/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { isRefusal } from '@/api/api-error';
+import { isRecordMissing } from '@/api/api-error';
 import { useCachedSearchResult, useInstructor, useSlots } from '@/api/instructors';
 import { useIsOffline } from '@/api/reachability';
 import { useReviews } from '@/api/reviews';
@@ -38,7 +38,7 @@ export function InstructorScreen(): ReactNode {
 
   const queries = [profile, slots, reviews];
   const instructor = profile.data ?? searchResult;
-  const isUnavailable = isRefusal(profile.error, 'not_found');
+  const isUnavailable = isRecordMissing(profile.error);
   if (isUnavailable || !instructor) {
     return (
       <Screen title="Instructor" onBack={goBack}>

@@ -1,7 +1,7 @@
 import type { Review } from '@kerbside/core';
 import { useState, type ReactNode } from 'react';
 
-import { isRefusal } from '@/api/api-error';
+import { isRecordMissing } from '@/api/api-error';
 import { useInstructor } from '@/api/instructors';
 import { useReviews } from '@/api/reviews';
 import { loadNextPage } from '@/api/use-api-query';
@@ -48,7 +48,7 @@ export function ReviewList({
         }
         listFooter={<NextPageFooter list={reviews} />}
         empty={
-          reviews.data || isRefusal(reviews.error, 'not_found') ? (
+          reviews.data || isRecordMissing(reviews.error) ? (
             <EmptyState icon="star" title="No reviews yet" message={emptyMessage} />
           ) : (
             <QueryFallback query={reviews} />

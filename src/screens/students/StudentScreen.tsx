@@ -2,7 +2,7 @@ import { formatRelativeDateTime, MINUTE_MS, type Skill } from '@kerbside/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { isRefusal } from '@/api/api-error';
+import { isRecordMissing } from '@/api/api-error';
 import { usePackages } from '@/api/packages';
 import { useStudent } from '@/api/progress';
 import { useIsOffline } from '@/api/reachability';
@@ -32,7 +32,7 @@ export function StudentScreen(): ReactNode {
   const [isRating, setIsRating] = useState(false);
   const student = studentQuery.data;
 
-  if (isRefusal(studentQuery.error, 'not_found')) {
+  if (isRecordMissing(studentQuery.error)) {
     return (
       <Screen title="Student" onBack={goBack}>
         <EmptyState

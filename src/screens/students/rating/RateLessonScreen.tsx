@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { isRefusal } from '@/api/api-error';
+import { isRecordMissing } from '@/api/api-error';
 import { useBooking } from '@/api/bookings';
 import { useStudent } from '@/api/progress';
 import { QueryFallback } from '@/components/QueryFallback';
@@ -18,7 +18,7 @@ export function RateLessonScreen(): ReactNode {
   const studentQuery = useStudent(booking?.learnerId);
   const goBack = useGoBack('/instructor/dashboard');
   const error = bookingQuery.error ?? studentQuery.error;
-  const isRateable = !isRefusal(error, 'not_found') && (!booking || booking.status === 'completed');
+  const isRateable = !isRecordMissing(error) && (!booking || booking.status === 'completed');
 
   if (isRateable && booking && studentQuery.data) {
     return <RateLessonForm booking={booking} student={studentQuery.data} onDone={goBack} />;
