@@ -91,7 +91,7 @@ export function ClashSheet({ block, onClose }: ClashSheetProps): ReactNode {
         form={form}
         name="reason"
         label="Reason"
-        placeholder="I’m unwell, sorry"
+        placeholder="For example, I’m unwell"
         hint="Learners see this, and get package hours back."
         returnKeyType="done"
       />
