@@ -11,13 +11,15 @@ const server = useTestServer({ now: DEFAULT_NOW });
 beforeAll(() => insertDemoOnce(server.settings.databaseUrl, DEFAULT_NOW));
 
 async function signIn({ email }: { email: string }) {
-  const { token } = await server.api.call('signIn', { body: { email, password: DEMO_PASSWORD } });
+  const { token } = await server.api.callRoute('signIn', {
+    body: { email, password: DEMO_PASSWORD },
+  });
   return server.api.withToken(token);
 }
 
 test('the instructor login has requests, lessons today and lessons to mark', async () => {
   const api = await signIn(DEMO_LOGINS.instructor);
-  const dashboard = await api.call('getDashboard');
+  const dashboard = await api.callRoute('getDashboard');
   expect(dashboard.requests).toHaveLength(4);
   expect(dashboard.today).toHaveLength(3);
   expect(dashboard.toMark).toHaveLength(2);
@@ -25,7 +27,7 @@ test('the instructor login has requests, lessons today and lessons to mark', asy
 
 test('the learner login has a part-used package', async () => {
   const api = await signIn(DEMO_LOGINS.learner);
-  const { items } = await api.call('listPackages', { query: {} });
+  const { items } = await api.callRoute('listPackages', { query: {} });
   expect(items).toMatchObject([{ status: 'active', hours: 10, hoursUsed: 4.5 }]);
 });
 

@@ -24,7 +24,7 @@ test('without a PushSender a notification reaches the socket and email', async (
   const user = await server.createLearner();
   const socket = await server.connectSocket(user.token);
 
-  await user.api.call('sendTestNotification');
+  await user.api.callRoute('sendTestNotification');
   await server.drainJobs();
 
   expect(await socket.waitForEvent('account.updated')).toHaveProperty('title');
@@ -39,7 +39,7 @@ test('closing lets a running request finish', async () => {
   const send = vi
     .spyOn(server.mail, 'send')
     .mockImplementation(async () => void (await socket.closed));
-  const response = server.api.send('requestCode', { body: { email: user.email } });
+  const response = server.api.sendRequest('requestCode', { body: { email: user.email } });
   await expect.poll(() => send.mock.calls).toHaveLength(1);
 
   await server.close();

@@ -51,7 +51,7 @@ export class ApiClient {
   }
 
   /** Resolves for every status. */
-  async send(name: RouteName, input: RawInput = {}): Promise<ApiResponse> {
+  async sendRequest(name: RouteName, input: RawInput = {}): Promise<ApiResponse> {
     const response = await fetch(this.baseUrl + buildRouteUrl(name, input), {
       method: routes[name].method,
       headers: { ...(this.token && { authorization: `Bearer ${this.token}` }), ...input.headers },
@@ -61,11 +61,11 @@ export class ApiClient {
   }
 
   /** Returns the response body, and throws unless the status is 2xx. */
-  async call<Name extends RouteName>(
+  async callRoute<Name extends RouteName>(
     name: Name,
     input?: RouteInput<Name> & Pick<RawInput, 'file' | 'headers'>,
   ): Promise<RouteResponse<Name>> {
-    const { status, body } = await this.send(name, input as RawInput | undefined);
+    const { status, body } = await this.sendRequest(name, input as RawInput | undefined);
     if (status >= 300) throw new Error(`${name} responded ${status}: ${JSON.stringify(body)}`);
     return body;
   }

@@ -15,7 +15,7 @@ export function sendAction(
   { id }: { id: string },
   body?: object,
 ) {
-  return user.api.send(route, { params: { id }, body });
+  return user.api.sendRequest(route, { params: { id }, body });
 }
 
 /** Posts a booking action and throws unless it succeeds. */
@@ -25,7 +25,7 @@ export function callAction(
   { id }: { id: string },
   body?: object,
 ) {
-  return user.api.call(route, { params: { id }, body } as never) as Promise<any>;
+  return user.api.callRoute(route, { params: { id }, body } as never) as Promise<any>;
 }
 
 /** Creates a learner and an instructor, with shortcuts for the bookings between them. */
@@ -44,7 +44,7 @@ export async function createBookingScenario(
   const buildBody = (overrides: Partial<CreateBookingBody> = {}): CreateBookingBody =>
     createBookingBody(learner, instructor, { startAt: getStart(7), ...overrides });
   const requestLesson = (overrides?: Partial<CreateBookingBody>) =>
-    learner.api.call('createBooking', { body: buildBody(overrides) });
+    learner.api.callRoute('createBooking', { body: buildBody(overrides) });
 
   return {
     learner,
@@ -53,11 +53,11 @@ export async function createBookingScenario(
     buildBody,
     requestLesson,
     sendRequest: (overrides?: Partial<CreateBookingBody>, headers?: Record<string, string>) =>
-      learner.api.send('createBooking', { body: buildBody(overrides), headers }),
+      learner.api.sendRequest('createBooking', { body: buildBody(overrides), headers }),
     bookLesson: async (overrides?: Partial<CreateBookingBody>) =>
       callAction(instructor, 'acceptBooking', await requestLesson(overrides)),
     getBooking: ({ id }: { id: string }, viewer: TestUser = learner) =>
-      viewer.api.call('getBooking', { params: { id } }),
-    getPackage: async () => (await learner.api.call('listPackages')).items[0],
+      viewer.api.callRoute('getBooking', { params: { id } }),
+    getPackage: async () => (await learner.api.callRoute('listPackages')).items[0],
   };
 }

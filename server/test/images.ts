@@ -10,5 +10,5 @@ export function createImage(width = 800, height = 600) {
 /** Uploads a plain JPEG and returns its URL. */
 export async function uploadImage(api: ApiClient, kind: UploadKind): Promise<string> {
   const file = await createImage().jpeg().toBuffer();
-  return (await api.call('createUpload', { query: { kind }, file })).url;
+  return (await api.callRoute('createUpload', { query: { kind }, file })).url;
 }

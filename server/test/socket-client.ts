@@ -28,7 +28,7 @@ export class SocketClient {
     });
   }
 
-  static async open(baseUrl: string): Promise<SocketClient> {
+  static async openSocket(baseUrl: string): Promise<SocketClient> {
     const client = new SocketClient(baseUrl);
     await once(client.socket, 'open');
     return client;
@@ -36,13 +36,13 @@ export class SocketClient {
 
   /** Opens a socket, authenticates it and waits for `ready`. */
   static async connect(baseUrl: string, token: string): Promise<SocketClient> {
-    const client = await SocketClient.open(baseUrl);
-    client.authenticate(token);
+    const client = await SocketClient.openSocket(baseUrl);
+    client.sendToken(token);
     await client.waitForEvent('ready');
     return client;
   }
 
-  authenticate(token: unknown): void {
+  sendToken(token: unknown): void {
     this.socket.send(JSON.stringify({ event: 'authenticate', data: { token } }));
   }
 

@@ -26,25 +26,25 @@ export async function startTcpProxy(targetUrl: string, defaultPort: number) {
   url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   /** Resets every connection and refuses new ones. */
-  function disconnect(): void {
+  function dropConnections(): void {
     state = 'disconnected';
     for (const socket of sockets) socket.destroy();
   }
 
   return {
     url: url.href,
-    disconnect,
+    dropConnections,
     /** Forwards nothing and reports no error, like a network that drops packets. */
-    pause(): void {
+    pauseTraffic(): void {
       state = 'paused';
       for (const socket of sockets) socket.pause();
     },
-    reconnect(): void {
+    resumeTraffic(): void {
       state = 'connected';
       for (const socket of sockets) socket.resume();
     },
     async close(): Promise<void> {
-      disconnect();
+      dropConnections();
       await once(server.close(), 'close');
     },
   };

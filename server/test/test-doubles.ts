@@ -8,11 +8,11 @@ export class TestClock implements Clock {
     return this.instant;
   }
 
-  set(instant: Instant): void {
+  setTime(instant: Instant): void {
     this.instant = instant;
   }
 
-  advance(durationMs: number): void {
+  advanceTime(durationMs: number): void {
     this.instant += durationMs;
   }
 }

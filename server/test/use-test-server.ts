@@ -17,7 +17,7 @@ export function useTestServer(options: TestServerOptions = {}): TestServer {
     database = await createTestDatabase(inject('templateDatabase'));
     Object.assign(server, await startTestServer({ ...options, now, databaseUrl: database.url }));
   });
-  beforeEach(() => server.clock?.set(now));
+  beforeEach(() => server.clock?.setTime(now));
   afterAll(async () => {
     try {
       await server.close?.();

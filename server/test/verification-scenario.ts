@@ -18,8 +18,8 @@ export function createVerificationScenario(server: TestServer) {
       instructor: Instructor,
       body: RouteInput<'updateInstructorProfile'>['body'] = {},
     ): Promise<string> {
-      await instructor.api.call('updateInstructorProfile', { body });
-      await instructor.api.call('submitInstructorProfile');
+      await instructor.api.callRoute('updateInstructorProfile', { body });
+      await instructor.api.callRoute('submitInstructorProfile');
       return (await findQueueEntry(instructor)).submission_id;
     },
     approveBadge: (submissionId: string) =>
@@ -29,7 +29,7 @@ export function createVerificationScenario(server: TestServer) {
     /** Returns the name that learners see, or undefined if the instructor is not listed. */
     async getListedName({ id }: Instructor): Promise<string | undefined> {
       const learner = await server.createLearner();
-      return (await learner.api.send('getInstructor', { params: { id } })).body.name;
+      return (await learner.api.sendRequest('getInstructor', { params: { id } })).body.name;
     },
     async listNotificationTitles({ id }: Instructor) {
       await server.drainJobs();

@@ -4,73 +4,79 @@ import { testContract } from './support/contract-test.ts';
 import { bookLesson, getStartAt, PASSWORD, requestLesson } from './support/scenario.ts';
 
 testContract('the health check needs no sign-in', async ({ api }) => {
-  expect(await api.call('getHealth')).toMatchObject({ status: 'ok' });
+  expect(await api.callRoute('getHealth')).toMatchObject({ status: 'ok' });
 });
 
 testContract('a route refuses the other role', async ({ createLearner }) => {
   const learner = await createLearner();
 
-  expect((await learner.api.send('getDashboard')).status).toBe(403);
+  expect((await learner.api.sendRequest('getDashboard')).status).toBe(403);
 });
 
 testContract('sign-up refuses a short password', async ({ api }) => {
   const body = { email: 'maya@example.com', role: 'learner', password: 'short' };
 
-  expect((await api.send('signUp', { body })).body.message).toBe('Password under 8 characters');
+  expect((await api.sendRequest('signUp', { body })).body.message).toBe(
+    'Password under 8 characters',
+  );
 });
 
 testContract('sign-up refuses a registered email in any case', async ({ api, createLearner }) => {
   const { email } = await createLearner();
   const body = { email: email.toUpperCase(), role: 'instructor', password: PASSWORD };
 
-  expect((await api.send('signUp', { body })).body.message).toBe('Email already registered');
+  expect((await api.sendRequest('signUp', { body })).body.message).toBe('Email already registered');
 });
 
 testContract('a wrong password is refused without a 401', async ({ api, createLearner }) => {
   const { email } = await createLearner();
 
-  expect((await api.send('signIn', { body: { email, password: 'incorrect' } })).status).toBe(400);
+  expect((await api.sendRequest('signIn', { body: { email, password: 'incorrect' } })).status).toBe(
+    400,
+  );
 });
 
 testContract('signing out ends the session', async ({ createLearner }) => {
   const { api } = await createLearner();
 
-  await api.call('signOut');
+  await api.callRoute('signOut');
 
-  expect((await api.send('getMe')).status).toBe(401);
+  expect((await api.sendRequest('getMe')).status).toBe(401);
 });
 
 testContract('changing the password signs out other devices', async ({ api, createLearner }) => {
   const learner = await createLearner();
-  const { token } = await api.call('signIn', {
+  const { token } = await api.callRoute('signIn', {
     body: { email: learner.email, password: PASSWORD },
   });
 
-  await learner.api.call('setPassword', {
+  await learner.api.callRoute('setPassword', {
     body: { currentPassword: PASSWORD, password: 'another password' },
   });
 
-  expect((await api.withToken(token).send('getMe')).status).toBe(401);
-  expect((await learner.api.send('getMe')).status).toBe(200);
+  expect((await api.withToken(token).sendRequest('getMe')).status).toBe(401);
+  expect((await learner.api.sendRequest('getMe')).status).toBe(200);
 });
 
 testContract('a code signs up a new email once a role is given', async ({ api, getLatestCode }) => {
   const email = 'new@example.com';
-  await api.call('requestCode', { body: { email } });
+  await api.callRoute('requestCode', { body: { email } });
   const body = { email, code: getLatestCode(email) };
 
-  expect((await api.send('verifyCode', { body })).body.code).toBe('role_required');
-  expect(await api.call('verifyCode', { body: { ...body, role: 'learner' } })).toMatchObject({
+  expect((await api.sendRequest('verifyCode', { body })).body.code).toBe('role_required');
+  expect(await api.callRoute('verifyCode', { body: { ...body, role: 'learner' } })).toMatchObject({
     user: { emailConfirmed: true, hasPassword: false },
   });
 });
 
 testContract('a code expires', async ({ api, clock, getLatestCode }) => {
   const email = 'new@example.com';
-  await api.call('requestCode', { body: { email } });
-  clock.advance(LIMITS.codeLifetimeMin * MINUTE_MS);
+  await api.callRoute('requestCode', { body: { email } });
+  clock.advanceTime(LIMITS.codeLifetimeMin * MINUTE_MS);
 
-  const response = await api.send('verifyCode', { body: { email, code: getLatestCode(email) } });
+  const response = await api.sendRequest('verifyCode', {
+    body: { email, code: getLatestCode(email) },
+  });
 
   expect(response.body.code).toBe('wrong_code');
 });
@@ -79,22 +85,24 @@ testContract(
   'the first code from another device takes the account over',
   async ({ api, createLearner, getLatestCode }) => {
     const { email, api: firstDevice } = await createLearner();
-    await api.call('requestCode', { body: { email } });
+    await api.callRoute('requestCode', { body: { email } });
 
-    const session = await api.call('verifyCode', { body: { email, code: getLatestCode(email) } });
+    const session = await api.callRoute('verifyCode', {
+      body: { email, code: getLatestCode(email) },
+    });
 
     expect(session.passwordCleared).toBe(true);
-    expect((await firstDevice.send('getMe')).status).toBe(401);
+    expect((await firstDevice.sendRequest('getMe')).status).toBe(401);
   },
 );
 
 testContract('a corrected email can be confirmed', async ({ createLearner, getLatestCode }) => {
   const { api } = await createLearner();
   const email = 'corrected@example.com';
-  await api.call('correctEmail', { body: { email } });
-  await api.call('requestCode', { body: { email } });
+  await api.callRoute('correctEmail', { body: { email } });
+  await api.callRoute('requestCode', { body: { email } });
 
-  const user = await api.call('confirmEmail', { body: { code: getLatestCode(email) } });
+  const user = await api.callRoute('confirmEmail', { body: { code: getLatestCode(email) } });
 
   expect(user).toMatchObject({ email, emailConfirmed: true, hasPassword: true });
 });
@@ -103,8 +111,8 @@ testContract('a push token can be saved and deleted', async ({ createLearner }) 
   const { api } = await createLearner();
   const body = { token: 'device-token' };
 
-  expect((await api.send('savePushToken', { body })).status).toBe(204);
-  expect((await api.send('deletePushToken', { body })).status).toBe(204);
+  expect((await api.sendRequest('savePushToken', { body })).status).toBe(204);
+  expect((await api.sendRequest('deletePushToken', { body })).status).toBe(204);
 });
 
 testContract(
@@ -113,7 +121,7 @@ testContract(
     const { api, token } = await createLearner();
     const frames = await collectFrames(token);
 
-    await api.call('sendTestNotification');
+    await api.callRoute('sendTestNotification');
 
     await expect
       .poll(() => frames)
@@ -123,14 +131,16 @@ testContract(
 
 testContract('deleting the default place promotes another', async ({ createLearner }) => {
   const { api } = await createLearner();
-  const { id } = await api.call('createPlace', {
+  const { id } = await api.callRoute('createPlace', {
     body: { label: 'Uni', address: 'Woodhouse Lane', postcode: 'ls29jt' },
   });
-  await api.call('updatePlace', { params: { id }, body: { isDefault: true } });
+  await api.callRoute('updatePlace', { params: { id }, body: { isDefault: true } });
 
-  await api.call('deletePlace', { params: { id } });
+  await api.callRoute('deletePlace', { params: { id } });
 
-  expect((await api.call('listPlaces')).items).toMatchObject([{ label: 'Home', isDefault: true }]);
+  expect((await api.callRoute('listPlaces')).items).toMatchObject([
+    { label: 'Home', isDefault: true },
+  ]);
 });
 
 testContract(
@@ -138,10 +148,10 @@ testContract(
   async ({ createLearner }) => {
     const { api, placeId } = await createLearner();
     const postcode = 'BT7 1NN';
-    expect((await api.send('lookUpPostcode', { params: { postcode } })).status).toBe(404);
-    const [town] = (await api.call('searchTowns', { query: { q: 'belfast' } })).items;
+    expect((await api.sendRequest('lookUpPostcode', { params: { postcode } })).status).toBe(404);
+    const [town] = (await api.callRoute('searchTowns', { query: { q: 'belfast' } })).items;
 
-    const place = await api.call('updatePlace', {
+    const place = await api.callRoute('updatePlace', {
       params: { id: placeId },
       body: { postcode, townId: town!.townId },
     });
@@ -162,16 +172,19 @@ for (const role of ['learner', 'instructor'] as const) {
       await requestLesson(learner, instructor, { startAt: getStartAt(4), note: 'Blue door' });
       const [deleted, remaining] =
         role === 'learner' ? [learner, instructor] : [instructor, learner];
-      expect(await deleted.api.call('getDeletionPreview')).toMatchObject({
+      expect(await deleted.api.callRoute('getDeletionPreview')).toMatchObject({
         upcomingLessonCount: 1,
         openRequestCount: 1,
       });
 
-      await deleted.api.call('deleteMe');
+      await deleted.api.callRoute('deleteMe');
 
       const expected = { status: 'cancelled', [role]: { name: `Former ${role}` } };
-      expect((await remaining.api.call('listBookings')).items).toMatchObject([expected, expected]);
-      expect((await remaining.api.call('listPackages')).items).toMatchObject([
+      expect((await remaining.api.callRoute('listBookings')).items).toMatchObject([
+        expected,
+        expected,
+      ]);
+      expect((await remaining.api.callRoute('listPackages')).items).toMatchObject([
         { status: 'cancelled' },
       ]);
     },

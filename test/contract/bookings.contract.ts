@@ -16,7 +16,7 @@ testPairContract(
     await expect
       .poll(() => frames.at(-1))
       .toMatchObject({ event: 'request.created', data: { bookingId: id } });
-    expect((await instructor.api.call('getDashboard')).requests).toMatchObject([
+    expect((await instructor.api.callRoute('getDashboard')).requests).toMatchObject([
       { id, valuePence: 6000, pickup: { outcode: 'LS6', address: null } },
     ]);
   },
@@ -27,11 +27,11 @@ testPairContract(
   async ({ learner, instructor, createLearner }) => {
     const { startAt } = await requestLesson(await createLearner('Tom Reed'), instructor);
 
-    const { starts } = await learner.api.call('listSlots', {
+    const { starts } = await learner.api.callRoute('listSlots', {
       params: { id: instructor.id },
       query: {},
     });
-    const response = await learner.api.send('createBooking', {
+    const response = await learner.api.sendRequest('createBooking', {
       body: buildBookingBody(learner, instructor),
     });
 
@@ -41,7 +41,7 @@ testPairContract(
 );
 
 testPairContract('a changed price is refused', async ({ learner, instructor }) => {
-  await instructor.api.call('updateInstructorProfile', { body: { pricePerHourPence: 4200 } });
+  await instructor.api.callRoute('updateInstructorProfile', { body: { pricePerHourPence: 4200 } });
 
   await expect(requestLesson(learner, instructor)).rejects.toThrow('price_changed');
 });
@@ -57,7 +57,7 @@ testPairContract('a new learner may have three open requests', async ({ learner,
 
 testPairContract('an idempotency key identifies one request', async ({ learner, instructor }) => {
   const sendRequest = (startAt: string) =>
-    learner.api.send('createBooking', {
+    learner.api.sendRequest('createBooking', {
       body: buildBookingBody(learner, instructor, { startAt }),
       headers: { [IDEMPOTENCY_KEY_HEADER]: 'key-1' },
     });
@@ -77,12 +77,12 @@ testPairContract('accepting shares the address', async ({ learner, instructor })
 testPairContract('the learner sees the reason for a decline', async ({ learner, instructor }) => {
   const params = { id: (await requestLesson(learner, instructor)).id };
 
-  await instructor.api.call('declineBooking', {
+  await instructor.api.callRoute('declineBooking', {
     params,
     body: { reason: 'other', text: 'My car is in for repair' },
   });
 
-  expect(await learner.api.call('getBooking', { params })).toMatchObject({
+  expect(await learner.api.callRoute('getBooking', { params })).toMatchObject({
     status: 'declined',
     declineReason: 'My car is in for repair',
   });
@@ -96,13 +96,13 @@ for (const [route, expected] of [
     `${route} answers a suggestion of the first offered slot`,
     async ({ learner, instructor }) => {
       const params = { id: (await requestLesson(learner, instructor)).id };
-      const { starts } = await instructor.api.call('listSlots', {
+      const { starts } = await instructor.api.callRoute('listSlots', {
         params: { id: instructor.id },
         query: { forBookingId: params.id },
       });
-      await instructor.api.call('suggestTime', { params, body: { startAt: starts[0]! } });
+      await instructor.api.callRoute('suggestTime', { params, body: { startAt: starts[0]! } });
 
-      expect(await learner.api.call(route, { params })).toMatchObject(expected);
+      expect(await learner.api.callRoute(route, { params })).toMatchObject(expected);
     },
   );
 }
@@ -115,9 +115,9 @@ for (const [route, dayOffset] of [
     `${route} leaves the lesson on day ${dayOffset}`,
     async ({ learner, instructor }) => {
       const params = { id: (await bookLesson(learner, instructor)).id };
-      await learner.api.call('requestMove', { params, body: { startAt: getStartAt(5) } });
+      await learner.api.callRoute('requestMove', { params, body: { startAt: getStartAt(5) } });
 
-      expect(await instructor.api.call(route, { params })).toMatchObject({
+      expect(await instructor.api.callRoute(route, { params })).toMatchObject({
         startAt: getStartAt(dayOffset),
         moveStartAt: null,
       });
@@ -129,9 +129,11 @@ testPairContract(
   'cancelling 24 hours before the start is late',
   async ({ learner, instructor, clock }) => {
     const { id } = await bookLesson(learner, instructor);
-    clock.advance(2 * DAY_MS);
+    clock.advanceTime(2 * DAY_MS);
 
-    expect(await learner.api.call('cancelBooking', { params: { id }, body: {} })).toMatchObject({
+    expect(
+      await learner.api.callRoute('cancelBooking', { params: { id }, body: {} }),
+    ).toMatchObject({
       cancelledLate: true,
     });
   },
@@ -142,14 +144,14 @@ testPairContract(
   async ({ learner, instructor, ...backend }) => {
     const { id } = await requestLesson(learner, instructor);
     const frames = await backend.collectFrames(learner.token);
-    backend.clock.advance(DAY_MS);
+    backend.clock.advanceTime(DAY_MS);
 
     await backend.runExpiryJob();
 
     await expect
       .poll(() => frames.at(-1)?.data)
       .toMatchObject({ bookingId: id, title: expect.stringMatching(/expired/i) });
-    expect(await learner.api.call('getBooking', { params: { id } })).toMatchObject({
+    expect(await learner.api.callRoute('getBooking', { params: { id } })).toMatchObject({
       status: 'expired',
     });
   },
@@ -160,10 +162,10 @@ testPairContract(
   async ({ learner, instructor, clock }) => {
     for (let dayOffset = 2; dayOffset < 14; dayOffset++)
       await bookLesson(learner, instructor, { startAt: getStartAt(dayOffset) });
-    clock.advance(30 * DAY_MS);
+    clock.advanceTime(30 * DAY_MS);
 
-    const firstPage = await learner.api.call('listBookings');
-    const secondPage = await learner.api.call('listBookings', {
+    const firstPage = await learner.api.callRoute('listBookings');
+    const secondPage = await learner.api.callRoute('listBookings', {
       query: { cursor: firstPage.nextCursor! },
     });
 
@@ -176,7 +178,7 @@ testPairContract(
   async ({ learner, instructor, createLearner }) => {
     const { id } = await requestLesson(await createLearner('Tom Reed'), instructor);
 
-    expect((await learner.api.send('getBooking', { params: { id } })).status).toBe(404);
+    expect((await learner.api.sendRequest('getBooking', { params: { id } })).status).toBe(404);
   },
 );
 
@@ -185,8 +187,8 @@ testPairContract(
   async ({ api, learner, instructor }) => {
     const { id } = await requestLesson(learner, instructor);
 
-    expect(String(await api.call('openApp'))).toContain('href="kerbside://"');
-    expect(String(await api.call('openBooking', { params: { id } }))).toContain(
+    expect(String(await api.callRoute('openApp'))).toContain('href="kerbside://"');
+    expect(String(await api.callRoute('openBooking', { params: { id } }))).toContain(
       `kerbside://bookings/${id}`,
     );
   },

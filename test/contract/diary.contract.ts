@@ -11,7 +11,7 @@ testPairContract(
     await requestLesson(learner, instructor, { startAt: getStartAt(4) });
     await bookLesson(learner, instructor, { startAt: getStartAt(7) });
 
-    expect((await instructor.api.call('getDiary')).entries).toMatchObject([
+    expect((await instructor.api.callRoute('getDiary')).entries).toMatchObject([
       { status: 'accepted' },
       { status: 'requested' },
     ]);
@@ -20,9 +20,9 @@ testPairContract(
 
 testPairContract('a request under a block cannot be accepted', async ({ learner, instructor }) => {
   const { id } = await requestLesson(learner, instructor);
-  await instructor.api.call('createBlock', { body: HOLIDAY });
+  await instructor.api.callRoute('createBlock', { body: HOLIDAY });
 
-  expect((await instructor.api.send('acceptBooking', { params: { id } })).body.message).toBe(
+  expect((await instructor.api.sendRequest('acceptBooking', { params: { id } })).body.message).toBe(
     'Slot no longer free',
   );
 });
@@ -30,35 +30,37 @@ testPairContract('a request under a block cannot be accepted', async ({ learner,
 testPairContract("a block's clashes can be cancelled together", async ({ learner, instructor }) => {
   await bookLesson(learner, instructor);
   await requestLesson(learner, instructor, { startAt: getStartAt(4) });
-  const { id, clashes } = await instructor.api.call('createBlock', { body: HOLIDAY });
+  const { id, clashes } = await instructor.api.callRoute('createBlock', { body: HOLIDAY });
 
-  await instructor.api.call('cancelBlockClashes', {
+  await instructor.api.callRoute('cancelBlockClashes', {
     params: { id },
     body: { bookingIds: clashes.map((clash) => clash.id), reason: 'Away' },
   });
 
-  expect((await learner.api.call('listBookings')).items).toMatchObject([
+  expect((await learner.api.callRoute('listBookings')).items).toMatchObject([
     { status: 'declined' },
     { status: 'cancelled' },
   ]);
 });
 
 testPairContract('a block can be made weekly and skipped once', async ({ instructor: { api } }) => {
-  const params = { id: (await api.call('createBlock', { body: HOLIDAY })).id };
-  await api.call('updateBlock', { params, body: { ...HOLIDAY, repeatsWeekly: true } });
+  const params = { id: (await api.callRoute('createBlock', { body: HOLIDAY })).id };
+  await api.callRoute('updateBlock', { params, body: { ...HOLIDAY, repeatsWeekly: true } });
 
-  await api.call('skipBlockOccurrence', { params, body: { date: '2030-01-16' } });
+  await api.callRoute('skipBlockOccurrence', { params, body: { date: '2030-01-16' } });
 
-  expect((await api.call('getDiary', { query: { weekStart: '2030-01-14' } })).blocks).toEqual([]);
-  expect((await api.call('getDiary', { query: { weekStart: '2030-01-21' } })).blocks).toHaveLength(
-    1,
+  expect((await api.callRoute('getDiary', { query: { weekStart: '2030-01-14' } })).blocks).toEqual(
+    [],
   );
+  expect(
+    (await api.callRoute('getDiary', { query: { weekStart: '2030-01-21' } })).blocks,
+  ).toHaveLength(1);
 });
 
 testPairContract('a deleted block responds 404', async ({ instructor: { api } }) => {
-  const params = { id: (await api.call('createBlock', { body: HOLIDAY })).id };
+  const params = { id: (await api.callRoute('createBlock', { body: HOLIDAY })).id };
 
-  await api.call('deleteBlock', { params });
+  await api.callRoute('deleteBlock', { params });
 
-  expect((await api.send('getBlock', { params })).status).toBe(404);
+  expect((await api.sendRequest('getBlock', { params })).status).toBe(404);
 });

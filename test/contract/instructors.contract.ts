@@ -7,15 +7,17 @@ async function searchNames(
   { api }: Account,
   query: Partial<RouteInput<'searchInstructors'>['query']> = {},
 ) {
-  const page = await api.call('searchInstructors', { query: { lat: 53.82, lng: -1.58, ...query } });
+  const page = await api.callRoute('searchInstructors', {
+    query: { lat: 53.82, lng: -1.58, ...query },
+  });
   return page.items.map(({ name }) => name);
 }
 
 testContract('an incomplete profile cannot be submitted', async ({ signUp }) => {
   const { api } = await signUp('instructor', 'Sam Okafor');
 
-  expect((await api.send('submitInstructorProfile')).body).toMatchObject({ field: 'name' });
-  expect(await api.call('getInstructorProfile')).toMatchObject({ verifyStatus: 'incomplete' });
+  expect((await api.sendRequest('submitInstructorProfile')).body).toMatchObject({ field: 'name' });
+  expect(await api.callRoute('getInstructorProfile')).toMatchObject({ verifyStatus: 'incomplete' });
 });
 
 testContract('an instructor is listed only once approved', async (backend) => {
@@ -31,12 +33,12 @@ testContract(
   'the approved name stays public while a change waits',
   async ({ createInstructor }) => {
     const { id, api } = await createInstructor();
-    await api.call('updateInstructorProfile', { body: { name: 'Samuel Okafor' } });
+    await api.callRoute('updateInstructorProfile', { body: { name: 'Samuel Okafor' } });
 
-    expect(await api.call('submitInstructorProfile')).toMatchObject({
+    expect(await api.callRoute('submitInstructorProfile')).toMatchObject({
       renewalStatus: 'pending_review',
     });
-    expect(await api.call('getInstructor', { params: { id } })).toMatchObject({
+    expect(await api.callRoute('getInstructor', { params: { id } })).toMatchObject({
       name: 'Sam Okafor',
     });
   },
@@ -44,20 +46,22 @@ testContract(
 
 testContract('an expired badge hides the profile', async ({ createInstructor, clock }) => {
   const { id, api } = await createInstructor({ badgeExpiry: '2030-01-08' });
-  clock.set(Date.parse('2030-01-09T00:00Z'));
+  clock.setTime(Date.parse('2030-01-09T00:00Z'));
 
-  expect((await api.send('getInstructor', { params: { id } })).status).toBe(404);
-  expect(await api.call('getInstructorProfile')).toMatchObject({ verifyStatus: 'expired' });
+  expect((await api.sendRequest('getInstructor', { params: { id } })).status).toBe(404);
+  expect(await api.callRoute('getInstructorProfile')).toMatchObject({ verifyStatus: 'expired' });
 });
 
 testContract('a profile photo is public', async ({ api, signUp }) => {
   const instructor = await signUp('instructor', 'Sam Okafor');
-  const { url } = await instructor.api.call('createUpload', {
+  const { url } = await instructor.api.callRoute('createUpload', {
     query: { kind: 'photo' },
     file: IMAGE,
   });
 
-  expect((await api.send('getPhoto', { params: { id: url.split('/').at(-1) } })).status).toBe(200);
+  expect(
+    (await api.sendRequest('getPhoto', { params: { id: url.split('/').at(-1) } })).status,
+  ).toBe(200);
 });
 
 testContract("another instructor's badge photo is private", async (backend) => {
@@ -65,20 +69,20 @@ testContract("another instructor's badge photo is private", async (backend) => {
     await backend.createApplicant(),
     await backend.signUp('instructor', 'Jo Hale'),
   ];
-  const { badgeImageUrl } = await owner.api.call('getInstructorProfile');
+  const { badgeImageUrl } = await owner.api.callRoute('getInstructorProfile');
   const params = { id: badgeImageUrl!.split('/').at(-1) };
 
-  expect((await owner.api.send('getBadgeImage', { params })).status).toBe(200);
-  expect((await other.api.send('getBadgeImage', { params })).status).toBe(404);
+  expect((await owner.api.sendRequest('getBadgeImage', { params })).status).toBe(200);
+  expect((await other.api.sendRequest('getBadgeImage', { params })).status).toBe(404);
   expect(
-    (await other.api.send('updateInstructorProfile', { body: { badgeImageUrl } })).status,
+    (await other.api.sendRequest('updateInstructorProfile', { body: { badgeImageUrl } })).status,
   ).toBe(400);
 });
 
 testContract('an unknown review link responds 404', async ({ api }) => {
-  expect((await api.send('getBadgeImageForReview', { params: { token: 'unknown' } })).status).toBe(
-    404,
-  );
+  expect(
+    (await api.sendRequest('getBadgeImageForReview', { params: { token: 'unknown' } })).status,
+  ).toBe(404);
 });
 
 testContract('search applies each filter and sort', async ({ createLearner, createInstructor }) => {
@@ -93,7 +97,9 @@ testContract('search applies each filter and sort', async ({ createLearner, crea
     pricePerHourPence: 3000,
   });
   await createInstructor({ name: 'Distant', basePostcode: 'YO1 7HH' });
-  await near.api.call('createBlock', { body: { startAt: getStartAt(0), endAt: getStartAt(9) } });
+  await near.api.callRoute('createBlock', {
+    body: { startAt: getStartAt(0), endAt: getStartAt(9) },
+  });
 
   expect(await searchNames(learner)).toEqual(['Near', 'Trainee']);
   expect(await searchNames(learner, { radiusKm: 40, sort: 'rating' })).toEqual([

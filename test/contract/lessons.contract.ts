@@ -23,7 +23,7 @@ testPairContract(
     await requestFromPackage(5, 90);
 
     await expect(requestFromPackage(6, 60)).rejects.toThrow('Not enough package hours');
-    expect((await learner.api.call('listPackages')).items).toMatchObject([{ hoursUsed: 4.5 }]);
+    expect((await learner.api.callRoute('listPackages')).items).toMatchObject([{ hoursUsed: 4.5 }]);
   },
 );
 
@@ -31,10 +31,11 @@ testPairContract(
   'a package closes only once it has no live lessons',
   async ({ learner, instructor }) => {
     const { id, packageId } = await bookLesson(learner, instructor, NEW_PACKAGE);
-    const closePackage = () => learner.api.send('closePackage', { params: { id: packageId } });
+    const closePackage = () =>
+      learner.api.sendRequest('closePackage', { params: { id: packageId } });
     expect((await closePackage()).status).toBe(409);
 
-    await learner.api.call('cancelBooking', { params: { id }, body: {} });
+    await learner.api.callRoute('cancelBooking', { params: { id }, body: {} });
 
     expect((await closePackage()).body).toMatchObject({ status: 'cancelled', hoursUsed: 0 });
   },
@@ -44,10 +45,10 @@ testPairContract(
   'a no-show can be corrected to completed',
   async ({ learner, instructor, clock }) => {
     const params = { id: (await bookLesson(learner, instructor)).id };
-    clock.advance(4 * DAY_MS);
-    await instructor.api.call('markNoShow', { params });
+    clock.advanceTime(4 * DAY_MS);
+    await instructor.api.callRoute('markNoShow', { params });
 
-    expect(await instructor.api.call('completeBooking', { params })).toMatchObject({
+    expect(await instructor.api.callRoute('completeBooking', { params })).toMatchObject({
       status: 'completed',
     });
   },
@@ -55,14 +56,19 @@ testPairContract(
 
 testPairContract('a completed lesson takes one review', async ({ learner, instructor, clock }) => {
   const params = { id: (await bookLesson(learner, instructor)).id };
-  clock.advance(4 * DAY_MS);
-  await instructor.api.call('completeBooking', { params });
-  await learner.api.call('createReview', { params, body: { stars: 4, text: 'Calm and clear' } });
+  clock.advanceTime(4 * DAY_MS);
+  await instructor.api.callRoute('completeBooking', { params });
+  await learner.api.callRoute('createReview', {
+    params,
+    body: { stars: 4, text: 'Calm and clear' },
+  });
 
-  const response = await learner.api.send('createReview', { params, body: { stars: 1 } });
+  const response = await learner.api.sendRequest('createReview', { params, body: { stars: 1 } });
 
   expect(response.body.code).toBe('already_reviewed');
-  expect(await learner.api.call('getInstructor', { params: { id: instructor.id } })).toMatchObject({
+  expect(
+    await learner.api.callRoute('getInstructor', { params: { id: instructor.id } }),
+  ).toMatchObject({
     ratingAvg: 4,
     reviewCount: 1,
   });
@@ -70,16 +76,16 @@ testPairContract('a completed lesson takes one review', async ({ learner, instru
 
 testPairContract('a reported review stays listed', async ({ learner, instructor, clock }) => {
   const params = { id: (await bookLesson(learner, instructor)).id };
-  clock.advance(4 * DAY_MS);
-  await instructor.api.call('completeBooking', { params });
-  const review = await learner.api.call('createReview', { params, body: { stars: 1 } });
+  clock.advanceTime(4 * DAY_MS);
+  await instructor.api.callRoute('completeBooking', { params });
+  const review = await learner.api.callRoute('createReview', { params, body: { stars: 1 } });
 
-  await instructor.api.call('reportReview', {
+  await instructor.api.callRoute('reportReview', {
     params: { id: review.id },
     body: { reason: 'Unfair' },
   });
 
-  const { items } = await learner.api.call('listReviews', {
+  const { items } = await learner.api.callRoute('listReviews', {
     params: { id: instructor.id },
     query: {},
   });
@@ -91,11 +97,11 @@ testPairContract(
   async ({ learner, instructor, clock }) => {
     const { id } = await bookLesson(learner, instructor, NEW_PACKAGE);
     await bookLesson(learner, instructor, { startAt: getStartAt(10) });
-    clock.advance(4 * DAY_MS);
-    await instructor.api.call('completeBooking', { params: { id } });
+    clock.advanceTime(4 * DAY_MS);
+    await instructor.api.callRoute('completeBooking', { params: { id } });
 
     expect(
-      (await instructor.api.call('listStudents', { query: { q: 'maya' } })).items,
+      (await instructor.api.callRoute('listStudents', { query: { q: 'maya' } })).items,
     ).toMatchObject([{ hoursDriven: 1, packageHoursLeft: 4, nextLessonAt: getStartAt(10) }]);
   },
 );
@@ -105,12 +111,12 @@ testPairContract('both parties see recorded progress', async ({ learner, instruc
   const params = { id: learner.id };
   const ratings = [{ skill: SKILLS[0]!.id, level: 2 as const }];
 
-  await instructor.api.call('recordProgress', {
+  await instructor.api.callRoute('recordProgress', {
     params,
     body: { bookingId, ratings, note: 'A good start' },
   });
 
-  const progress = await learner.api.call('getProgress');
+  const progress = await learner.api.callRoute('getProgress');
   expect(progress.entries).toMatchObject([{ note: 'A good start' }, { level: 2 }]);
-  expect(await instructor.api.call('getStudent', { params })).toMatchObject(progress);
+  expect(await instructor.api.callRoute('getStudent', { params })).toMatchObject(progress);
 });

@@ -26,7 +26,7 @@ const test = base.extend<{ sheet: Locator }>({
 });
 
 async function listBookingsByStart(instructor: TestUser) {
-  const { items } = await instructor.api.call('listBookings', { query: {} });
+  const { items } = await instructor.api.callRoute('listBookings', { query: {} });
   return items.reverse();
 }
 
@@ -69,7 +69,7 @@ test('Cancel these too closes every clash with one reason and restores package h
     { status: 'cancelled', cancelReason: REASON },
     { status: 'declined', declineReason: REASON },
   ]);
-  expect(await learner.api.call('listPackages', { query: {} })).toMatchObject({
+  expect(await learner.api.callRoute('listPackages', { query: {} })).toMatchObject({
     items: [{ hoursUsed: 0 }],
   });
 });

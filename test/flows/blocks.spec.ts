@@ -13,7 +13,7 @@ function createTuesdayBlock(instructor: TestUser, repeatsWeekly = false) {
     endAt: toIsoTime(TUESDAY, '15:00'),
     repeatsWeekly,
   };
-  return instructor.api.call('createBlock', { body });
+  return instructor.api.callRoute('createBlock', { body });
 }
 
 async function expectBlockCount(page: Page, date: string, expectedCount: number) {
@@ -49,7 +49,7 @@ test('a fortnight’s holiday removes the slots of exactly those days', async ({
   await page.getByRole('button', { name: 'Save block' }).click();
   await expectBlockCount(page, TUESDAY, 1);
 
-  const { starts } = await learner.api.call('listSlots', {
+  const { starts } = await learner.api.callRoute('listSlots', {
     params: { id: instructor.id },
     query: { durationMin: 60, days: 56 },
   });

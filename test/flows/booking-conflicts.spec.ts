@@ -69,7 +69,7 @@ test('a changed price is shown and needs a second tap', async ({
 }) => {
   const page = await openApp(learner, getBookingPath(instructor, prefill));
   await changeBeforeRequest(page, () =>
-    instructor.api.call('updateInstructorProfile', { body: { pricePerHourPence: 4400 } }),
+    instructor.api.callRoute('updateInstructorProfile', { body: { pricePerHourPence: 4400 } }),
   );
 
   await getButton(page, 'Request lesson').click();

@@ -152,7 +152,7 @@ test('the learner changes the pickup to a place outside the usual area', async (
   learner,
   instructor,
 }) => {
-  const place = await learner.api.call('createPlace', {
+  const place = await learner.api.callRoute('createPlace', {
     body: { label: 'Uni', address: '1 Minster Yard', postcode: YORK.postcode },
   });
   const page = await openApp(learner, getBookingPath(instructor, { startAt: DEFAULT_START }));
@@ -170,7 +170,7 @@ test('Booking asks for a place when there is none, and keeps the time', async ({
   learner,
   instructor,
 }) => {
-  await learner.api.call('deletePlace', { params: { id: learner.placeId } });
+  await learner.api.callRoute('deletePlace', { params: { id: learner.placeId } });
   const page = await openApp(learner, getBookingPath(instructor, { startAt: DEFAULT_START }));
 
   await getButton(page, 'Add a pickup place').click();

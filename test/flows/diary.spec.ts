@@ -19,7 +19,7 @@ test('the week shows lessons, requests and move targets, and totals only the les
     durationMin: 90,
     expectedPricePence: 6000,
   });
-  await learner.api.call('requestMove', {
+  await learner.api.callRoute('requestMove', {
     params: { id },
     body: { startAt: toIsoTime(TUESDAY, '10:30') },
   });
@@ -41,7 +41,7 @@ test('a lesson across midnight is drawn at its hours on both days of a small pho
   openApp,
 }) => {
   const rules = WEEKDAYS.map(({ weekday }) => ({ weekday, start: '00:00', end: '24:00' }));
-  await instructor.api.call('setAvailability', { body: { rules } });
+  await instructor.api.callRoute('setAvailability', { body: { rules } });
   await lessons.createAccepted({
     startAt: toIsoTime(MONDAY, '23:00'),
     durationMin: 120,

@@ -68,7 +68,7 @@ test('a new code can be requested once the countdown ends', async ({ server, ope
   await requestCode(page);
   await expect(page.getByRole('button', { name: /^Send a new code in/ })).toBeDisabled();
 
-  server.clock.advance(LIMITS.codeResendSeconds * SECOND_MS);
+  server.clock.advanceTime(LIMITS.codeResendSeconds * SECOND_MS);
   await page.clock.fastForward(LIMITS.codeResendSeconds * SECOND_MS);
   await getButton(page, 'Send a new code').click();
 
@@ -77,7 +77,7 @@ test('a new code can be requested once the countdown ends', async ({ server, ope
 
 test('a throttled request still leads to the code that was sent', async ({ server, openApp }) => {
   await server.createLearner({ email: EMAIL });
-  await server.api.call('requestCode', { body: { email: EMAIL } });
+  await server.api.callRoute('requestCode', { body: { email: EMAIL } });
   const page = await openApp(null, '/sign-in');
   await fillFields(page, { Email: EMAIL });
   await getButton(page, 'Send me a code instead').click();
@@ -106,7 +106,9 @@ test('a forgotten password is replaced after a code', async ({ server, openApp }
   await getButton(page, 'Save password').click();
 
   await expect(page).toHaveURL('/learner/search');
-  const session = await server.api.call('signIn', { body: { email: EMAIL, password: PASSWORD } });
+  const session = await server.api.callRoute('signIn', {
+    body: { email: EMAIL, password: PASSWORD },
+  });
   expect(session.user.email).toBe(EMAIL);
 });
 

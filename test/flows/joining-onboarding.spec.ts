@@ -13,7 +13,7 @@ const DETAILS = {
 
 const test = base.extend<{ onboarding: { page: Page; api: ApiClient } }>({
   onboarding: async ({ server, openApp }, provide) => {
-    const session = await server.api.call('signUp', {
+    const session = await server.api.callRoute('signUp', {
       body: { email: 'noor@example.com', password: 'a long password', role: 'learner' },
     });
     const page = await openApp(session, '/learner/onboarding', {
@@ -32,12 +32,12 @@ test('onboarding saves the details and first place, then opens Search', async ({
   await getButton(page, 'Find instructors').click();
 
   await expect(page).toHaveURL('/learner/search');
-  expect(await api.call('getMe', {})).toMatchObject({
+  expect(await api.callRoute('getMe', {})).toMatchObject({
     name: 'Noor Rahman',
     phone: '+447700900321',
     hasProvisionalLicence: true,
   });
-  expect((await api.call('listPlaces', {})).items).toMatchObject([
+  expect((await api.callRoute('listPlaces', {})).items).toMatchObject([
     { label: 'Home', postcode: 'LS6 3HN', isDefault: true },
   ]);
 });
@@ -82,5 +82,5 @@ test('a retry after a partial save does not duplicate the place', async ({
   await getButton(page, 'Find instructors').click();
 
   await expect(page).toHaveURL('/learner/search');
-  expect((await api.call('listPlaces', {})).items).toHaveLength(1);
+  expect((await api.callRoute('listPlaces', {})).items).toHaveLength(1);
 });

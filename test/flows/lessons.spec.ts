@@ -52,7 +52,7 @@ test('a late cancellation is warned first and stays on the dashboard', async ({
   lessons,
 }) => {
   const { id } = await lessons.createAccepted();
-  server.clock.set(toInstant(DEFAULT_START) - 20 * HOUR_MS);
+  server.clock.setTime(toInstant(DEFAULT_START) - 20 * HOUR_MS);
   const instructorPage = await openApp(instructor, DASHBOARD_PATH);
   const learnerPage = await openApp(learner, `/bookings/${id}`);
 
@@ -124,13 +124,13 @@ test('a no-show is confirmed before it reaches the learner', async ({
 
 test('a no-show can be changed to completed', async ({ openApp, learner, instructor, lessons }) => {
   const { id } = await lessons.createEnded();
-  await instructor.api.call('markNoShow', { params: { id } });
+  await instructor.api.callRoute('markNoShow', { params: { id } });
   const page = await openApp(instructor, `/bookings/${id}`);
 
   await getButton(page, 'Change to completed').click();
 
   await expect(page).toHaveURL(`/instructor/rate/${id}`);
-  expect(await learner.api.call('getBooking', { params: { id } })).toMatchObject({
+  expect(await learner.api.callRoute('getBooking', { params: { id } })).toMatchObject({
     status: 'completed',
   });
 });
@@ -184,7 +184,7 @@ test('Past totals the whole history and pages to the oldest lesson', async ({
   for (let index = 0; index < lessonCount; index++) {
     await lessons.createCompleted({ startAt: getIsoTime(3 + 2 * index, '10:00') });
   }
-  expect((await learner.api.call('listBookings', { query: {} })).nextCursor).not.toBeNull();
+  expect((await learner.api.callRoute('listBookings', { query: {} })).nextCursor).not.toBeNull();
   const page = await openApp(learner, PAST_PATH);
 
   await expect(page.getByRole('group', { name: 'Your history' })).toContainText('45lessons');

@@ -67,7 +67,7 @@ test('a move that the learner rejects leaves the original time', async ({
 
 test('a withdrawn move leaves the dashboard', async ({ openApp, learner, instructor, lessons }) => {
   const { id } = await lessons.createAccepted();
-  await learner.api.call('requestMove', { params: { id }, body: { startAt: NEW_START } });
+  await learner.api.callRoute('requestMove', { params: { id }, body: { startAt: NEW_START } });
   const instructorPage = await openApp(instructor, DASHBOARD_PATH);
   await expect(getRequestCard(instructorPage)).toContainText('Asks to move');
   const learnerPage = await openApp(learner, `/bookings/${id}`);
@@ -85,7 +85,7 @@ test('a move is not offered within 24 hours of the start', async ({
   lessons,
 }) => {
   const { id } = await lessons.createAccepted();
-  server.clock.set(getFreeCancellationEnd(DEFAULT_START) + MINUTE_MS);
+  server.clock.setTime(getFreeCancellationEnd(DEFAULT_START) + MINUTE_MS);
 
   const page = await openApp(learner, `/bookings/${id}`);
 

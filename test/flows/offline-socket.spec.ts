@@ -15,7 +15,7 @@ test('a request made while the socket was down appears on reconnect', async ({
 
   connection.dropSocket();
   await lessons.createRequested();
-  connection.reconnect();
+  connection.resumeTraffic();
 
   await expect(getRequestCard(page)).toBeVisible();
 });

@@ -26,7 +26,7 @@ test('a cold start without a server shows the cached dashboard and its age', asy
   await expect.poll(() => readStorage(page)).toContain(booking.id);
 
   const connection = await interceptServer(page, server.url);
-  connection.disconnect();
+  connection.dropConnections();
   await page.clock.setSystemTime(Date.now() + 2.5 * HOUR_MS);
   await page.reload();
 
@@ -79,10 +79,10 @@ test('a server outage shows the banner, and recovery shows what was missed', asy
   const page = await openApp(instructor, DASHBOARD_PATH);
   const connection = await interceptServer(page, server.url);
 
-  connection.disconnect();
+  connection.dropConnections();
   await expect(getOfflineBanner(page)).toBeVisible();
   await lessons.createRequested();
-  connection.reconnect();
+  connection.resumeTraffic();
 
   await expect(getRequestCard(page).getByRole('button', { name: /^Accept/ })).toBeEnabled();
   await expect(getOfflineBanner(page)).toBeHidden();

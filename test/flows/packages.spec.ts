@@ -70,7 +70,7 @@ for (const { title, noticeHours, warning, confirmLabel, expectedBalance } of [
 ]) {
   test(title, async ({ server, openApp, learner, lessons }) => {
     await lessons.createAccepted(NEW_PACKAGE);
-    server.clock.set(toInstant(DEFAULT_START) - noticeHours * HOUR_MS);
+    server.clock.setTime(toInstant(DEFAULT_START) - noticeHours * HOUR_MS);
     const page = await openApp(learner, UPCOMING_PATH);
 
     await getLessonCard(page).getByText('Confirmed').click();
@@ -136,7 +136,7 @@ test('a closed package shows its unused hours and value to both parties', async 
 
 test('a withdrawn package request leaves no balance', async ({ openApp, learner, lessons }) => {
   const { id } = await lessons.createRequested(NEW_PACKAGE);
-  await learner.api.call('cancelBooking', { params: { id }, body: {} });
+  await learner.api.callRoute('cancelBooking', { params: { id }, body: {} });
   await lessons.createAccepted({ packageHours: 5, expectedPricePence: 19_000 });
 
   const page = await openApp(learner, PAST_PATH);

@@ -27,7 +27,7 @@ async function deletePlace(page: Page, label: string): Promise<void> {
 }
 
 test('acceptance check 10: pickup place deletion', async ({ learner, instructor, openApp }) => {
-  await learner.api.call('deletePlace', { params: { id: learner.placeId } });
+  await learner.api.callRoute('deletePlace', { params: { id: learner.placeId } });
   const page = await openApp(learner, PLACES_PATH);
   await fillUniForm(page, 'LS2 9JT');
   await page.getByRole('checkbox', { name: 'Set as default' }).click();
@@ -53,7 +53,7 @@ test('an edit shows in the list', async ({ learner, openApp }) => {
 });
 
 test('setting a default clears the previous one', async ({ learner, openApp }) => {
-  await learner.api.call('createPlace', { body: WORK });
+  await learner.api.callRoute('createPlace', { body: WORK });
   const page = await openApp(learner, PLACES_PATH);
   await getButton(getPlaceCard(page, 'Work'), 'Set as default').click();
 
@@ -63,7 +63,7 @@ test('setting a default clears the previous one', async ({ learner, openApp }) =
 });
 
 test('deleting the default promotes another place', async ({ learner, openApp }) => {
-  await learner.api.call('createPlace', { body: WORK });
+  await learner.api.callRoute('createPlace', { body: WORK });
   const page = await openApp(learner, PLACES_PATH);
   await deletePlace(page, 'Home');
 

@@ -8,7 +8,7 @@ import { getProfilePath, scrollListTo } from './support/search.ts';
 async function createReviews(lessons: LessonFactory, learner: TestLearner, ratings: number[]) {
   for (const [index, stars] of ratings.entries()) {
     const { id } = await lessons.createCompleted({ startAt: getIsoTime(2 * index + 2, '10:00') });
-    await learner.api.call('createReview', {
+    await learner.api.callRoute('createReview', {
       params: { id },
       body: { stars, text: `Review ${index + 1}` },
     });

@@ -100,7 +100,7 @@ test('the latest rating stands and earlier ones stay in the skill’s history', 
 }) => {
   await lessons.createCompleted();
   for (const level of [4, 2] as const) {
-    await instructor.api.call('recordProgress', {
+    await instructor.api.callRoute('recordProgress', {
       params: { id: learner.id },
       body: { ratings: [{ skill: 'parking', level }] },
     });

@@ -8,7 +8,7 @@ test('a request card shows everything needed to answer', async ({ server, openAp
   const options = { instructorId: instructor.id, gearbox: 'auto' } as const;
   for (const time of ['08:00', '12:00']) {
     const { id } = await lessons.createRequested({ ...options, startAt: getIsoTime(3, time) });
-    await instructor.api.call('acceptBooking', { params: { id } });
+    await instructor.api.callRoute('acceptBooking', { params: { id } });
   }
   const learner = await server.createLearner({ name: 'Ella Brook', hasProvisionalLicence: false });
   await lessons.createRequested({ ...options, learner, note: 'Nervous at <b>roundabouts</b>' });
@@ -35,7 +35,7 @@ test('the request that expires first is listed first', async ({
   lessons,
 }) => {
   await lessons.createRequested({ startAt: getIsoTime(6, '10:00') });
-  server.clock.advance(23.5 * HOUR_MS);
+  server.clock.advanceTime(23.5 * HOUR_MS);
   await lessons.createRequested({ learner: await server.createLearner({ name: 'Ella Brook' }) });
 
   const page = await openApp(instructor, DASHBOARD_PATH);
@@ -87,7 +87,7 @@ test('accepting a blocked time shows the refusal on the card', async ({
   lessons,
 }) => {
   await lessons.createRequested();
-  await instructor.api.call('createBlock', {
+  await instructor.api.callRoute('createBlock', {
     body: { startAt: DEFAULT_START, endAt: getIsoTime(3, '12:00') },
   });
   const page = await openApp(instructor, DASHBOARD_PATH);
@@ -147,7 +147,7 @@ test('the summary totals the lessons of today', async ({
     expectedPricePence: 6000,
   });
   await lessons.createAccepted({ startAt: getIsoTime(4, '10:00') });
-  server.clock.set(toInstant(DEFAULT_START) - HOUR_MS);
+  server.clock.setTime(toInstant(DEFAULT_START) - HOUR_MS);
 
   const page = await openApp(instructor, DASHBOARD_PATH);
 
@@ -165,7 +165,7 @@ test('a lesson of today links to directions to its pickup address', async ({
 }) => {
   const learner = await server.createLearner({ address: 'Flat 2 & 3, Oak Road' });
   await lessons.createAccepted({ learner });
-  server.clock.set(toInstant(DEFAULT_START) - HOUR_MS);
+  server.clock.setTime(toInstant(DEFAULT_START) - HOUR_MS);
   const page = await openApp(instructor, DASHBOARD_PATH);
   await page.evaluate('window.openedUrls = []; window.open = (url) => openedUrls.push(url); null');
 

@@ -34,7 +34,7 @@ test('acceptance check 6: suggested time', async ({
   await getButton(learnerPage, 'Accept new time').click();
   await learnerPage.getByRole('tab', { name: 'Upcoming' }).click();
   await expect(getLessonCard(learnerPage, suggestedStart)).toContainText('Confirmed');
-  expect(await learner.api.call('getBooking', { params: { id } })).toMatchObject({
+  expect(await learner.api.callRoute('getBooking', { params: { id } })).toMatchObject({
     status: 'accepted',
     startAt: suggestedStart,
   });
@@ -53,7 +53,7 @@ test('a rejected suggestion leaves the dashboard', async ({
   lessons,
 }) => {
   const { id } = await lessons.createRequested();
-  await instructor.api.call('suggestTime', {
+  await instructor.api.callRoute('suggestTime', {
     params: { id },
     body: { startAt: getIsoTime(4, '12:00') },
   });
@@ -93,7 +93,7 @@ test('a selected suggestion that becomes taken cannot be sent', async ({
   await getButton(page, 'Suggest time').click();
   await page.getByRole('radio', { name: '15:00', exact: true }).click();
 
-  await instructor.api.call('createBlock', {
+  await instructor.api.callRoute('createBlock', {
     body: { startAt: getIsoTime(3, '15:00'), endAt: getIsoTime(3, '16:00') },
   });
 

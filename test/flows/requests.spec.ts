@@ -75,13 +75,13 @@ test('acceptance check 7: request expiry', async ({
   const instructorPage = await openApp(instructor, DASHBOARD_PATH);
   await expect(getRequestCard(instructorPage)).toBeVisible();
 
-  server.clock.advance(25 * HOUR_MS);
+  server.clock.advanceTime(25 * HOUR_MS);
   await server.runJob('expire_bookings');
 
   await expect(getToasts(learnerPage)).toContainText('Request expired');
   await expect(getLessonCard(learnerPage)).toContainText('Sam didn’t answer in time');
   await expect(getRequestCard(instructorPage)).toBeHidden();
-  expect(await learner.api.call('getBooking', { params: { id } })).toMatchObject({
+  expect(await learner.api.callRoute('getBooking', { params: { id } })).toMatchObject({
     status: 'expired',
   });
 });
@@ -137,7 +137,7 @@ test('the decline sheet keeps its text when the request is withdrawn meanwhile',
   await page.getByRole('radio', { name: 'Other' }).click();
   await page.getByRole('textbox').fill('Away on a course');
 
-  await learner.api.call('cancelBooking', { params: { id }, body: {} });
+  await learner.api.callRoute('cancelBooking', { params: { id }, body: {} });
   await expect(page.getByText('No requests waiting')).toBeAttached();
   await getButton(page, 'Decline request').click();
 
@@ -156,7 +156,7 @@ for (const [label, heading] of [
     lessons,
   }) => {
     const { id } = await lessons.createRequested();
-    await instructor.api.call('declineBooking', {
+    await instructor.api.callRoute('declineBooking', {
       params: { id },
       body: { reason: 'fully_booked' },
     });

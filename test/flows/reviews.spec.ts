@@ -22,7 +22,7 @@ test('acceptance check 9: one review per lesson', async ({
   await page.goto(`/bookings/${id}`);
   await expect(page.getByLabel('4 out of 5 stars')).toBeVisible();
   await expect(getButton(page, 'Leave a review')).toBeHidden();
-  const reviews = await learner.api.call('listReviews', {
+  const reviews = await learner.api.callRoute('listReviews', {
     params: { id: instructor.id },
     query: {},
   });
@@ -40,7 +40,7 @@ test('a review is prompted as soon as the lesson is completed', async ({
   await expect(page.getByText('No lessons coming up')).toBeVisible();
   await expect(getButton(page, 'Leave a review')).toBeHidden();
 
-  await instructor.api.call('completeBooking', { params: { id } });
+  await instructor.api.callRoute('completeBooking', { params: { id } });
 
   await expect(getButton(page, 'Leave a review')).toBeVisible();
 });

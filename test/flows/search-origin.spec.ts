@@ -20,7 +20,7 @@ test('the place and gearbox of a search carry into Booking', async ({
   learner,
 }) => {
   const instructor = await server.createInstructor({ ...YORK, gearbox: 'both' });
-  await learner.api.call('createPlace', {
+  await learner.api.callRoute('createPlace', {
     body: { label: 'Uni', address: '1 Minster Yard', postcode: YORK.postcode },
   });
   const page = await openApp(learner, SEARCH_PATH);
@@ -107,7 +107,7 @@ test('a refused location permission suggests a postcode', async ({ openApp, lear
 });
 
 test('a learner with no places is asked where to search', async ({ openApp, learner }) => {
-  await learner.api.call('deletePlace', { params: { id: learner.placeId } });
+  await learner.api.callRoute('deletePlace', { params: { id: learner.placeId } });
   const page = await openApp(learner, SEARCH_PATH);
 
   await getButton(page, 'Choose where').click();

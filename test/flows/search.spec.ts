@@ -70,7 +70,7 @@ test('each filter in the sheet narrows the list', async ({ server, openApp, lear
   await server.createInstructor({ name: 'Not Rated', gearbox: 'auto' });
   const away = await server.createInstructor({ name: 'On Holiday', gearbox: 'auto' });
   const match = await server.createInstructor({ name: 'Full Match', gearbox: 'both' });
-  await away.api.call('createBlock', {
+  await away.api.callRoute('createBlock', {
     body: { startAt: getIsoTime(1, '00:00'), endAt: getIsoTime(10, '00:00') },
   });
   await server.query(

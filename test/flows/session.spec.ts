@@ -90,7 +90,7 @@ test('a session revoked on an open booking leads to Sign in and back', async ({
   const page = await openApp(learner, `/bookings/${booking.id}`);
   await expect(page.getByRole('main')).toContainText('Sam Okafor');
 
-  await learner.api.call('signOut', {});
+  await learner.api.callRoute('signOut', {});
   await expect(page).toHaveURL('/sign-in');
   await submitSignIn(page, learner.email);
 

@@ -25,7 +25,7 @@ test('the password changes when the current one is given', async ({ server, open
   await getButton(page, 'Save password').click();
 
   await expect(page).toHaveURL('/learner/settings');
-  const session = await server.api.call('signIn', {
+  const session = await server.api.callRoute('signIn', {
     body: { email: learner.email, password: NEW_PASSWORD },
   });
   expect(session.user.id).toBe(learner.id);
@@ -68,7 +68,7 @@ test('signing out returns to Welcome and ends the session', async ({ learner, op
   await getButton(page.getByRole('dialog'), 'Sign out').click();
 
   await expect(page).toHaveURL('/welcome');
-  await expect.poll(async () => (await learner.api.send('getMe', {})).status).toBe(401);
+  await expect.poll(async () => (await learner.api.sendRequest('getMe', {})).status).toBe(401);
 });
 
 test('deleting an account first lists what it cancels', async ({ learner, lessons, openApp }) => {

@@ -56,7 +56,7 @@ test('an email switch saves only its own setting', async ({ learner, openApp }) 
   await page.getByRole('switch', { name: /^Reminder emails/ }).click();
 
   await expect
-    .poll(() => learner.api.call('getMe', {}))
+    .poll(() => learner.api.callRoute('getMe', {}))
     .toMatchObject({ bookingEmailsEnabled: true, reminderEmailsEnabled: false });
   await expect(page.getByRole('switch', { name: /^Reminder emails/ })).not.toBeChecked();
   await expectAccessible(page);

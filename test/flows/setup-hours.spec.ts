@@ -23,7 +23,7 @@ test('a day takes several windows, which can be copied to other days', async ({
   await getButton(page, 'Save hours').click();
 
   await expectScreen(page, 'Diary');
-  expect((await instructor.api.call('getInstructorProfile')).rules).toEqual([
+  expect((await instructor.api.callRoute('getInstructorProfile')).rules).toEqual([
     { weekday: 1, ...MORNING },
     { weekday: 1, start: '13:00', end: '18:30' },
     { weekday: 4, ...MORNING },

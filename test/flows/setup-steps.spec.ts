@@ -49,7 +49,7 @@ test('a failed save keeps the typed text and can be repeated', async ({ server, 
   await getButton(page, 'Save and leave').click();
 
   await expectScreen(page, 'Dashboard');
-  expect(await instructor.api.call('getInstructorProfile')).toMatchObject({ name: 'Siân 李' });
+  expect(await instructor.api.callRoute('getInstructorProfile')).toMatchObject({ name: 'Siân 李' });
 });
 
 test('going back with unsaved changes asks first', async ({ server, openApp }) => {
@@ -93,7 +93,7 @@ test('a profile photo is saved with the step', async ({ server, openApp }) => {
   await getButton(page, 'Save changes').click();
 
   await expectScreen(page, 'Settings');
-  expect((await instructor.api.call('getInstructorProfile')).photoUrl).toMatch(
+  expect((await instructor.api.callRoute('getInstructorProfile')).photoUrl).toMatch(
     /^\/uploads\/photos\//,
   );
 });
@@ -106,7 +106,7 @@ test('clearing the phone number removes it', async ({ server, openApp }) => {
   await getButton(page, 'Save changes').click();
 
   await expectScreen(page, 'Settings');
-  expect(await instructor.api.call('getMe')).toMatchObject({ phone: null });
+  expect(await instructor.api.callRoute('getMe')).toMatchObject({ phone: null });
 });
 
 test('a base with an unknown outcode takes the nearest town', async ({ server, openApp }) => {
@@ -119,7 +119,7 @@ test('a base with an unknown outcode takes the nearest town', async ({ server, o
   await page.getByRole('dialog').getByText('Belfast', { exact: true }).first().click();
   await continueTo(page, 'Hours and prices');
 
-  expect(await instructor.api.call('getInstructorProfile')).toMatchObject({
+  expect(await instructor.api.callRoute('getInstructorProfile')).toMatchObject({
     basePostcode: 'BT7 1NN',
     town: 'Belfast',
   });

@@ -66,13 +66,15 @@ test('an expiring badge is renewed while the instructor stays listed', async ({
   await getButton(page, 'Save changes').click();
   await getButton(page, 'Submit for review').click();
   await expect(page.getByText('We’re checking your new details')).toBeVisible();
-  expect(await learner.api.send('getInstructor', { params: { id: instructor.id } })).toMatchObject({
+  expect(
+    await learner.api.sendRequest('getInstructor', { params: { id: instructor.id } }),
+  ).toMatchObject({
     status: 200,
   });
   await approveSubmission(server);
 
   await expect(page.getByText('We’re checking your new details')).toBeHidden();
-  expect(await instructor.api.call('getInstructorProfile')).toMatchObject({
+  expect(await instructor.api.callRoute('getInstructorProfile')).toMatchObject({
     approvedBadgeExpiry: BADGE_EXPIRY,
   });
 });
@@ -92,8 +94,10 @@ test('a changed name that was not submitted is flagged on the dashboard', async 
 });
 
 test('a rejected renewal shows its reason', async ({ server, instructor, openApp }) => {
-  await instructor.api.call('updateInstructorProfile', { body: { badgeExpiry: BADGE_EXPIRY } });
-  await instructor.api.call('submitInstructorProfile');
+  await instructor.api.callRoute('updateInstructorProfile', {
+    body: { badgeExpiry: BADGE_EXPIRY },
+  });
+  await instructor.api.callRoute('submitInstructorProfile');
   await rejectSubmission(server, 'The date does not match');
 
   const page = await openApp(instructor, DASHBOARD_PATH);

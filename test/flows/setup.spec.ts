@@ -142,8 +142,11 @@ test('the four steps save what was entered, and end by confirming the email', as
   await enterEmailedCode(page, server, instructor.email);
 
   await expectScreen(page, 'Dashboard');
-  expect(await instructor.api.call('getMe')).toMatchObject({ emailConfirmed: true, phone: null });
-  expect(await instructor.api.call('getInstructorProfile')).toMatchObject({
+  expect(await instructor.api.callRoute('getMe')).toMatchObject({
+    emailConfirmed: true,
+    phone: null,
+  });
+  expect(await instructor.api.callRoute('getInstructorProfile')).toMatchObject({
     verifyStatus: 'pending_review',
     name: 'Nia O’Neill',
     type: 'PDI',

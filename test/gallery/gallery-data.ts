@@ -24,17 +24,17 @@ async function createLongNamePair(server: TestServer) {
   });
   const lessons = new LessonFactory(server, learner, instructor);
 
-  server.clock.set(Date.parse(getIsoTime(-5, '09:00')));
+  server.clock.setTime(Date.parse(getIsoTime(-5, '09:00')));
   const completed = await lessons.createCompleted({
     startAt: getIsoTime(-2, '10:00'),
     packageHours: 20,
     expectedPricePence: 72_000,
   });
-  await learner.api.call('createReview', {
+  await learner.api.callRoute('createReview', {
     params: { id: completed.id },
     body: { stars: 5, text: 'Patient and clear.' },
   });
-  await instructor.api.call('recordProgress', {
+  await instructor.api.callRoute('recordProgress', {
     params: { id: learner.id },
     body: {
       bookingId: completed.id,
@@ -43,11 +43,11 @@ async function createLongNamePair(server: TestServer) {
     },
   });
   const unratedLesson = await lessons.createCompleted({ startAt: getIsoTime(-1, '16:00') });
-  server.clock.set(START_INSTANT);
+  server.clock.setTime(START_INSTANT);
 
   const lesson = await lessons.createAccepted({ startAt: getIsoTime(3, '10:00') });
   await lessons.createRequested({ startAt: getIsoTime(3, '16:00') });
-  await instructor.api.call('createBlock', {
+  await instructor.api.callRoute('createBlock', {
     body: { startAt: getIsoTime(3, '00:00'), endAt: getIsoTime(4, '00:00'), note: 'Day off' },
   });
   return { learner, instructor, lesson, unratedLesson };
@@ -56,9 +56,9 @@ async function createLongNamePair(server: TestServer) {
 /** Signs in to the seeded demo, and adds the accounts for the states that it lacks. */
 export async function createGalleryData(server: TestServer) {
   const signIn = (email: string) =>
-    server.api.call('signIn', { body: { email, password: DEMO_PASSWORD } });
+    server.api.callRoute('signIn', { body: { email, password: DEMO_PASSWORD } });
   const signUp = (role: Role) =>
-    server.api.call('signUp', {
+    server.api.callRoute('signUp', {
       body: { email: `new.${role}@example.com`, password: DEMO_PASSWORD, role },
     });
 
@@ -66,12 +66,12 @@ export async function createGalleryData(server: TestServer) {
   const learner = await signIn(DEMO_LOGINS.learner.email);
   const instructor = await signIn(DEMO_LOGINS.instructor.email);
   const learnerWithoutPlace = await server.createLearner({ hasProvisionalLicence: false });
-  await learnerWithoutPlace.api.call('deletePlace', {
+  await learnerWithoutPlace.api.callRoute('deletePlace', {
     params: { id: learnerWithoutPlace.placeId },
   });
   const { items: bookings } = await server.api
     .withToken(learner.token)
-    .call('listBookings', { query: {} });
+    .callRoute('listBookings', { query: {} });
 
   function findBookingId(predicate: (booking: Booking) => boolean): string {
     const booking = bookings.find(predicate);

@@ -17,7 +17,7 @@ const ACCEPTED = { status: 200, body: { status: 'accepted' } };
 const INVALID_STATE = { status: 409, body: { code: 'invalid_state' } };
 const SLOT_TAKEN = { status: 409, body: { message: 'Slot no longer free' } };
 
-/** Requests a package's first lesson. `accept` calls one process; every rival calls the other. */
+/** Requests a package's first lesson. `acceptRequest` and its competitor call different processes. */
 async function createRace() {
   const scenario = await createBookingScenario(cluster);
   const { instructor } = scenario;
@@ -26,7 +26,7 @@ async function createRace() {
     ...scenario,
     booking,
     secondDevice: cluster.learnerServer.bindUser(instructor),
-    accept: () => sendAction(instructor, 'acceptBooking', booking),
+    acceptRequest: () => sendAction(instructor, 'acceptBooking', booking),
     runRace: (...actions: (() => Promise<unknown>)[]) =>
       raceInOrder(cluster.pool, instructor.id, actions),
     async getState() {
@@ -44,9 +44,11 @@ const ACTIVE_STATE = { booking: 'accepted', package: 'active', hoursUsed: 1 };
 const CANCELLED_STATE = { booking: 'cancelled', package: 'cancelled', hoursUsed: 0 };
 
 test('accepting on two devices notifies the learner once', async () => {
-  const { learner, booking, secondDevice, accept, runRace } = await createRace();
+  const { learner, booking, secondDevice, acceptRequest, runRace } = await createRace();
 
-  const responses = await runRace(accept, () => sendAction(secondDevice, 'acceptBooking', booking));
+  const responses = await runRace(acceptRequest, () =>
+    sendAction(secondDevice, 'acceptBooking', booking),
+  );
   await cluster.waitForDeliveries();
 
   expect(responses).toMatchObject([ACCEPTED, INVALID_STATE]);
@@ -55,17 +57,20 @@ test('accepting on two devices notifies the learner once', async () => {
 
 describe('a cancellation', () => {
   test('just after accepting restores the hours of the active package', async () => {
-    const { learner, booking, accept, runRace, getState } = await createRace();
+    const { learner, booking, acceptRequest, runRace, getState } = await createRace();
 
-    await runRace(accept, () => sendAction(learner, 'cancelBooking', booking));
+    await runRace(acceptRequest, () => sendAction(learner, 'cancelBooking', booking));
 
     expect(await getState()).toEqual({ booking: 'cancelled', package: 'active', hoursUsed: 0 });
   });
 
   test('just before accepting withdraws the package', async () => {
-    const { learner, booking, accept, runRace, getState } = await createRace();
+    const { learner, booking, acceptRequest, runRace, getState } = await createRace();
 
-    const [, response] = await runRace(() => sendAction(learner, 'cancelBooking', booking), accept);
+    const [, response] = await runRace(
+      () => sendAction(learner, 'cancelBooking', booking),
+      acceptRequest,
+    );
 
     expect(response).toMatchObject(INVALID_STATE);
     expect(await getState()).toEqual(CANCELLED_STATE);
@@ -81,17 +86,17 @@ describe('expiry on a server whose clock is ahead', () => {
   }
 
   test('just after accepting keeps the lesson', async () => {
-    const { booking, accept, runRace, getState } = await createRace();
+    const { booking, acceptRequest, runRace, getState } = await createRace();
 
-    await runRace(accept, () => runExpiryAt(booking.respondBy));
+    await runRace(acceptRequest, () => runExpiryAt(booking.respondBy));
 
     expect(await getState()).toEqual(ACTIVE_STATE);
   });
 
   test('just before accepting is final', async () => {
-    const { booking, accept, runRace, getState } = await createRace();
+    const { booking, acceptRequest, runRace, getState } = await createRace();
 
-    const [, response] = await runRace(() => runExpiryAt(booking.respondBy), accept);
+    const [, response] = await runRace(() => runExpiryAt(booking.respondBy), acceptRequest);
 
     expect(response).toMatchObject(INVALID_STATE);
     expect(await getState()).toEqual({ booking: 'expired', package: 'cancelled', hoursUsed: 0 });
@@ -102,21 +107,24 @@ describe('a new block', () => {
   async function createBlockRace() {
     const race = await createRace();
     const body = { startAt: race.getStart(7, '09:00'), endAt: race.getStart(7, '12:00') };
-    return { ...race, createBlock: () => race.secondDevice.api.send('createBlock', { body }) };
+    return {
+      ...race,
+      createBlock: () => race.secondDevice.api.sendRequest('createBlock', { body }),
+    };
   }
 
   test('just after accepting lists the lesson as a clash', async () => {
-    const { booking, accept, createBlock, runRace } = await createBlockRace();
+    const { booking, acceptRequest, createBlock, runRace } = await createBlockRace();
 
-    const [, response] = await runRace(accept, createBlock);
+    const [, response] = await runRace(acceptRequest, createBlock);
 
     expect(response.body.clashes).toMatchObject([{ id: booking.id, status: 'accepted' }]);
   });
 
   test('just before accepting leaves the request open', async () => {
-    const { accept, createBlock, runRace, getState } = await createBlockRace();
+    const { acceptRequest, createBlock, runRace, getState } = await createBlockRace();
 
-    const [, response] = await runRace(createBlock, accept);
+    const [, response] = await runRace(createBlock, acceptRequest);
 
     expect(response).toMatchObject(SLOT_TAKEN);
     expect(await getState()).toEqual({ booking: 'requested', package: 'requested', hoursUsed: 1 });
@@ -128,7 +136,7 @@ describe('a move', () => {
     const race = await createRace();
     const { learner, instructor, booking } = race;
     const startAt = race.getStart(8);
-    await race.accept();
+    await race.acceptRequest();
     await callAction(learner, 'requestMove', booking, { startAt });
     return {
       ...race,
@@ -176,13 +184,13 @@ describe('a move', () => {
   });
 
   test('to a time that another learner has just requested is refused', async () => {
-    const { instructor, booking, accept, runRace, getStart } = await createRace();
-    const rival = await createBookingScenario(cluster, { instructor });
+    const { instructor, booking, acceptRequest, runRace, getStart } = await createRace();
+    const otherScenario = await createBookingScenario(cluster, { instructor });
     const body = { startAt: getStart(8) };
-    await accept();
+    await acceptRequest();
 
     const responses = await runRace(
-      () => rival.sendRequest(body),
+      () => otherScenario.sendRequest(body),
       () => sendAction(instructor, 'requestMove', booking, body),
     );
 
@@ -197,7 +205,9 @@ describe.for([
   test('just after accepting cancels the lesson', async () => {
     const race = await createRace();
 
-    const responses = await race.runRace(race.accept, () => race[device].api.send('deleteMe'));
+    const responses = await race.runRace(race.acceptRequest, () =>
+      race[device].api.sendRequest('deleteMe'),
+    );
 
     expect(responses).toMatchObject([ACCEPTED, { status: 204 }]);
     expect(await race.getState()).toEqual(CANCELLED_STATE);
@@ -206,7 +216,10 @@ describe.for([
   test('just before accepting is final', async () => {
     const race = await createRace();
 
-    const responses = await race.runRace(() => race[device].api.send('deleteMe'), race.accept);
+    const responses = await race.runRace(
+      () => race[device].api.sendRequest('deleteMe'),
+      race.acceptRequest,
+    );
 
     expect(responses).toMatchObject([{ status: 204 }, { status: lateAcceptStatus }]);
     expect(await race.getState()).toEqual(CANCELLED_STATE);
@@ -215,7 +228,7 @@ describe.for([
 
 test('a request to a new instructor just before the learner is deleted is cancelled', async () => {
   const { learner, instructor, sendRequest, getBooking } = await createBookingScenario(cluster);
-  const deleteLearner = () => cluster.instructorServer.bindUser(learner).api.call('deleteMe');
+  const deleteLearner = () => cluster.instructorServer.bindUser(learner).api.callRoute('deleteMe');
 
   const [response] = await raceInOrder(cluster.pool, learner.id, [sendRequest, deleteLearner]);
 

@@ -21,7 +21,7 @@ const SHARED_RECORD_ROUTES: RouteName[] = [
   'reportReview',
 ];
 
-const createStranger = (role: Role) =>
+const createOtherUser = (role: Role) =>
   role === 'learner' ? server.createLearner() : server.createInstructor();
 
 async function prepareCall(name: RouteName) {
@@ -66,7 +66,7 @@ describe.for(ROUTES)('$name', (route) => {
     const { scenario, input } = await prepareCall(name);
     const { api } = route.access === 'public' ? server : scenario[getOwnerRole(name)];
 
-    const { status, body } = await api.send(name, input);
+    const { status, body } = await api.sendRequest(name, input);
 
     expect(status, body?.message).toBeLessThan(300);
   });
@@ -76,7 +76,7 @@ describe.for(ROUTES)('$name', (route) => {
   test('responds 401 without a token', async () => {
     const { input } = await prepareCall(name);
 
-    expect((await server.api.send(name, input)).status).toBe(401);
+    expect((await server.api.sendRequest(name, input)).status).toBe(401);
   });
 
   test.for(ROLES.filter((role) => !allowedRoles.includes(role)))(
@@ -84,27 +84,27 @@ describe.for(ROUTES)('$name', (route) => {
     async (role) => {
       const { scenario, input } = await prepareCall(name);
 
-      expect((await scenario[role].api.send(name, input)).status).toBe(403);
+      expect((await scenario[role].api.sendRequest(name, input)).status).toBe(403);
     },
   );
 
   if (route.params && !SHARED_RECORD_ROUTES.includes(name)) {
     test.for(allowedRoles)('responds to another %s as for a missing record', async (role) => {
       const { input } = await prepareCall(name);
-      const { api } = await createStranger(role);
-      const missing = await api.send(name, { ...input, params: { id: randomUUID() } });
+      const { api } = await createOtherUser(role);
+      const missing = await api.sendRequest(name, { ...input, params: { id: randomUUID() } });
 
-      expect(await api.send(name, input)).toMatchObject({ status: 404, body: missing.body });
+      expect(await api.sendRequest(name, input)).toMatchObject({ status: 404, body: missing.body });
     });
   }
 
   if (route.method !== 'GET') {
-    test("changes none of the owner's rows when a stranger calls it", async () => {
+    test("changes none of the owner's rows when another user calls it", async () => {
       const { scenario, input } = await prepareCall(name);
-      const stranger = await createStranger(getOwnerRole(name));
+      const otherUser = await createOtherUser(getOwnerRole(name));
       const rowsBefore = await listPartyRows(scenario);
 
-      await stranger.api.send(name, input);
+      await otherUser.api.sendRequest(name, input);
 
       expect(await listPartyRows(scenario)).toEqual(rowsBefore);
     });

@@ -5,7 +5,7 @@ import { uploadImage } from '../../server/test/images.ts';
 import { createTestDatabase, type TestDatabase } from '../../server/test/postgres.ts';
 import { startTestServer, type TestServer } from '../../server/test/test-server.ts';
 import { useTestServer } from '../../server/test/use-test-server.ts';
-import { readEverything } from './support/read-everything.ts';
+import { readAllRoutes } from './support/read-all-routes.ts';
 import { createRouteScenario, type RouteScenario } from './support/route-scenario.ts';
 
 const original = useTestServer();
@@ -22,7 +22,7 @@ beforeAll(async () => {
     photoUrl: await uploadImage(instructor.api, 'photo'),
     badgeImageUrl: await uploadImage(instructor.api, 'badge'),
   };
-  await instructor.api.call('updateInstructorProfile', { body: imageUrls });
+  await instructor.api.callRoute('updateInstructorProfile', { body: imageUrls });
   await scenario.bookLesson({ ...FIVE_HOUR_PACKAGE, startAt: scenario.getStart(10) });
   await callAction(learner, 'createReview', await scenario.createCompletedLesson(), { stars: 4 });
   await callAction(instructor, 'recordProgress', learner, { note: 'Good clutch control' });
@@ -44,8 +44,8 @@ test.for(['learner', 'instructor'] as const)(
   async (role) => {
     const restoredApi = restored.api.withToken(scenario[role].token);
 
-    expect(await readEverything(scenario, role, restoredApi)).toEqual(
-      await readEverything(scenario, role),
+    expect(await readAllRoutes(scenario, role, restoredApi)).toEqual(
+      await readAllRoutes(scenario, role),
     );
   },
 );
@@ -76,5 +76,5 @@ test('a new lesson can be booked and reviewed, which updates the rating', async 
 
   await callAction(learner, 'createReview', await createCompletedLesson(), { stars: 5 });
 
-  expect(await instructor.api.call('getInstructorProfile')).toMatchObject({ ratingAvg: 5 });
+  expect(await instructor.api.callRoute('getInstructorProfile')).toMatchObject({ ratingAvg: 5 });
 });

@@ -21,7 +21,7 @@ describe.for([
   },
 ])('when the clocks go $direction overnight', ({ now, startAt, calendarStart }) => {
   async function createScenario() {
-    server.clock.set(Date.parse(now));
+    server.clock.setTime(Date.parse(now));
     const rules = WEEKDAYS.map(({ weekday }) => ({ weekday, start: '09:00', end: '11:00' }));
     return createBookingScenario(server, { instructor: await server.createInstructor({ rules }) });
   }
@@ -29,7 +29,7 @@ describe.for([
   test('slots follow London hours and 24 elapsed hours of notice', async () => {
     const { learner, instructor } = await createScenario();
 
-    const { starts } = await learner.api.call('listSlots', {
+    const { starts } = await learner.api.callRoute('listSlots', {
       params: { id: instructor.id },
       query: {},
     });
@@ -58,7 +58,7 @@ describe.for([
     'a cancellation $offsetMs ms from the 24 hour limit has cancelledLate $cancelledLate',
     async ({ offsetMs, cancelledLate }) => {
       const { learner, bookLesson } = await createScenario();
-      server.clock.advance(offsetMs);
+      server.clock.advanceTime(offsetMs);
 
       const booking = await callAction(learner, 'cancelBooking', await bookLesson({ startAt }));
 

@@ -19,11 +19,11 @@ const server = await startTestServer({
 });
 
 async function endOutage() {
-  proxy.reconnect();
-  await expect.poll(async () => (await server.api.send('getHealth')).body.status).toBe('ok');
+  proxy.resumeTraffic();
+  await expect.poll(async () => (await server.api.sendRequest('getHealth')).body.status).toBe('ok');
 }
 
-afterEach(() => proxy.reconnect());
+afterEach(() => proxy.resumeTraffic());
 afterAll(async () => {
   await server.close();
   await proxy.close();
@@ -31,8 +31,8 @@ afterAll(async () => {
 });
 
 describe.for([
-  { name: 'refuses connections', startOutage: proxy.disconnect },
-  { name: 'drops packets silently', startOutage: proxy.pause },
+  { name: 'refuses connections', startOutage: proxy.dropConnections },
+  { name: 'drops packets silently', startOutage: proxy.pauseTraffic },
 ])('a database that $name for 10 seconds', ({ startOutage }) => {
   test('gives only 503s, after which a retried request is booked and delivered once', async () => {
     const { instructor, sendRequest } = await createBookingScenario(server);
@@ -44,8 +44,8 @@ describe.for([
     while (!outageEnd.aborted) {
       const responses = await Promise.all([
         sendRequest({}, headers),
-        instructor.api.send('getDashboard'),
-        server.api.send('getHealth'),
+        instructor.api.sendRequest('getDashboard'),
+        server.api.sendRequest('getHealth'),
       ]);
       expect(responses).toMatchObject([UNAVAILABLE, UNAVAILABLE, UNAVAILABLE]);
     }
@@ -66,12 +66,12 @@ test('a dashboard that missed a request during an outage is told to refetch', as
   const { requestLesson } = await createBookingScenario(connectedServer, { instructor });
   const socket = await server.connectSocket(instructor.token);
 
-  proxy.disconnect();
+  proxy.dropConnections();
   const { id } = await requestLesson();
-  proxy.reconnect();
+  proxy.resumeTraffic();
   await socket.waitForEvent('refetch');
 
-  expect((await instructor.api.call('getDashboard')).requests).toMatchObject([{ id }]);
+  expect((await instructor.api.callRoute('getDashboard')).requests).toMatchObject([{ id }]);
 });
 
 test('a transaction that a silent outage interrupts releases its locks', async () => {
@@ -80,8 +80,8 @@ test('a transaction that a silent outage interrupts releases its locks', async (
   const response = await holdUserLock(server.pool, instructor.id, async () => {
     const pendingResponse = sendRequest();
     await waitForLockWaiters(server.pool, 1);
-    proxy.pause();
-    return pendingResponse.finally(proxy.reconnect);
+    proxy.pauseTraffic();
+    return pendingResponse.finally(proxy.resumeTraffic);
   });
 
   expect(response).toMatchObject(UNAVAILABLE);
@@ -115,7 +115,7 @@ test('/health is degraded while only the LISTEN connection is down', async () =>
   );
 
   await expect
-    .poll(() => server.api.call('getHealth'))
+    .poll(() => server.api.callRoute('getHealth'))
     .toMatchObject({ status: 'degraded', isRelayingEvents: false });
 });
 
@@ -133,8 +133,8 @@ test('a read-only database fails /health and writes with 503', async () => {
   const api = readOnlyServer.api.withToken(learner.token);
 
   const responses = [
-    await api.send('getHealth'),
-    await api.send('createBooking', { body: buildBody() }),
+    await api.sendRequest('getHealth'),
+    await api.sendRequest('createBooking', { body: buildBody() }),
   ];
 
   expect(responses).toMatchObject([UNAVAILABLE, UNAVAILABLE]);

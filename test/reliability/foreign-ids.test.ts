@@ -73,7 +73,7 @@ describe("someone else's id", () => {
       const { own, foreign } = await createUnrelatedScenarios();
       await foreign.bookLesson(FIVE_HOUR_PACKAGE);
 
-      const { items } = await own[role].api.call('listPackages', {
+      const { items } = await own[role].api.callRoute('listPackages', {
         query: { learnerId: foreign.learner.id },
       });
 
@@ -85,7 +85,7 @@ describe("someone else's id", () => {
     const { own, foreign } = await createUnrelatedScenarios();
     const { id, instructorId } = await foreign.bookLesson();
 
-    const response = await own.learner.api.send('listSlots', {
+    const response = await own.learner.api.sendRequest('listSlots', {
       params: { id: instructorId },
       query: { forBookingId: id },
     });
@@ -112,9 +112,13 @@ describe('undeclared body fields', () => {
     const { id, api } = await server.createLearner({ emailConfirmed: false });
     const body = { role: 'instructor', emailConfirmed: true, emailConfirmedAt: server.clock.now() };
 
-    await api.send('updateMe', { body });
+    await api.sendRequest('updateMe', { body });
 
-    expect(await api.call('getMe')).toMatchObject({ id, role: 'learner', emailConfirmed: false });
+    expect(await api.callRoute('getMe')).toMatchObject({
+      id,
+      role: 'learner',
+      emailConfirmed: false,
+    });
   });
 
   test('cannot verify or rate a new instructor', async () => {
@@ -124,11 +128,11 @@ describe('undeclared body fields', () => {
       role: 'instructor',
     };
 
-    const { body } = await server.api.send('signUp', {
+    const { body } = await server.api.sendRequest('signUp', {
       body: { ...credentials, verifyStatus: 'verified', ratingAvg: 5 },
     });
 
-    const profile = await server.api.withToken(body.token).call('getInstructorProfile');
+    const profile = await server.api.withToken(body.token).callRoute('getInstructorProfile');
     expect(profile).toMatchObject({ verifyStatus: 'incomplete', ratingAvg: 0 });
   });
 
@@ -141,7 +145,7 @@ describe('undeclared body fields', () => {
       learnerId: foreign.learner.id,
     };
 
-    const response = await own.learner.api.send('createBooking', { body });
+    const response = await own.learner.api.sendRequest('createBooking', { body });
 
     expect(response.body).toMatchObject({
       status: 'requested',

@@ -76,7 +76,7 @@ describe.for(ROUTES.filter((route) => listInputFields(route).length > 0))('$name
 
     for (const field of fields) {
       for (const value of INVALID_VALUES[field.part]) {
-        const { status, body } = await api.send(name, replaceField(input, field, value));
+        const { status, body } = await api.sendRequest(name, replaceField(input, field, value));
 
         expect({ status, field: body?.field }).toEqual({
           status: 400,
@@ -91,7 +91,7 @@ describe.for(ROUTES.filter((route) => listInputFields(route).length > 0))('$name
 
     for (const field of fields) {
       for (const value of UNUSUAL_VALUES[field.part]) {
-        const { status } = await api.send(name, replaceField(input, field, value));
+        const { status } = await api.sendRequest(name, replaceField(input, field, value));
 
         expect.soft(status, `${field.path.join('.')} = ${JSON.stringify(value)}`).toBeLessThan(500);
       }
@@ -104,7 +104,7 @@ describe.for(ROUTES.filter((route) => listInputFields(route).length > 0))('$name
     const { api, input } = await prepareCall(name);
 
     for (const body of ['text', 1, DEEP_ARRAY]) {
-      const response = await api.send(name, { ...input, body });
+      const response = await api.sendRequest(name, { ...input, body });
 
       expect(response).toMatchObject({ status: 400, body: expect.schemaMatching(errorBodySchema) });
     }
@@ -113,7 +113,7 @@ describe.for(ROUTES.filter((route) => listInputFields(route).length > 0))('$name
   test('names the limit of an oversize body', async () => {
     const { api, input } = await prepareCall(name);
 
-    const response = await api.send(name, { ...input, body: { note: 'x'.repeat(70_000) } });
+    const response = await api.sendRequest(name, { ...input, body: { note: 'x'.repeat(70_000) } });
 
     expect(response).toMatchObject({ status: 413, body: { message: 'The request is over 64 KB' } });
   });
@@ -130,9 +130,9 @@ test('an oversize idempotency key is refused by name', async () => {
 describe('the socket', () => {
   test('closes on a token of any other type or content', async () => {
     for (const token of UNUSUAL_VALUES.body) {
-      const client = await SocketClient.open(server.url);
+      const client = await SocketClient.openSocket(server.url);
 
-      client.authenticate(token);
+      client.sendToken(token);
 
       expect(await client.closed).toBe(UNAUTHENTICATED_CLOSE_CODE);
     }
@@ -150,11 +150,11 @@ describe('the socket', () => {
       fc.json({ maxDepth: 1 }),
       fc.record({ event: eventName, data: fc.string() }).map((value) => JSON.stringify(value)),
     );
-    const client = await SocketClient.open(server.url);
+    const client = await SocketClient.openSocket(server.url);
 
     for (const content of fc.sample(frame, { seed: SEED, numRuns: 300 }))
       client.socket.send(content);
-    client.authenticate(instructor.token);
+    client.sendToken(instructor.token);
     await client.waitForEvent('ready');
     const { id } = await requestLesson();
 

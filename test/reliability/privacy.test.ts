@@ -2,7 +2,7 @@ import { DAY_MS, getOtherRole, ROLES, type Role } from '@kerbside/core';
 import { describe, expect, test } from 'vitest';
 import { callAction } from '../../server/test/booking-scenario.ts';
 import { useTestServer } from '../../server/test/use-test-server.ts';
-import { readEverything } from './support/read-everything.ts';
+import { readAllRoutes } from './support/read-all-routes.ts';
 import { createRouteScenario, ROUTES, type RouteScenario } from './support/route-scenario.ts';
 import { getOwnerRole, PASSWORD, VALID_INPUTS } from './support/valid-inputs.ts';
 
@@ -77,7 +77,10 @@ test.for(ROUTES)(
     const privateValues = ROLES.flatMap((role) => listPrivateValues(scenario, role));
     const caller = getOwnerRole(name);
 
-    const { body } = await scenario[caller].api.send(name, await VALID_INPUTS[name](scenario));
+    const { body } = await scenario[caller].api.sendRequest(
+      name,
+      await VALID_INPUTS[name](scenario),
+    );
     await server.drainJobs();
     // Frames are relayed in commit order, so this one follows all of the call's events.
     await server.publishFrame(scenario.instructor.id, { event: 'refetch' });
@@ -118,7 +121,7 @@ const BOOKING_STATES: Record<string, (scenario: RouteScenario) => Promise<{ id: 
     callAction(instructor, 'markNoShow', await createEndedLesson()),
   expired: async ({ requestLesson }) => {
     const booking = await requestLesson();
-    server.clock.advance(DAY_MS);
+    server.clock.advanceTime(DAY_MS);
     return booking;
   },
   completed: async ({ learner, createCompletedLesson }) => {
@@ -136,7 +139,7 @@ describe.for(Object.entries(BOOKING_STATES))('with a booking that is %s', ([, cr
 
     const bodies = [
       await scenario.getBooking(booking, scenario[role]),
-      ...(await readEverything(scenario, role)),
+      ...(await readAllRoutes(scenario, role)),
     ];
 
     expect(findLeaks(scenario, role, bodies)).toEqual([]);
@@ -145,11 +148,11 @@ describe.for(Object.entries(BOOKING_STATES))('with a booking that is %s', ([, cr
 
   test.for(ROLES)('another %s reads nothing of the booking or its learner', async (role) => {
     const scenario = await createScenario();
-    const strangers = await createRouteScenario(server);
+    const otherUsers = await createRouteScenario(server);
     const booking = await createBooking(scenario);
     const privateValues = ROLES.flatMap((party) => listPrivateValues(scenario, party));
 
-    const bodies = await readEverything(scenario, role, strangers[role].api);
+    const bodies = await readAllRoutes(scenario, role, otherUsers[role].api);
 
     expect(
       findValues(bodies, [...privateValues, booking.id, scenario.learner.id, LEARNER.name]),

@@ -38,8 +38,8 @@ async function waitForDeliveries() {
 }
 
 test.for([
-  { name: 'refuses connections', startOutage: proxy.disconnect },
-  { name: 'never responds', startOutage: proxy.pause },
+  { name: 'refuses connections', startOutage: proxy.dropConnections },
+  { name: 'never responds', startOutage: proxy.pauseTraffic },
 ])(
   'while the mail server $name, a request is booked and its email follows',
   async ({ startOutage }) => {
@@ -50,7 +50,7 @@ test.for([
     await requestLesson();
     await socket.waitForEvent('request.created');
     await waitForFailedEmail();
-    proxy.reconnect();
+    proxy.resumeTraffic();
     await waitForDeliveries();
 
     expect(listSubjects(instructor.email)).toEqual(['New request from Maya Patel']);
@@ -59,10 +59,10 @@ test.for([
 
 test("a booking's later emails wait for one that is being retried", async () => {
   const { learner, instructor, requestLesson } = await createBookingScenario(server);
-  proxy.disconnect();
+  proxy.dropConnections();
   const booking = await requestLesson();
   await waitForFailedEmail();
-  proxy.reconnect();
+  proxy.resumeTraffic();
 
   await callAction(instructor, 'acceptBooking', booking);
   await callAction(learner, 'cancelBooking', booking);

@@ -40,7 +40,7 @@ async function startProductionServer() {
     await inbox.close();
   });
   const [firstLine] = await once(createInterface(child.stdout!), 'line');
-  observer.clock.set(Date.now());
+  observer.clock.setTime(Date.now());
   return { child, exitCode, inbox, mailProxy, url: firstLine.match(/http:\S+/)[0] };
 }
 
@@ -50,13 +50,13 @@ test('SIGTERM lets a running booking finish, closes the sockets and exits with 0
   const socket = await SocketClient.connect(url, instructor.token);
 
   const { response } = await holdUserLock(observer.pool, instructor.id, async () => {
-    const pendingResponse = new ApiClient(url, learner.token).send('createBooking', {
+    const pendingResponse = new ApiClient(url, learner.token).sendRequest('createBooking', {
       body: buildBody(),
     });
     await waitForLockWaiters(observer.pool, 1);
     child.kill('SIGTERM');
     const isServing = () =>
-      new ApiClient(url).call('getHealth').then(
+      new ApiClient(url).callRoute('getHealth').then(
         () => true,
         () => false,
       );
@@ -78,12 +78,12 @@ test('SIGTERM lets a running email finish, and leaves no job locked', async () =
     observer.query(
       'SELECT task_identifier AS name FROM graphile_worker.jobs WHERE locked_at IS NOT NULL',
     );
-  mailProxy.pause();
+  mailProxy.pauseTraffic();
   await requestLesson();
   await expect.poll(listLockedJobs).toContainEqual({ name: 'send_mail' });
 
   child.kill('SIGTERM');
-  mailProxy.reconnect();
+  mailProxy.resumeTraffic();
 
   expect(await exitCode).toBe(0);
   expect(inbox.listMessagesTo(instructor.email)).toHaveLength(1);

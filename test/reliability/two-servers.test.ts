@@ -82,7 +82,7 @@ describe('one idempotency key on both servers', () => {
       () => first.sendRequest(FIVE_HOUR_PACKAGE, headers),
       () => second.sendRequest({ ...FIVE_HOUR_PACKAGE, ...secondOverrides }, headers),
     ]);
-    return { responses, packages: (await first.learner.api.call('listPackages')).items };
+    return { responses, packages: (await first.learner.api.callRoute('listPackages')).items };
   }
 
   test('returns one booking twice for the same body', async () => {
@@ -117,7 +117,7 @@ test('signing out closes the socket on the other server', async () => {
   const learner = await cluster.createLearner();
   const socket = await SocketClient.connect(cluster.instructorServer.url, learner.token);
 
-  await learner.api.call('signOut');
+  await learner.api.callRoute('signOut');
 
   expect(await socket.closed).toBe(4401);
 });

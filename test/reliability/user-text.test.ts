@@ -29,7 +29,7 @@ const TEXTS = [
 /** Uses `text` as the learner's name, address, note and reason, through a booked and cancelled lesson. */
 async function runLesson(text: string) {
   const { learner, instructor, bookLesson } = await createBookingScenario(server);
-  await learner.api.call('updateMe', { body: { name: text } });
+  await learner.api.callRoute('updateMe', { body: { name: text } });
   await callAction(learner, 'updatePlace', { id: learner.placeId }, { address: text });
   const booking = await callAction(learner, 'cancelBooking', await bookLesson({ note: text }), {
     reason: text,
@@ -72,7 +72,7 @@ describe.for(TEXTS)('%j', (text) => {
   });
 
   test('returns unchanged from the API', async () => {
-    const { items: students } = await lesson.instructor.api.call('listStudents');
+    const { items: students } = await lesson.instructor.api.callRoute('listStudents');
 
     expect(students).toMatchObject([{ name: text }]);
     expect(lesson.booking).toMatchObject({

@@ -27,7 +27,7 @@ test('a learner goes from search to a request for 90 minutes at £60.00', async 
   await pressButton('Request lesson');
 
   await expectText(/Waiting for Sam/);
-  expect((await learner.api.call('listBookings')).items).toMatchObject([
+  expect((await learner.api.callRoute('listBookings')).items).toMatchObject([
     { status: 'requested', startAt: getStartAt(3), durationMin: 90, pricePence: 6000 },
   ]);
 });

@@ -15,7 +15,7 @@ async function renderWithRequest() {
   const { learner, instructor } = await startBackendWithPair();
   const { id } = await requestLesson(learner, instructor);
   renderApp(instructor);
-  return () => learner.api.call('getBooking', { params: { id } });
+  return () => learner.api.callRoute('getBooking', { params: { id } });
 }
 
 async function declineWithOtherReason(text: string) {

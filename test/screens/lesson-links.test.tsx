@@ -7,7 +7,7 @@ import { renderApp, startBackendWithPair } from './support/test-app';
 async function renderDashboardWithLesson() {
   const { learner, instructor } = await startBackendWithPair();
   const { id } = await requestLesson(learner, instructor);
-  await instructor.api.call('acceptBooking', { params: { id } });
+  await instructor.api.callRoute('acceptBooking', { params: { id } });
   renderApp(instructor);
 }
 

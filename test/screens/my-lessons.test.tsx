@@ -15,20 +15,20 @@ async function renderWithRequest() {
 test('a decline and its reason appear without a refresh', async () => {
   const { instructor, params } = await renderWithRequest();
 
-  await instructor.api.call('declineBooking', { params, body: { reason: 'fully_booked' } });
+  await instructor.api.callRoute('declineBooking', { params, body: { reason: 'fully_booked' } });
 
   await expectText(/^Reason: Fully booked/);
 });
 
 test('an accepted suggestion moves to Upcoming at the new time', async () => {
   const { instructor, params } = await renderWithRequest();
-  await instructor.api.call('suggestTime', { params, body: { startAt: getStartAt(4) } });
+  await instructor.api.callRoute('suggestTime', { params, body: { startAt: getStartAt(4) } });
 
   await pressButton(/^Accept new time/);
   await pressControl('tab', /^Upcoming/);
 
   await expectText('Confirmed');
-  expect(await instructor.api.call('getBooking', { params })).toMatchObject({
+  expect(await instructor.api.callRoute('getBooking', { params })).toMatchObject({
     status: 'accepted',
     startAt: getStartAt(4),
   });
@@ -37,7 +37,7 @@ test('an accepted suggestion moves to Upcoming at the new time', async () => {
 test('an unanswered request is shown as expired', async () => {
   const { server, clock } = await renderWithRequest();
 
-  clock.advance(DAY_MS);
+  clock.advanceTime(DAY_MS);
   server.runExpiryJob();
 
   await expectText('Expired');
@@ -55,7 +55,7 @@ test('a package shows its hours left', async () => {
 test('a late cancellation is warned about first', async () => {
   const { learner, instructor, clock } = await startBackendWithPair();
   const { id } = await bookLesson(learner, instructor);
-  clock.advance(2.5 * DAY_MS);
+  clock.advanceTime(2.5 * DAY_MS);
   renderApp(learner, `/bookings/${id}`);
 
   await pressButton('Cancel lesson');

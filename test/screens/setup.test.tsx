@@ -42,12 +42,10 @@ async function continueTo(title: string) {
 
 test('the four steps submit a profile for review', async () => {
   const instructor = await startBackend().signUp('instructor', 'Nia Shah');
-  jest
-    .mocked(ImagePicker.launchImageLibraryAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: 'file:///badge.heic', width: 800, height: 600 }],
-    });
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///badge.heic', width: 800, height: 600 }],
+  });
   renderApp(instructor, '/instructor/setup/profile');
 
   await fillField('Full name', 'Nia Shah');
@@ -72,7 +70,7 @@ test('the four steps submit a profile for review', async () => {
   await pressButton('Submit for review');
 
   await expectHeading('Submitted for review');
-  expect(await instructor.api.call('getInstructorProfile')).toMatchObject({
+  expect(await instructor.api.callRoute('getInstructorProfile')).toMatchObject({
     verifyStatus: 'pending_review',
     name: 'Nia Shah',
     badgeNumber: '482913',

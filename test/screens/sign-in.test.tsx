@@ -17,7 +17,7 @@ test('signing in opens the dashboard and keeps a working token in the secure sto
 
   await expectHeading('Dashboard');
   const [, token] = secureStore.setItemAsync.mock.lastCall!;
-  expect(await api.withToken(token).call('getMe')).toMatchObject({ email });
+  expect(await api.withToken(token).callRoute('getMe')).toMatchObject({ email });
 });
 
 test('a wrong password shows inline', async () => {
@@ -47,7 +47,7 @@ test('a session that ends elsewhere leads to Sign in', async () => {
   renderApp(instructor);
   await expectHeading('Dashboard');
 
-  await instructor.api.call('signOut');
+  await instructor.api.callRoute('signOut');
 
   await expectHeading('Welcome back');
 });

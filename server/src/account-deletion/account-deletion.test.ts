@@ -23,7 +23,7 @@ describe.for(ROLES)('deleting the %s', (role) => {
   test('is previewed with what it would cancel', async () => {
     const scenario = await createLiveBookings();
 
-    expect(await scenario[role].api.call('getDeletionPreview')).toEqual({
+    expect(await scenario[role].api.callRoute('getDeletionPreview')).toEqual({
       upcomingLessonCount: 1,
       openRequestCount: 1,
       activePackageCount: 1,
@@ -34,7 +34,7 @@ describe.for(ROLES)('deleting the %s', (role) => {
   test('cancels live bookings and anonymises them', async () => {
     const scenario = await createLiveBookings();
 
-    await scenario[role].api.call('deleteMe');
+    await scenario[role].api.callRoute('deleteMe');
 
     for (const booking of [scenario.lesson, scenario.request]) {
       expect(await scenario.getBooking(booking, scenario[otherRole])).toMatchObject({
@@ -48,9 +48,9 @@ describe.for(ROLES)('deleting the %s', (role) => {
   test('closes the package with its hours restored', async () => {
     const scenario = await createLiveBookings();
 
-    await scenario[role].api.call('deleteMe');
+    await scenario[role].api.callRoute('deleteMe');
 
-    expect((await scenario[otherRole].api.call('listPackages')).items).toMatchObject([
+    expect((await scenario[otherRole].api.callRoute('listPackages')).items).toMatchObject([
       { status: 'cancelled', hoursUsed: 0 },
     ]);
   });
@@ -60,7 +60,7 @@ describe.for(ROLES)('deleting the %s', (role) => {
     const { token, email } = scenario[otherRole];
     const socket = await server.connectSocket(token);
 
-    await scenario[role].api.call('deleteMe');
+    await scenario[role].api.callRoute('deleteMe');
     await server.drainJobs();
 
     const event = await socket.waitForEvent(
@@ -77,17 +77,17 @@ describe.for(ROLES)('deleting the %s', (role) => {
     const user = (await createBookingScenario(server))[role];
     const socket = await server.connectSocket(user.token);
 
-    await user.api.call('deleteMe');
+    await user.api.callRoute('deleteMe');
 
-    expect((await user.api.send('getMe')).status).toBe(401);
+    expect((await user.api.sendRequest('getMe')).status).toBe(401);
     expect(await socket.closed).toBe(4401);
   });
 
   test('frees the email for a new account', async () => {
     const user = (await createBookingScenario(server))[role];
-    await user.api.call('deleteMe');
+    await user.api.callRoute('deleteMe');
 
-    const session = await server.api.call('signUp', {
+    const session = await server.api.callRoute('signUp', {
       body: { email: user.email, password: '12345678', role },
     });
 
@@ -96,9 +96,9 @@ describe.for(ROLES)('deleting the %s', (role) => {
 
   test('leaves no name when an update runs at the same time', async () => {
     const user = (await createBookingScenario(server))[role];
-    const updateName = () => user.api.send('updateMe', { body: { name: 'Concurrent' } });
+    const updateName = () => user.api.sendRequest('updateMe', { body: { name: 'Concurrent' } });
 
-    await Promise.all([updateName(), user.api.call('deleteMe'), updateName(), updateName()]);
+    await Promise.all([updateName(), user.api.callRoute('deleteMe'), updateName(), updateName()]);
 
     expect(await server.query('SELECT name FROM users WHERE id = $1', [user.id])).toEqual([
       { name: null },
@@ -109,13 +109,13 @@ describe.for(ROLES)('deleting the %s', (role) => {
 test("a deleted learner's review keeps only its stars", async () => {
   const { learner, instructor, bookLesson } = await createBookingScenario(server);
   const lesson = await bookLesson();
-  server.clock.advance(8 * DAY_MS);
+  server.clock.advanceTime(8 * DAY_MS);
   await callAction(instructor, 'completeBooking', lesson);
   await callAction(learner, 'createReview', lesson, { stars: 4, text: 'Very calm' });
 
-  await learner.api.call('deleteMe');
+  await learner.api.callRoute('deleteMe');
 
-  const { items } = await instructor.api.call('listReviews', {
+  const { items } = await instructor.api.callRoute('listReviews', {
     params: { id: instructor.id },
     query: {},
   });

@@ -49,7 +49,7 @@ async function createUserWithHistory(role: Role) {
   await callAction(instructor, 'declineBooking', await requestLesson(), { reason: 'other', text });
   await callAction(learner, 'cancelBooking', await bookLesson(), { reason: text });
   await bookLesson({ startAt: getStart(20), note: text });
-  server.clock.advance(3 * DAY_MS);
+  server.clock.advanceTime(3 * DAY_MS);
   await callAction(instructor, 'completeBooking', lesson);
   const review = await callAction(learner, 'createReview', lesson, { stars: 2, text });
   await callAction(instructor, 'reportReview', review, { reason: text });
@@ -58,18 +58,18 @@ async function createUserWithHistory(role: Role) {
     ratings: [{ skill: SKILLS[0]?.id, level: 2 }],
   });
   await requestLesson({ startAt: getStart(21), note: text });
-  await user.api.call('savePushToken', { body: { token: 'zyxwv-device' } });
-  await user.api.call('requestCode', { body: { email: user.email } });
-  await user.api.send('signIn', { body: { email: user.email, password: 'incorrect' } });
+  await user.api.callRoute('savePushToken', { body: { token: 'zyxwv-device' } });
+  await user.api.callRoute('requestCode', { body: { email: user.email } });
+  await user.api.sendRequest('signIn', { body: { email: user.email, password: 'incorrect' } });
   if (role === 'instructor') {
-    await user.api.call('updateInstructorProfile', {
+    await user.api.callRoute('updateInstructorProfile', {
       body: { bio: text, photoUrl: await uploadImage(user.api, 'photo') },
     });
-    await user.api.call('createBlock', {
+    await user.api.callRoute('createBlock', {
       body: { startAt: getStart(30), endAt: getStart(31), note: text },
     });
   }
-  server.clock.advance(DAY_MS);
+  server.clock.advanceTime(DAY_MS);
   return user;
 }
 
@@ -88,7 +88,7 @@ test.for(ROLES)('no table holds personal data of a deleted %s', async (role) => 
     ]),
   );
 
-  await user.api.call('deleteMe');
+  await user.api.callRoute('deleteMe');
 
   expect(await findTablesMatching(PERSONAL_DATA)).toEqual([]);
 });
@@ -115,7 +115,7 @@ test.for([
   async ({ role, expected }) => {
     const user = await createUserWithHistory(role);
 
-    await user.api.call('deleteMe');
+    await user.api.callRoute('deleteMe');
 
     expect(await findTablesMatching(user.id)).toEqual(expected);
   },
@@ -125,7 +125,7 @@ test.for(ROLES)('the log holds no personal data of a %s', async (role) => {
   const user = await createUserWithHistory(role);
   await server.drainJobs();
 
-  await user.api.call('deleteMe');
+  await user.api.callRoute('deleteMe');
 
   expect(server.logLines.join()).not.toMatch(new RegExp(PERSONAL_DATA, 'i'));
 });

@@ -11,12 +11,12 @@ function createUnconfirmedUser() {
 }
 
 async function requestCode(email: string) {
-  await server.api.call('requestCode', { body: { email } });
+  await server.api.callRoute('requestCode', { body: { email } });
   return server.mail.getLatestCode(email);
 }
 
 async function signInWithCode(email: string, api = server.api) {
-  return api.call('verifyCode', { body: { email, code: await requestCode(email) } });
+  return api.callRoute('verifyCode', { body: { email, code: await requestCode(email) } });
 }
 
 test('the first code from another device clears the password and signs the others out', async () => {
@@ -29,7 +29,7 @@ test('the first code from another device clears the password and signs the other
     passwordCleared: true,
     user: { hasPassword: false, emailConfirmed: true },
   });
-  expect((await user.api.send('getMe')).status).toBe(401);
+  expect((await user.api.sendRequest('getMe')).status).toBe(401);
   expect(await socket.closed).toBe(4401);
 });
 
@@ -46,7 +46,10 @@ test('the first code from a device signed in to the account keeps password and s
   const session = await signInWithCode(user.email, user.api);
 
   expect(session.passwordCleared).toBe(false);
-  expect(await user.api.call('getMe')).toMatchObject({ hasPassword: true, emailConfirmed: true });
+  expect(await user.api.callRoute('getMe')).toMatchObject({
+    hasPassword: true,
+    emailConfirmed: true,
+  });
 });
 
 test('a code for a confirmed account keeps password and sessions', async () => {
@@ -54,13 +57,13 @@ test('a code for a confirmed account keeps password and sessions', async () => {
 
   await signInWithCode(user.email);
 
-  expect((await user.api.call('getMe')).hasPassword).toBe(true);
+  expect((await user.api.callRoute('getMe')).hasPassword).toBe(true);
 });
 
 test('confirming in Settings keeps the password', async () => {
   const user = await createUnconfirmedUser();
 
-  const confirmed = await user.api.call('confirmEmail', {
+  const confirmed = await user.api.callRoute('confirmEmail', {
     body: { code: await requestCode(user.email) },
   });
 
@@ -71,29 +74,31 @@ test('a session that just verified a code may replace a forgotten password once'
   const { email } = await server.createLearner({ password });
   const api = server.api.withToken((await signInWithCode(email)).token);
 
-  expect((await api.send('setPassword', newPasswordInput)).status).toBe(200);
-  expect((await api.send('setPassword', newPasswordInput)).status).toBe(400);
+  expect((await api.sendRequest('setPassword', newPasswordInput)).status).toBe(200);
+  expect((await api.sendRequest('setPassword', newPasswordInput)).status).toBe(400);
 });
 
 test('a signed-in user may replace a forgotten password after confirming a code', async () => {
   const user = await server.createLearner({ password });
-  await user.api.call('confirmEmail', { body: { code: await requestCode(user.email) } });
+  await user.api.callRoute('confirmEmail', { body: { code: await requestCode(user.email) } });
 
-  expect((await user.api.send('setPassword', newPasswordInput)).status).toBe(200);
+  expect((await user.api.sendRequest('setPassword', newPasswordInput)).status).toBe(200);
 });
 
 test('an hour after a code the current password is required again', async () => {
   const { email } = await server.createLearner({ password });
   const api = server.api.withToken((await signInWithCode(email)).token);
-  server.clock.advance(HOUR_MS);
+  server.clock.advanceTime(HOUR_MS);
 
-  expect((await api.send('setPassword', newPasswordInput)).body.field).toBe('currentPassword');
+  expect((await api.sendRequest('setPassword', newPasswordInput)).body.field).toBe(
+    'currentPassword',
+  );
 });
 
 test('an unconfirmed email can be corrected', async () => {
   const user = await createUnconfirmedUser();
 
-  const corrected = await user.api.call('correctEmail', {
+  const corrected = await user.api.callRoute('correctEmail', {
     body: { email: 'Corrected@Example.com' },
   });
 
@@ -103,7 +108,9 @@ test('an unconfirmed email can be corrected', async () => {
 test('a confirmed email cannot be changed', async () => {
   const user = await server.createLearner();
 
-  const response = await user.api.send('correctEmail', { body: { email: 'changed@example.com' } });
+  const response = await user.api.sendRequest('correctEmail', {
+    body: { email: 'changed@example.com' },
+  });
 
   expect(response.body.code).toBe('invalid_state');
 });
@@ -112,13 +119,17 @@ test('an email cannot be corrected to a registered one', async () => {
   const user = await createUnconfirmedUser();
   const { email } = await server.createLearner();
 
-  expect((await user.api.send('correctEmail', { body: { email } })).body.code).toBe('email_taken');
+  expect((await user.api.sendRequest('correctEmail', { body: { email } })).body.code).toBe(
+    'email_taken',
+  );
 });
 
 test('a code sent to the previous address does not confirm the corrected one', async () => {
   const user = await createUnconfirmedUser();
   const code = await requestCode(user.email);
-  await user.api.call('correctEmail', { body: { email: 'someone-else@example.com' } });
+  await user.api.callRoute('correctEmail', { body: { email: 'someone-else@example.com' } });
 
-  expect((await user.api.send('confirmEmail', { body: { code } })).body.code).toBe('wrong_code');
+  expect((await user.api.sendRequest('confirmEmail', { body: { code } })).body.code).toBe(
+    'wrong_code',
+  );
 });

@@ -6,13 +6,13 @@ import { useTestServer } from '../../test/use-test-server.ts';
 const server = useTestServer({ expectsErrors: true });
 
 async function requestCode(email = `${randomUUID()}@example.com`) {
-  await server.api.call('requestCode', { body: { email } });
+  await server.api.callRoute('requestCode', { body: { email } });
   const code = server.mail.getLatestCode(email);
   return { email, code, wrongCode: code === '000000' ? '000001' : '000000' };
 }
 
 function verifyCode(email: string, code: string) {
-  return server.api.send('verifyCode', { body: { email, code, role: 'instructor' } });
+  return server.api.sendRequest('verifyCode', { body: { email, code, role: 'instructor' } });
 }
 
 test('a code signs up a new email as confirmed and without a password', async () => {
@@ -39,7 +39,7 @@ test('a missing role costs neither the code nor the last attempt', async () => {
   const { email, code, wrongCode } = await requestCode();
   for (let attempt = 0; attempt < 4; attempt++) await verifyCode(email, wrongCode);
 
-  const refused = await server.api.send('verifyCode', { body: { email, code } });
+  const refused = await server.api.sendRequest('verifyCode', { body: { email, code } });
 
   expect(refused.body.code).toBe('role_required');
   expect((await verifyCode(email, code)).status).toBe(200);
@@ -58,7 +58,7 @@ test.for([
   { elapsedMs: 10 * MINUTE_MS, expected: 400 },
 ])('a code that is $elapsedMs ms old gets $expected', async ({ elapsedMs, expected }) => {
   const { email, code } = await requestCode();
-  server.clock.advance(elapsedMs);
+  server.clock.advanceTime(elapsedMs);
 
   expect((await verifyCode(email, code)).status).toBe(expected);
 });
@@ -78,7 +78,7 @@ test('of 20 parallel guesses only five are compared, and they invalidate the cod
 
 test('an earlier code stays invalid after the newer one is used', async () => {
   const first = await requestCode();
-  server.clock.advance(30 * SECOND_MS);
+  server.clock.advanceTime(30 * SECOND_MS);
   const second = await requestCode(first.email);
 
   expect((await verifyCode(first.email, second.code)).status).toBe(200);
@@ -87,9 +87,9 @@ test('an earlier code stays invalid after the newer one is used', async () => {
 
 test('a resend within 30 seconds is refused with the time left', async () => {
   const { email } = await requestCode();
-  server.clock.advance(18 * SECOND_MS);
+  server.clock.advanceTime(18 * SECOND_MS);
 
-  const response = await server.api.send('requestCode', { body: { email } });
+  const response = await server.api.sendRequest('requestCode', { body: { email } });
 
   expect(response).toMatchObject({
     status: 429,
@@ -101,7 +101,9 @@ test('a resend within 30 seconds is refused with the time left', async () => {
 test('parallel requests send one code', async () => {
   const email = 'parallel@example.com';
 
-  await Promise.all([1, 2, 3, 4].map(() => server.api.send('requestCode', { body: { email } })));
+  await Promise.all(
+    [1, 2, 3, 4].map(() => server.api.sendRequest('requestCode', { body: { email } })),
+  );
 
   expect(server.mail.listMessagesTo(email)).toHaveLength(1);
 });
@@ -111,8 +113,8 @@ test('an email gets five codes in any hour', async () => {
   const statuses = [];
 
   for (let index = 0; index < 7; index++) {
-    statuses.push((await server.api.send('requestCode', { body: { email } })).status);
-    server.clock.advance(10 * MINUTE_MS);
+    statuses.push((await server.api.sendRequest('requestCode', { body: { email } })).status);
+    server.clock.advanceTime(10 * MINUTE_MS);
   }
 
   expect(statuses).toEqual([204, 204, 204, 204, 204, 429, 204]);
@@ -128,10 +130,10 @@ test('a code is stored as an argon2id hash', async () => {
 
 test('a failed email gets a 503 and leaves the previous code valid', async () => {
   const { email, code } = await requestCode();
-  server.clock.advance(MINUTE_MS);
+  server.clock.advanceTime(MINUTE_MS);
   vi.spyOn(server.mail, 'send').mockRejectedValueOnce(new Error('connection refused'));
 
-  const response = await server.api.send('requestCode', { body: { email } });
+  const response = await server.api.sendRequest('requestCode', { body: { email } });
 
   expect(response).toMatchObject({
     status: 503,
@@ -142,7 +144,7 @@ test('a failed email gets a 503 and leaves the previous code valid', async () =>
 
 test('the purge job deletes codes that are over an hour old', async () => {
   const old = await requestCode();
-  server.clock.advance(61 * MINUTE_MS);
+  server.clock.advanceTime(61 * MINUTE_MS);
   const recent = await requestCode();
 
   await server.runJob('purge_one_time_codes');

@@ -12,7 +12,7 @@ function createEmail() {
 test('sign-up returns a working token and an empty account', async () => {
   const email = createEmail();
 
-  const { token, user } = await server.api.call('signUp', {
+  const { token, user } = await server.api.callRoute('signUp', {
     body: { email, password, role: 'learner' },
   });
 
@@ -29,13 +29,13 @@ test('sign-up returns a working token and an empty account', async () => {
     reminderEmailsEnabled: true,
     createdAt: new Date(server.clock.now()).toISOString(),
   });
-  expect(await server.api.withToken(token).call('getMe')).toEqual(user);
+  expect(await server.api.withToken(token).callRoute('getMe')).toEqual(user);
 });
 
 test('a registered email is refused in any case and for any role', async () => {
   const { email } = await server.createLearner();
 
-  const response = await server.api.send('signUp', {
+  const response = await server.api.sendRequest('signUp', {
     body: { email: ` ${email.toUpperCase()} `, password, role: 'instructor' },
   });
 
@@ -48,13 +48,15 @@ test('a registered email is refused in any case and for any role', async () => {
 test('simultaneous sign-ups with one email create one account', async () => {
   const body = { email: createEmail(), password, role: 'instructor' };
 
-  const responses = await Promise.all([1, 2, 3].map(() => server.api.send('signUp', { body })));
+  const responses = await Promise.all(
+    [1, 2, 3].map(() => server.api.sendRequest('signUp', { body })),
+  );
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
 });
 
 test('a short password is refused by field', async () => {
-  const response = await server.api.send('signUp', {
+  const response = await server.api.sendRequest('signUp', {
     body: { email: createEmail(), password: '1234567', role: 'learner' },
   });
 
@@ -65,7 +67,7 @@ test('a short password is refused by field', async () => {
 });
 
 test('the database holds an argon2id hash and no plain token', async () => {
-  const { token, user } = await server.api.call('signUp', {
+  const { token, user } = await server.api.callRoute('signUp', {
     body: { email: createEmail(), password, role: 'learner' },
   });
 
@@ -81,7 +83,7 @@ test('the database holds an argon2id hash and no plain token', async () => {
 test('sign-in accepts a password whose accents are composed differently', async () => {
   const { id, email } = await server.createLearner({ password: 'Siân drives'.normalize('NFC') });
 
-  const { user } = await server.api.call('signIn', {
+  const { user } = await server.api.callRoute('signIn', {
     body: { email, password: 'Siân drives'.normalize('NFD') },
   });
 
@@ -94,7 +96,7 @@ test('a wrong password, a missing password and an unknown email get the same 400
 
   for (const email of [withPassword.email, withoutPassword.email, createEmail()]) {
     expect(
-      await server.api.send('signIn', { body: { email, password: 'incorrect' } }),
+      await server.api.sendRequest('signIn', { body: { email, password: 'incorrect' } }),
     ).toMatchObject({
       status: 400,
       body: { code: 'wrong_credentials', message: 'Wrong email or password' },
@@ -107,7 +109,7 @@ test.for([undefined, 'incorrect'])(
   async (currentPassword) => {
     const user = await server.createLearner({ password });
 
-    const response = await user.api.send('setPassword', {
+    const response = await user.api.sendRequest('setPassword', {
       body: { currentPassword, password: 'a new password' },
     });
 
@@ -118,24 +120,25 @@ test.for([undefined, 'incorrect'])(
 test('a changed password replaces the old one', async () => {
   const { api, email } = await server.createLearner({ password });
 
-  await api.call('setPassword', {
+  await api.callRoute('setPassword', {
     body: { currentPassword: password, password: 'a new password' },
   });
 
-  expect((await server.api.send('signIn', { body: { email, password } })).status).toBe(400);
+  expect((await server.api.sendRequest('signIn', { body: { email, password } })).status).toBe(400);
   expect(
-    (await server.api.send('signIn', { body: { email, password: 'a new password' } })).status,
+    (await server.api.sendRequest('signIn', { body: { email, password: 'a new password' } }))
+      .status,
   ).toBe(200);
 });
 
 test('changing the password ends every other session', async () => {
   const { api, email } = await server.createLearner({ password });
-  const otherSession = await server.api.call('signIn', { body: { email, password } });
+  const otherSession = await server.api.callRoute('signIn', { body: { email, password } });
 
-  await api.call('setPassword', {
+  await api.callRoute('setPassword', {
     body: { currentPassword: password, password: 'a new password' },
   });
 
-  expect((await api.send('getMe')).status).toBe(200);
-  expect((await api.withToken(otherSession.token).send('getMe')).status).toBe(401);
+  expect((await api.sendRequest('getMe')).status).toBe(200);
+  expect((await api.withToken(otherSession.token).sendRequest('getMe')).status).toBe(401);
 });

@@ -16,7 +16,7 @@ function blockDay({ instructor, getStart }, dayOffset, overrides = {}) {
     endAt: getStart(dayOffset, '24:00'),
     ...overrides,
   };
-  return instructor.api.call('createBlock', { body });
+  return instructor.api.callRoute('createBlock', { body });
 }
 
 function cancelClashes({ instructor }, block) {
@@ -127,7 +127,7 @@ describe('cancelling clashes', () => {
 
 describe('a weekly block from Monday 25 March 2030, 16:00 to 17:00', () => {
   async function createWeeklyBlock(overrides = {}) {
-    server.clock.set(Date.parse('2030-03-22T09:00:00Z'));
+    server.clock.setTime(Date.parse('2030-03-22T09:00:00Z'));
     const instructor = await server.createInstructor({
       rules: [{ weekday: 1, start: '16:00', end: '17:00' }],
     });
@@ -137,10 +137,10 @@ describe('a weekly block from Monday 25 March 2030, 16:00 to 17:00', () => {
       repeatsWeekly: true,
       ...overrides,
     };
-    const block = await instructor.api.call('createBlock', { body });
+    const block = await instructor.api.callRoute('createBlock', { body });
     const listFreeTimes = async () =>
       (
-        await instructor.api.call('listSlots', {
+        await instructor.api.callRoute('listSlots', {
           params: { id: instructor.id },
           query: { days: 21 },
         })

@@ -58,7 +58,7 @@ test('a time that the learner holds with another instructor cannot be suggested'
 test('an overdue request cannot be accepted before the job runs', async () => {
   const { instructor, requestLesson } = await createBookingScenario(server);
   const booking = await requestLesson();
-  server.clock.advance(DAY_MS);
+  server.clock.advanceTime(DAY_MS);
 
   expect((await sendAction(instructor, 'acceptBooking', booking)).body.message).toBe(
     'This request has expired',
@@ -147,7 +147,7 @@ describe('listing bookings', () => {
   test('the first page has every future booking', async () => {
     const { learner, ids } = await createHistory();
 
-    const page = await learner.api.call('listBookings');
+    const page = await learner.api.callRoute('listBookings');
 
     expect({ ids: page.items.map(({ id }) => id), nextCursor: page.nextCursor }).toEqual({
       ids,
@@ -157,12 +157,12 @@ describe('listing bookings', () => {
 
   test('paging through past bookings loses and repeats none', async () => {
     const { learner, ids } = await createHistory();
-    server.clock.advance(33 * DAY_MS);
+    server.clock.advanceTime(33 * DAY_MS);
 
-    const pages = [await learner.api.call('listBookings')];
+    const pages = [await learner.api.callRoute('listBookings')];
     while (pages.at(-1).nextCursor) {
       pages.push(
-        await learner.api.call('listBookings', { query: { cursor: pages.at(-1).nextCursor } }),
+        await learner.api.callRoute('listBookings', { query: { cursor: pages.at(-1).nextCursor } }),
       );
     }
 

@@ -15,7 +15,7 @@ async function countEmails(user, subjectPattern) {
 }
 
 async function runJobAt(instant) {
-  server.clock.set(instant);
+  server.clock.setTime(instant);
   await server.runJob('expire_bookings');
 }
 

@@ -27,7 +27,7 @@ test('a price change after the request does not change the booking', async () =>
   const { instructor, requestLesson } = await createBookingScenario(server);
   const booking = await requestLesson();
 
-  await instructor.api.call('updateInstructorProfile', { body: { pricePerHourPence: 5000 } });
+  await instructor.api.callRoute('updateInstructorProfile', { body: { pricePerHourPence: 5000 } });
 
   expect(await callAction(instructor, 'acceptBooking', booking)).toMatchObject({
     pricePence: 4000,
@@ -60,7 +60,7 @@ test('an overdue request releases its slot before the job runs', async () => {
   const first = await createBookingScenario(server);
   const second = await createBookingScenario(server, { instructor: first.instructor });
   const overdueBooking = await first.requestLesson();
-  server.clock.advance(DAY_MS);
+  server.clock.advanceTime(DAY_MS);
 
   await second.requestLesson();
 

@@ -48,17 +48,20 @@ const createStepArbitrary = (weight, kind, fields) => ({
 });
 
 const stepArbitrary = fc.oneof(
-  createStepArbitrary(8, 'request', {
+  createStepArbitrary(8, 'requestLesson', {
     time: timeArbitrary,
     durationMin: fc.constantFrom(60, 90, 120),
     payment: fc.constantFrom('single', 'package', 'package'),
   }),
-  createStepArbitrary(32, 'action', { time: timeArbitrary, action: fc.constantFrom(...ACTIONS) }),
+  createStepArbitrary(32, 'applyAction', {
+    time: timeArbitrary,
+    action: fc.constantFrom(...ACTIONS),
+  }),
   createStepArbitrary(3, 'advanceClock', {
     hours: fc.constantFrom(1, 24, 24, 48, 192),
     runsJob: fc.boolean(),
   }),
-  createStepArbitrary(1, 'block', {
+  createStepArbitrary(1, 'createBlock', {
     time: timeArbitrary,
     repeatsWeekly: fc.boolean(),
     cancelsClashes: fc.boolean(),
@@ -73,8 +76,8 @@ function resolveTime({ hoursAhead, halfHourIndex }) {
 
 /** Each handler returns the response of its last API call, if it made one. */
 const STEP_HANDLERS = {
-  async request(scenario, { time, durationMin, payment }) {
-    const { items } = await scenario.instructor.api.call('listPackages', {
+  async requestLesson(scenario, { time, durationMin, payment }) {
+    const { items } = await scenario.instructor.api.callRoute('listPackages', {
       query: { learnerId: scenario.learner.id },
     });
     const activePackage = items.find(({ status }) => status === 'active');
@@ -86,8 +89,8 @@ const STEP_HANDLERS = {
     });
   },
 
-  async action(scenario, { index, time, action: [route, role, statuses] }) {
-    const { items } = await scenario[role].api.call('listBookings');
+  async applyAction(scenario, { index, time, action: [route, role, statuses] }) {
+    const { items } = await scenario[role].api.callRoute('listBookings');
     const candidates = items.filter(
       ({ status, moveStartAt }) =>
         statuses.includes(status) || (moveStartAt && statuses.includes('moving')),
@@ -100,14 +103,14 @@ const STEP_HANDLERS = {
   },
 
   async advanceClock(_, { hours, runsJob }) {
-    server.clock.advance(hours * HOUR_MS);
+    server.clock.advanceTime(hours * HOUR_MS);
     if (runsJob) await server.runJob('expire_bookings');
   },
 
-  async block({ instructor }, { time, repeatsWeekly, cancelsClashes }) {
+  async createBlock({ instructor }, { time, repeatsWeekly, cancelsClashes }) {
     const startAt = resolveTime(time);
     const body = { startAt, endAt: toIso(toInstant(startAt) + 2 * HOUR_MS), repeatsWeekly };
-    const block = await instructor.api.call('createBlock', { body });
+    const block = await instructor.api.callRoute('createBlock', { body });
     const bookingIds = block.clashes.map(({ id }) => id);
     return (
       cancelsClashes &&
@@ -163,7 +166,7 @@ test(
 
     // Guards against a generator whose steps are all refused.
     expect(succeededSteps).toEqual(
-      new Set(['request', 'block', 'closePackage', ...ACTIONS.map(([route]) => route)]),
+      new Set(['request', 'createBlock', 'closePackage', ...ACTIONS.map(([route]) => route)]),
     );
   },
 );

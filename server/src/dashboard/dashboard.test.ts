@@ -5,12 +5,12 @@ import { useTestServer } from '../../test/use-test-server.ts';
 
 const server = useTestServer();
 
-const getDashboard = (instructor) => instructor.api.call('getDashboard');
+const getDashboard = (instructor) => instructor.api.callRoute('getDashboard');
 
 test('requests are ordered by deadline', async () => {
   const { instructor, requestLesson, getStart } = await createBookingScenario(server);
   const older = await requestLesson({ startAt: getStart(9) });
-  server.clock.advance(HOUR_MS);
+  server.clock.advanceTime(HOUR_MS);
   const newer = await requestLesson({ startAt: getStart(8) });
 
   expect((await getDashboard(instructor)).requests).toMatchObject([
@@ -22,7 +22,7 @@ test('requests are ordered by deadline', async () => {
 test('an overdue request is not listed before the job runs', async () => {
   const { instructor, requestLesson } = await createBookingScenario(server);
   await requestLesson();
-  server.clock.advance(DAY_MS);
+  server.clock.advanceTime(DAY_MS);
 
   expect((await getDashboard(instructor)).requests).toEqual([]);
 });
@@ -62,7 +62,7 @@ test('lessons are split into today, to mark and next', async () => {
   const { instructor, bookLesson, getStart } = await createBookingScenario(server);
   const starts = [getStart(6), getStart(7), getStart(7, '16:00'), getStart(8), getStart(9)];
   for (const startAt of starts) await bookLesson({ startAt });
-  server.clock.set(toInstant(getStart(7, '12:00')));
+  server.clock.setTime(toInstant(getStart(7, '12:00')));
 
   expect(await getDashboard(instructor)).toMatchObject({
     toMark: [{ startAt: starts[0] }, { startAt: starts[1] }],
@@ -76,6 +76,6 @@ test('a lesson that the learner cancelled is listed until its start', async () =
   const booking = await callAction(learner, 'cancelBooking', await bookLesson());
 
   expect((await getDashboard(instructor)).cancelled).toMatchObject([{ id: booking.id }]);
-  server.clock.set(toInstant(booking.startAt));
+  server.clock.setTime(toInstant(booking.startAt));
   expect((await getDashboard(instructor)).cancelled).toEqual([]);
 });

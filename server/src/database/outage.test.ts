@@ -20,30 +20,30 @@ afterAll(async () => {
 });
 
 async function endOutage() {
-  proxy.reconnect();
-  await expect.poll(async () => (await server.api.send('getHealth')).status).toBe(200);
+  proxy.resumeTraffic();
+  await expect.poll(async () => (await server.api.sendRequest('getHealth')).status).toBe(200);
 }
 
 test('requests get a 503 during an outage and succeed after it', async () => {
   const { api, email } = await server.createLearner();
-  proxy.disconnect();
+  proxy.dropConnections();
 
   const responses = [
-    await api.send('getMe'),
-    await api.send('requestCode', { body: { email } }),
-    await api.send('getHealth'),
+    await api.sendRequest('getMe'),
+    await api.sendRequest('requestCode', { body: { email } }),
+    await api.sendRequest('getHealth'),
   ];
   await endOutage();
 
   for (const response of responses)
     expect(response).toMatchObject({ status: 503, body: { code: 'unavailable' } });
-  expect((await api.send('getMe')).status).toBe(200);
+  expect((await api.sendRequest('getMe')).status).toBe(200);
 });
 
 test('a connection lost inside a transaction counts as an outage', async () => {
   const transaction = server.app.get(Database).runTransaction(async (manager) => {
-    proxy.disconnect();
-    await server.api.send('getHealth');
+    proxy.dropConnections();
+    await server.api.sendRequest('getHealth');
     await manager.query('SELECT 1');
   });
 
@@ -54,7 +54,7 @@ test('a connection lost inside a transaction counts as an outage', async () => {
 test('open sockets are told to refetch after an outage', async () => {
   const socket = await server.connectSocket((await server.createLearner()).token);
 
-  proxy.disconnect();
+  proxy.dropConnections();
   await endOutage();
 
   await expect.poll(() => socket.frames).toContainEqual({ event: 'refetch' });
@@ -62,11 +62,13 @@ test('open sockets are told to refetch after an outage', async () => {
 
 test('a push that an outage interrupts is sent once', async () => {
   const user = await server.createLearner({ emailConfirmed: false });
-  const send = vi.spyOn(server.push, 'send').mockImplementationOnce(async () => proxy.disconnect());
+  const send = vi
+    .spyOn(server.push, 'send')
+    .mockImplementationOnce(async () => proxy.dropConnections());
 
-  await user.api.send('sendTestNotification');
+  await user.api.sendRequest('sendTestNotification');
   await expect.poll(() => send.mock.calls).toHaveLength(1);
-  expect((await server.api.send('getHealth')).status).toBe(503);
+  expect((await server.api.sendRequest('getHealth')).status).toBe(503);
   await endOutage();
 
   await expect.poll(() => server.query('SELECT FROM deliveries')).toEqual([]);
@@ -75,10 +77,10 @@ test('a push that an outage interrupts is sent once', async () => {
 
 test('job workers resume after an outage', async () => {
   const user = await server.createLearner();
-  proxy.disconnect();
+  proxy.dropConnections();
   await endOutage();
 
-  await user.api.call('sendTestNotification');
+  await user.api.callRoute('sendTestNotification');
 
   await expect.poll(() => server.mail.listMessagesTo(user.email)).toHaveLength(1);
 });

@@ -6,7 +6,7 @@ import { useTestServer } from '../../test/use-test-server.ts';
 const server = useTestServer();
 
 const getWeek = (instructor, instant) =>
-  instructor.api.call('getDiary', { query: { weekStart: toLondonDate(instant) } });
+  instructor.api.callRoute('getDiary', { query: { weekStart: toLondonDate(instant) } });
 
 test('a week lists requests and lessons in order, without cancelled ones', async () => {
   const { learner, instructor, requestLesson, bookLesson, getStart } =
@@ -24,7 +24,7 @@ test('a week lists requests and lessons in order, without cancelled ones', async
 test('a completed lesson stays in the diary', async () => {
   const { instructor, bookLesson } = await createBookingScenario(server);
   const booking = await bookLesson();
-  server.clock.advance(8 * DAY_MS);
+  server.clock.advanceTime(8 * DAY_MS);
   await callAction(instructor, 'completeBooking', booking);
 
   expect((await getWeek(instructor, booking.startAt)).entries).toMatchObject([
@@ -53,8 +53,8 @@ test('a suggestion appears only in the week of the suggested time', async () => 
 test('a later week has the weekly blocks but not the one-off ones', async () => {
   const { instructor, getStart } = await createBookingScenario(server);
   const range = { startAt: getStart(2), endAt: getStart(2, '11:00') };
-  await instructor.api.call('createBlock', { body: { ...range, note: 'MOT' } });
-  await instructor.api.call('createBlock', {
+  await instructor.api.callRoute('createBlock', { body: { ...range, note: 'MOT' } });
+  await instructor.api.callRoute('createBlock', {
     body: { ...range, note: 'School run', repeatsWeekly: true },
   });
 

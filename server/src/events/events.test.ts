@@ -41,33 +41,33 @@ test('a frame reaches no other user', async () => {
 test.for(['unknown', '\u0000', 42, null])(
   'the token %j closes the socket with 4401',
   async (token) => {
-    const socket = await SocketClient.open(server.url);
+    const socket = await SocketClient.openSocket(server.url);
 
-    socket.authenticate(token);
+    socket.sendToken(token);
 
     expect(await socket.closed).toBe(4401);
   },
 );
 
 test('a socket that never authenticates is closed', async () => {
-  const socket = await SocketClient.open(server.url);
+  const socket = await SocketClient.openSocket(server.url);
 
   expect(await socket.closed).toBe(4408);
 });
 
 test('malformed frames are ignored', async () => {
   const user = await server.createLearner();
-  const client = await SocketClient.open(server.url);
+  const client = await SocketClient.openSocket(server.url);
 
   for (const text of ['', '{', 'null', '[]', '{"event":"unknown"}']) client.socket.send(text);
-  client.authenticate(user.token);
+  client.sendToken(user.token);
   await client.waitForEvent('ready');
 
   expect(client.frames).toEqual([{ event: 'ready' }]);
 });
 
 test('an oversize frame closes the socket with 1009', async () => {
-  const client = await SocketClient.open(server.url);
+  const client = await SocketClient.openSocket(server.url);
 
   client.socket.send('x'.repeat(2000));
 
@@ -78,7 +78,7 @@ test('signing out closes the socket with 4401', async () => {
   const user = await server.createLearner();
   const socket = await server.connectSocket(user.token);
 
-  await user.api.call('signOut');
+  await user.api.callRoute('signOut');
 
   expect(await socket.closed).toBe(4401);
 });

@@ -33,7 +33,7 @@ test('a handler without @Endpoint is refused', async () => {
 test.for(routeNames.filter((name) => routes[name].access !== 'public'))(
   '%s refuses a signed-out caller',
   async (name) => {
-    expect((await server.api.send(name)).status).toBe(401);
+    expect((await server.api.sendRequest(name)).status).toBe(401);
   },
 );
 
@@ -42,7 +42,7 @@ test.for(routeNames.filter((name) => routes[name].access === 'instructor'))(
   async (name) => {
     const { api } = await server.createLearner();
 
-    expect((await api.send(name)).status).toBe(403);
+    expect((await api.sendRequest(name)).status).toBe(403);
   },
 );
 
@@ -51,6 +51,6 @@ test.for(routeNames.filter((name) => routes[name].access === 'learner'))(
   async (name) => {
     const { api } = await server.createInstructor();
 
-    expect((await api.send(name)).status).toBe(403);
+    expect((await api.sendRequest(name)).status).toBe(403);
   },
 );

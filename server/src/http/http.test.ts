@@ -27,7 +27,7 @@ test.for(['/health', '/me', '/missing', `/uploads/photos/${'a'.repeat(500)}`])(
 );
 
 test('API responses are neither cached nor sniffed', async () => {
-  const { headers } = await server.api.send('getHealth');
+  const { headers } = await server.api.sendRequest('getHealth');
 
   expect(Object.fromEntries(headers)).toMatchObject({
     'cache-control': 'no-store',
@@ -108,7 +108,7 @@ test('an empty JSON body counts as no body', async () => {
 test('the request log holds the route pattern and not the URL', async () => {
   const id = '0b0e5c5e-6f0c-4a4e-9d57-3c1f1d6a7b10';
 
-  await server.api.send('openBooking', { params: { id }, query: { postcode: 'LS63HN' } });
+  await server.api.sendRequest('openBooking', { params: { id }, query: { postcode: 'LS63HN' } });
 
   await expect.poll(() => server.logLines.join()).toContain('"route":"/open/bookings/:id"');
   expect(server.logLines.join()).not.toMatch(new RegExp(`${id}|LS63HN`));

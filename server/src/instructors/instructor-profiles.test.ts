@@ -6,11 +6,11 @@ import { useTestServer } from '../../test/use-test-server.ts';
 const server = useTestServer();
 
 test('a new instructor has an empty, incomplete profile', async () => {
-  const { token } = await server.api.call('signUp', {
+  const { token } = await server.api.callRoute('signUp', {
     body: { email: 'new@example.com', password: '12345678', role: 'instructor' },
   });
 
-  expect(await server.api.withToken(token).call('getInstructorProfile')).toMatchObject({
+  expect(await server.api.withToken(token).callRoute('getInstructorProfile')).toMatchObject({
     verifyStatus: 'incomplete',
     name: null,
     rules: [],
@@ -20,19 +20,19 @@ test('a new instructor has an empty, incomplete profile', async () => {
 
 test('an update changes only the given fields', async () => {
   const { api } = await server.createInstructor();
-  const before = await api.call('getInstructorProfile');
+  const before = await api.callRoute('getInstructorProfile');
   const body = { bio: 'Siân’s lessons 🚗', car: '', pricePerHourPence: 3750 };
 
-  await api.call('updateInstructorProfile', { body });
+  await api.callRoute('updateInstructorProfile', { body });
 
-  expect(await api.call('getInstructorProfile')).toEqual({ ...before, ...body });
+  expect(await api.callRoute('getInstructorProfile')).toEqual({ ...before, ...body });
 });
 
 test('an instructor cannot set their own status, rating or position', async () => {
   const { api } = await server.createInstructor({ verifyStatus: 'pending_review' });
-  const before = await api.call('getInstructorProfile');
+  const before = await api.callRoute('getInstructorProfile');
 
-  const response = await api.send('updateInstructorProfile', {
+  const response = await api.sendRequest('updateInstructorProfile', {
     body: { verifyStatus: 'verified', ratingAvg: 5, reviewCount: 9, baseLat: 51 },
   });
 
@@ -42,7 +42,9 @@ test('an instructor cannot set their own status, rating or position', async () =
 test('the base postcode sets an exact private position and a rounded public one', async () => {
   const { api, id } = await server.createInstructor();
 
-  const profile = await api.call('updateInstructorProfile', { body: { basePostcode: 'm139pl' } });
+  const profile = await api.callRoute('updateInstructorProfile', {
+    body: { basePostcode: 'm139pl' },
+  });
 
   const [row] = await server.query(
     'SELECT public_lat AS lat, public_lng AS lng FROM instructor_profiles WHERE user_id = $1',
@@ -55,16 +57,18 @@ test('the base postcode sets an exact private position and a rounded public one'
 test('a base with an unknown outcode is refused by field', async () => {
   const { api } = await server.createInstructor();
 
-  const response = await api.send('updateInstructorProfile', { body: { basePostcode: 'BT7 1NN' } });
+  const response = await api.sendRequest('updateInstructorProfile', {
+    body: { basePostcode: 'BT7 1NN' },
+  });
 
   expect(response).toMatchObject({ status: 400, body: { field: 'basePostcode' } });
 });
 
 test('a base with an unknown outcode takes the position of the chosen town', async () => {
   const { api } = await server.createInstructor();
-  const [town] = (await api.call('searchTowns', { query: { q: 'Belfast' } })).items;
+  const [town] = (await api.callRoute('searchTowns', { query: { q: 'Belfast' } })).items;
 
-  const profile = await api.call('updateInstructorProfile', {
+  const profile = await api.callRoute('updateInstructorProfile', {
     body: { basePostcode: 'BT7 1NN', townId: town!.townId },
   });
 
@@ -79,7 +83,9 @@ test('weekly hours are replaced as a whole and returned in order', async () => {
     { weekday: 6, start: '08:00', end: '13:00' },
   ];
 
-  const profile = await api.call('setAvailability', { body: { rules: expected.toReversed() } });
+  const profile = await api.callRoute('setAvailability', {
+    body: { rules: expected.toReversed() },
+  });
 
   expect(profile.rules).toEqual(expected);
 });
@@ -91,7 +97,7 @@ test.for([
   const url = await uploadImage((await server.createInstructor()).api, kind);
   const { api } = await server.createInstructor();
 
-  const response = await api.send('updateInstructorProfile', { body: { [field]: url } });
+  const response = await api.sendRequest('updateInstructorProfile', { body: { [field]: url } });
 
   expect(response).toMatchObject({ status: 400, body: { field } });
 });
@@ -99,7 +105,7 @@ test.for([
 test('a badge photo cannot become the profile photo', async () => {
   const { api } = await server.createInstructor();
 
-  const response = await api.send('updateInstructorProfile', {
+  const response = await api.sendRequest('updateInstructorProfile', {
     body: { photoUrl: await uploadImage(api, 'badge') },
   });
 
@@ -109,9 +115,9 @@ test('a badge photo cannot become the profile photo', async () => {
 test('a removed photo is no longer served', async () => {
   const { api } = await server.createInstructor();
   const photoUrl = await uploadImage(api, 'photo');
-  await api.call('updateInstructorProfile', { body: { photoUrl } });
+  await api.callRoute('updateInstructorProfile', { body: { photoUrl } });
 
-  await api.call('updateInstructorProfile', { body: { photoUrl: null } });
+  await api.callRoute('updateInstructorProfile', { body: { photoUrl: null } });
 
   expect((await fetch(server.url + photoUrl)).status).toBe(404);
 });
@@ -122,8 +128,8 @@ test('the purge job deletes only uploads that stayed unattached for a day', asyn
     await uploadImage(api, 'photo'),
     await uploadImage(api, 'photo'),
   ];
-  await api.call('updateInstructorProfile', { body: { photoUrl: attachedUrl } });
-  server.clock.advance(DAY_MS + 1);
+  await api.callRoute('updateInstructorProfile', { body: { photoUrl: attachedUrl } });
+  server.clock.advanceTime(DAY_MS + 1);
   const recentUrl = await uploadImage(api, 'photo');
 
   await server.runJob('purge_uploads');

@@ -15,7 +15,7 @@ function blockSender(sender: { send(...parameters: any[]): Promise<void> }) {
 
 async function sendTestNotifications(count: number) {
   const user = await server.createLearner();
-  for (let index = 0; index < count; index++) await user.api.call('sendTestNotification');
+  for (let index = 0; index < count; index++) await user.api.callRoute('sendTestNotification');
   return user;
 }
 

@@ -34,10 +34,10 @@ async function deliverNotification(overrides: Partial<Notification>, email?: str
 
 test('a code read from an SMTP delivery signs in', async () => {
   const email = 'sian@example.com';
-  await server.api.call('requestCode', { body: { email } });
+  await server.api.callRoute('requestCode', { body: { email } });
   const message = inbox.messages.at(-1)!;
 
-  const { user } = await server.api.call('verifyCode', {
+  const { user } = await server.api.callRoute('verifyCode', {
     body: { email, code: message.text!.match(/\d{6}/)![0], role: 'learner' },
   });
 
@@ -49,7 +49,9 @@ test('a code read from an SMTP delivery signs in', async () => {
 });
 
 test('a code for a rejected recipient is refused by field', async () => {
-  const response = await server.api.send('requestCode', { body: { email: 'unknown@example.com' } });
+  const response = await server.api.sendRequest('requestCode', {
+    body: { email: 'unknown@example.com' },
+  });
 
   expect(response).toMatchObject({ status: 400, body: { field: 'email' } });
 });

@@ -47,7 +47,7 @@ test('the email links to a page that opens the booking in the app', async () => 
   await notifyUser(user.id, { bookingId });
   await server.drainJobs();
 
-  const page = await server.api.send('openBooking', { params: { id: bookingId } });
+  const page = await server.api.sendRequest('openBooking', { params: { id: bookingId } });
   expect(server.mail.listMessagesTo(user.email)[0]?.html).toContain(
     `href="https://kerbside.example/open/bookings/${bookingId}"`,
   );
@@ -58,7 +58,7 @@ test('the email links to a page that opens the booking in the app', async () => 
 test('an email about no booking links to the app', async () => {
   const user = await server.createInstructor();
 
-  await user.api.call('sendTestNotification', {});
+  await user.api.callRoute('sendTestNotification', {});
   await server.drainJobs();
 
   expect(server.mail.listMessagesTo(user.email)[0]?.html).toContain(
@@ -142,7 +142,7 @@ test('an email is abandoned after two days', async () => {
   const user = await server.createLearner();
   await notifyUser(user.id);
 
-  server.clock.advance(2 * DAY_MS + 1);
+  server.clock.advanceTime(2 * DAY_MS + 1);
   await server.runJob('purge_deliveries');
   await server.drainJobs();
 
@@ -165,7 +165,7 @@ test('the test notification uses every channel', async () => {
   const user = await server.createLearner();
   const socket = await server.connectSocket(user.token);
 
-  await user.api.call('sendTestNotification');
+  await user.api.callRoute('sendTestNotification');
   await server.drainJobs();
 
   expect(await socket.waitForEvent('account.updated')).toMatchObject({

@@ -5,7 +5,7 @@ const server = useTestServer();
 
 async function createUserWithToken(token: string) {
   const user = await server.createInstructor();
-  await user.api.call('savePushToken', { body: { token } });
+  await user.api.callRoute('savePushToken', { body: { token } });
   return user;
 }
 
@@ -26,7 +26,7 @@ test('a token belongs to the account that saved it last', async () => {
 test("a new token replaces the session's previous one", async () => {
   const user = await createUserWithToken('previous');
 
-  await user.api.call('savePushToken', { body: { token: 'rotated' } });
+  await user.api.callRoute('savePushToken', { body: { token: 'rotated' } });
 
   expect(await server.listPushTokens(user.id)).toEqual(['rotated']);
 });
@@ -34,7 +34,7 @@ test("a new token replaces the session's previous one", async () => {
 test('signing out deletes the token', async () => {
   const user = await createUserWithToken('signed-out');
 
-  await user.api.call('signOut');
+  await user.api.callRoute('signOut');
 
   expect(await server.listPushTokens(user.id)).toEqual([]);
 });
@@ -43,9 +43,9 @@ test('only the owner can delete a token', async () => {
   const owner = await createUserWithToken('owned');
   const otherUser = await server.createLearner();
 
-  await otherUser.api.call('deletePushToken', { body: { token: 'owned' } });
+  await otherUser.api.callRoute('deletePushToken', { body: { token: 'owned' } });
   expect(await server.listPushTokens(owner.id)).toEqual(['owned']);
 
-  await owner.api.call('deletePushToken', { body: { token: 'owned' } });
+  await owner.api.callRoute('deletePushToken', { body: { token: 'owned' } });
   expect(await server.listPushTokens(owner.id)).toEqual([]);
 });

@@ -21,7 +21,7 @@ test('the balance separates hours taken from hours booked', async () => {
   const { bookLesson, getPackage, getStart, packageId } = await createPackageScenario();
   await bookLesson({ packageId, startAt: getStart(14), durationMin: 90 });
 
-  server.clock.advance(8 * DAY_MS);
+  server.clock.advanceTime(8 * DAY_MS);
 
   expect(await getPackage()).toMatchObject({ status: 'active', hoursUsed: 3.5, hoursBooked: 1.5 });
 });
@@ -45,7 +45,7 @@ test('requests that expire in one job run each restore their hours', async () =>
   for (const dayOffset of [8, 9, 10])
     await requestLesson({ packageId, startAt: getStart(dayOffset) });
 
-  server.clock.advance(DAY_MS);
+  server.clock.advanceTime(DAY_MS);
   await server.runJob('expire_bookings');
 
   expect(await getPackage()).toMatchObject({ status: 'active', hoursUsed: 2 });
@@ -74,7 +74,7 @@ test('a package with a live lesson cannot be closed', async () => {
 
 test('closing a package tells the other party the unused hours and their value', async () => {
   const { learner, instructor, getPackage, packageId } = await createPackageScenario();
-  server.clock.advance(8 * DAY_MS);
+  server.clock.advanceTime(8 * DAY_MS);
   const socket = await server.connectSocket(learner.token);
 
   await callAction(instructor, 'closePackage', { id: packageId });

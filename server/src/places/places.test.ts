@@ -10,15 +10,15 @@ const BELFAST = { ...UNI, postcode: 'BT7 1NN', townId: 'belfast-northern-ireland
 let learner: TestLearner;
 beforeEach(async () => {
   learner = await server.createLearner();
-  server.clock.advance(1000);
+  server.clock.advanceTime(1000);
 });
 
 const createPlace = (overrides = {}) =>
-  learner.api.call('createPlace', { body: { ...UNI, ...overrides } });
+  learner.api.callRoute('createPlace', { body: { ...UNI, ...overrides } });
 const updatePlace = (id: string, body: object) =>
-  learner.api.send('updatePlace', { params: { id }, body });
-const deletePlace = (id: string) => learner.api.call('deletePlace', { params: { id } });
-const listPlaces = async () => (await learner.api.call('listPlaces')).items;
+  learner.api.sendRequest('updatePlace', { params: { id }, body });
+const deletePlace = (id: string) => learner.api.callRoute('deletePlace', { params: { id } });
+const listPlaces = async () => (await learner.api.callRoute('listPlaces')).items;
 
 async function listDefaultLabels() {
   return (await listPlaces()).filter(({ isDefault }) => isDefault).map(({ label }) => label);
@@ -54,7 +54,7 @@ describe('position', () => {
     [undefined, 'postcode'],
     ['atlantis', 'townId'],
   ])('an unknown outcode with townId %s is refused on %s', async (townId, field) => {
-    const response = await learner.api.send('createPlace', { body: { ...BELFAST, townId } });
+    const response = await learner.api.sendRequest('createPlace', { body: { ...BELFAST, townId } });
 
     expect(response).toMatchObject({ status: 400, body: { field } });
   });
@@ -135,7 +135,9 @@ test('deleting the only place leaves an empty list', async () => {
 
 test('the place limit holds under concurrent requests', async () => {
   const responses = await Promise.all(
-    Array.from({ length: LIMITS.placeCount }, () => learner.api.send('createPlace', { body: UNI })),
+    Array.from({ length: LIMITS.placeCount }, () =>
+      learner.api.sendRequest('createPlace', { body: UNI }),
+    ),
   );
 
   expect(responses.filter(({ status }) => status === 409)).toHaveLength(1);
@@ -147,6 +149,6 @@ test.each(['updatePlace', 'deletePlace'] as const)(
   async (route) => {
     const { placeId } = await server.createLearner();
 
-    expect((await learner.api.send(route, { params: { id: placeId } })).status).toBe(404);
+    expect((await learner.api.sendRequest(route, { params: { id: placeId } })).status).toBe(404);
   },
 );

@@ -5,7 +5,7 @@ const server = useTestServer();
 
 async function lookUpPostcode(postcode: string) {
   const { api } = await server.createLearner();
-  return api.send('lookUpPostcode', { params: { postcode } });
+  return api.sendRequest('lookUpPostcode', { params: { postcode } });
 }
 
 test.each(['LS1 4DY', 'ls14dy', ' Ls1  4dy ', 'LS1\u00a04DY'])(
@@ -46,7 +46,7 @@ test.each(['LS6', 'Leeds', '90210'])('"%s" is refused as malformed', async (post
 test('town search returns ids and positions', async () => {
   const { api } = await server.createLearner();
 
-  expect((await api.call('searchTowns', { query: { q: 'belfa' } })).items).toEqual([
+  expect((await api.callRoute('searchTowns', { query: { q: 'belfa' } })).items).toEqual([
     {
       townId: 'belfast-northern-ireland',
       name: 'Belfast',

@@ -26,8 +26,8 @@ async function addLesson(
 }
 
 const recordProgress = (body: object, author = instructor) =>
-  author.api.send('recordProgress', { params: { id: learner.id }, body });
-const getProgress = () => learner.api.call('getProgress');
+  author.api.sendRequest('recordProgress', { params: { id: learner.id }, body });
+const getProgress = () => learner.api.callRoute('getProgress');
 
 test('the learner sees the ratings and the note of a lesson', async () => {
   await recordProgress({
@@ -82,7 +82,9 @@ describe('with two instructors', () => {
   });
 
   test('an instructor sees only their own records', async () => {
-    expect(await instructor.api.call('getStudent', { params: { id: learner.id } })).toMatchObject({
+    expect(
+      await instructor.api.callRoute('getStudent', { params: { id: learner.id } }),
+    ).toMatchObject({
       hoursDriven: 1,
       entries: [{ note: 'From Sam' }],
       lessons: [{ id: bookingId }],
@@ -106,7 +108,8 @@ describe('an instructor who has not accepted the learner', () => {
 
   test('cannot read their progress', async () => {
     expect(
-      (await requestedInstructor.api.send('getStudent', { params: { id: learner.id } })).status,
+      (await requestedInstructor.api.sendRequest('getStudent', { params: { id: learner.id } }))
+        .status,
     ).toBe(404);
   });
 

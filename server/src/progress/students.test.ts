@@ -28,7 +28,7 @@ async function addStudent(name: string, dayOffset: number, overrides?: Partial<B
   return addLesson((await server.createLearner({ name })).id, dayOffset, overrides);
 }
 
-const listStudents = (query = {}) => instructor.api.call('listStudents', { query });
+const listStudents = (query = {}) => instructor.api.callRoute('listStudents', { query });
 const listNames = async (query = {}) => (await listStudents(query)).items.map(({ name }) => name);
 
 test('a student is anyone ever accepted by this instructor', async () => {
@@ -73,7 +73,7 @@ test.each([
   [60, false],
 ])('%i minutes into an hour, the lesson is next: %s', async (minutes, isNext) => {
   const { startAt } = await addStudent('Maya Patel', 1);
-  server.clock.set(startAt + minutes * MINUTE_MS);
+  server.clock.setTime(startAt + minutes * MINUTE_MS);
 
   expect((await listStudents()).items).toMatchObject([
     { nextLessonAt: isNext ? toIso(startAt) : null },

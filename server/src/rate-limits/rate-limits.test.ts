@@ -22,7 +22,7 @@ async function exhaustSignUps(network: string) {
 }
 
 function signUpFrom(forwardedFor: string, api = server.api) {
-  return api.send('signUp', {
+  return api.sendRequest('signUp', {
     body: { email: `${randomUUID()}@example.com`, password, role: 'learner' },
     headers: { 'x-forwarded-for': forwardedFor },
   });
@@ -30,7 +30,9 @@ function signUpFrom(forwardedFor: string, api = server.api) {
 
 async function failSignIns(email: string, count: number) {
   const body = { email, password: 'incorrect' };
-  await Promise.all(Array.from({ length: count }, () => server.api.send('signIn', { body })));
+  await Promise.all(
+    Array.from({ length: count }, () => server.api.sendRequest('signIn', { body })),
+  );
 }
 
 test('ten wrong passwords block password sign-in on every server', async () => {
@@ -38,7 +40,7 @@ test('ten wrong passwords block password sign-in on every server', async () => {
   const secondServer = await startSecondServer();
   await failSignIns(email, 10);
 
-  const response = await secondServer.api.send('signIn', { body: { email, password } });
+  const response = await secondServer.api.sendRequest('signIn', { body: { email, password } });
 
   expect(response).toMatchObject({
     status: 429,
@@ -49,17 +51,17 @@ test('ten wrong passwords block password sign-in on every server', async () => {
 test('a successful sign-in resets the count of wrong passwords', async () => {
   const { email } = await server.createLearner({ password });
   await failSignIns(email, 9);
-  await server.api.call('signIn', { body: { email, password } });
+  await server.api.callRoute('signIn', { body: { email, password } });
 
-  expect((await server.api.send('signIn', { body: { email, password } })).status).toBe(200);
+  expect((await server.api.sendRequest('signIn', { body: { email, password } })).status).toBe(200);
 });
 
 test('a blocked account can still sign in with a code', async () => {
   const { email } = await server.createLearner({ password });
   await failSignIns(email, 11);
-  await server.api.call('requestCode', { body: { email } });
+  await server.api.callRoute('requestCode', { body: { email } });
 
-  const response = await server.api.send('verifyCode', {
+  const response = await server.api.sendRequest('verifyCode', {
     body: { email, code: server.mail.getLatestCode(email) },
   });
 

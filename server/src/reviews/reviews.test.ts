@@ -27,12 +27,13 @@ async function addLesson(status: BookingStatus = 'completed', author = learner) 
 }
 
 const sendReview = (id: string, body: object = { stars: 5 }, author = learner) =>
-  author.api.send('createReview', { params: { id }, body });
+  author.api.sendRequest('createReview', { params: { id }, body });
 const addReview = async (stars: number, author = learner): Promise<Review> =>
   (await sendReview(await addLesson('completed', author), { stars }, author)).body;
-const getProfile = () => instructor.api.call('getInstructor', { params: { id: instructor.id } });
+const getProfile = () =>
+  instructor.api.callRoute('getInstructor', { params: { id: instructor.id } });
 const listReviews = (cursor?: string) =>
-  instructor.api.call('listReviews', { params: { id: instructor.id }, query: { cursor } });
+  instructor.api.callRoute('listReviews', { params: { id: instructor.id }, query: { cursor } });
 
 describe('writing a review', () => {
   test('publishes the text under a first name only', async () => {
@@ -107,7 +108,7 @@ describe('writing a review', () => {
 test('paging returns every review once, newest first, across equal timestamps', async () => {
   const expected: Review[] = [];
   for (let index = 0; index < 23; index++) {
-    if (index % 4 === 0) server.clock.advance(1);
+    if (index % 4 === 0) server.clock.advanceTime(1);
     expected.unshift(await addReview(5));
   }
 
@@ -127,7 +128,7 @@ test('paging returns every review once, newest first, across equal timestamps', 
 
 describe('moderation', () => {
   const reportReview = (id: string, reason: string, reporter = instructor) =>
-    reporter.api.send('reportReview', { params: { id }, body: { reason } });
+    reporter.api.sendRequest('reportReview', { params: { id }, body: { reason } });
   const listReports = (id: string) =>
     server.query('SELECT * FROM reported_reviews WHERE review_id = $1', [id]);
 
@@ -135,7 +136,7 @@ describe('moderation', () => {
     const { id } = await addReview(1);
     await reportReview(id, 'Untrue');
     await reportReview(id, 'Abusive');
-    server.clock.advance(1);
+    server.clock.advanceTime(1);
     await reportReview(id, 'Spam', await server.createLearner());
 
     expect(await listReports(id)).toMatchObject([

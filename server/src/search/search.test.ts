@@ -24,13 +24,13 @@ describe.each<[string, InstructorOptions]>([
   test('has no public profile', async () => {
     const { id, api } = await addInstructor(options);
 
-    expect((await api.send('getInstructor', { params: { id } })).status).toBe(404);
+    expect((await api.sendRequest('getInstructor', { params: { id } })).status).toBe(404);
   });
 
   test('has no slots', async () => {
     const { id, api } = await addInstructor(options);
 
-    expect(await api.call('listSlots', { params: { id }, query: {} })).toEqual({ starts: [] });
+    expect(await api.callRoute('listSlots', { params: { id }, query: {} })).toEqual({ starts: [] });
   });
 });
 
@@ -39,7 +39,7 @@ test.each([
   ['2030-06-30T23:00:00Z', 0],
 ])('a badge lasts until midnight in London: at %s search lists %i', async (now, expectedCount) => {
   await addInstructor({ badgeExpiry: '2030-06-30' });
-  server.clock.set(Date.parse(now));
+  server.clock.setTime(Date.parse(now));
 
   expect(await listResults()).toHaveLength(expectedCount);
 });
@@ -155,7 +155,7 @@ test('the profile holds approved, public fields only', async () => {
   const { id, api } = await addInstructor({ name: 'Sam Okafor', lat: ORIGIN.lat + 0.004 });
   await server.query("UPDATE users SET name = 'Unreviewed Name' WHERE id = $1", [id]);
 
-  expect(await api.call('getInstructor', { params: { id } })).toEqual({
+  expect(await api.callRoute('getInstructor', { params: { id } })).toEqual({
     id,
     name: 'Sam Okafor',
     photoUrl: null,
@@ -185,6 +185,6 @@ test.each([
   const { api } = await server.createLearner();
 
   expect(
-    await api.send('searchInstructors', { query: { ...ORIGIN, [field]: value } }),
+    await api.sendRequest('searchInstructors', { query: { ...ORIGIN, [field]: value } }),
   ).toMatchObject({ status: 400, body: { field } });
 });

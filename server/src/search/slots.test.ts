@@ -31,7 +31,7 @@ function addBooking(overrides: Partial<BookingRecord> = {}) {
 }
 
 async function listStarts(query: RouteInput<'listSlots'>['query'] = {}, user = learner) {
-  return (await user.api.call('listSlots', { params: { id: instructor.id }, query })).starts;
+  return (await user.api.callRoute('listSlots', { params: { id: instructor.id }, query })).starts;
 }
 
 async function listThursdayTimes(...parameters: Parameters<typeof listStarts>) {
@@ -94,7 +94,7 @@ describe('held lessons', () => {
 
   test('a passed deadline frees the time before the expiry job runs', async () => {
     const { respondBy } = await addBooking({ status: 'requested' });
-    server.clock.set(respondBy);
+    server.clock.setTime(respondBy);
 
     expect(await listThursdayTimes()).toEqual(ALL_TIMES);
   });
@@ -185,5 +185,7 @@ describe('forBookingId', () => {
 });
 
 test('an unknown instructor responds 404', async () => {
-  expect((await learner.api.send('listSlots', { params: { id: randomUUID() } })).status).toBe(404);
+  expect(
+    (await learner.api.sendRequest('listSlots', { params: { id: randomUUID() } })).status,
+  ).toBe(404);
 });

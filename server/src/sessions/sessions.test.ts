@@ -8,7 +8,7 @@ const server = useTestServer({ now: DEFAULT_NOW });
 test.for(['', 'Bearer', 'Bearer unknown', 'Basic dXNlcg=='])(
   'Authorization "%s" gets a 401',
   async (authorization) => {
-    const response = await server.api.send('getMe', { headers: { authorization } });
+    const response = await server.api.sendRequest('getMe', { headers: { authorization } });
 
     expect(response).toMatchObject({ status: 401, body: { code: 'unauthenticated' } });
   },
@@ -19,8 +19,8 @@ test('a session expires 90 days after its last use', async () => {
   const statuses = [];
 
   for (const idleDays of [89, 89, 90]) {
-    server.clock.advance(idleDays * DAY_MS);
-    statuses.push((await api.send('getMe')).status);
+    server.clock.advanceTime(idleDays * DAY_MS);
+    statuses.push((await api.sendRequest('getMe')).status);
   }
 
   expect(statuses).toEqual([200, 200, 401]);
@@ -28,9 +28,9 @@ test('a session expires 90 days after its last use', async () => {
 
 test('a request within an hour of the last use writes nothing', async () => {
   const user = await server.createLearner();
-  server.clock.advance(HOUR_MS - 1);
+  server.clock.advanceTime(HOUR_MS - 1);
 
-  await user.api.call('getMe');
+  await user.api.callRoute('getMe');
 
   const rows = await server.query('SELECT last_used_at FROM sessions WHERE user_id = $1', [
     user.id,
@@ -41,17 +41,17 @@ test('a request within an hour of the last use writes nothing', async () => {
 test('signing out ends only that session', async () => {
   const password = 'mirror signal manoeuvre';
   const { api, email } = await server.createLearner({ password });
-  const otherSession = await server.api.call('signIn', { body: { email, password } });
+  const otherSession = await server.api.callRoute('signIn', { body: { email, password } });
 
-  await api.call('signOut');
+  await api.callRoute('signOut');
 
-  expect((await api.send('getMe')).status).toBe(401);
-  expect((await api.withToken(otherSession.token).send('getMe')).status).toBe(200);
+  expect((await api.sendRequest('getMe')).status).toBe(401);
+  expect((await api.withToken(otherSession.token).sendRequest('getMe')).status).toBe(200);
 });
 
 test('the purge job deletes only expired sessions', async () => {
   const expired = await server.createLearner();
-  server.clock.advance(90 * DAY_MS);
+  server.clock.advanceTime(90 * DAY_MS);
   const active = await server.createLearner();
 
   await server.runJob('purge_sessions');

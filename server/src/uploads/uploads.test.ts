@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 function uploadFile(kind: UploadKind, file: Uint8Array) {
-  return owner.api.send('createUpload', { query: { kind }, file });
+  return owner.api.sendRequest('createUpload', { query: { kind }, file });
 }
 
 function downloadFile(path: string, token = '') {
@@ -132,7 +132,7 @@ test('a small file that declares 900 megapixels is refused', async () => {
 test.for(['application/json', 'multipart/form-data', 'multipart/form-data; boundary=x'])(
   'a %s body without a file is refused',
   async (contentType) => {
-    const response = await owner.api.send('createUpload', {
+    const response = await owner.api.sendRequest('createUpload', {
       query: { kind: 'photo' },
       body: {},
       headers: { 'content-type': contentType },

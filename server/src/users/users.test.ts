@@ -8,9 +8,9 @@ test.for(["Siân O'Neill", '李 🚗', "<b>Al</b>'); DROP TABLE users;--"])(
   async (name) => {
     const { api } = await server.createLearner();
 
-    await api.call('updateMe', { body: { name } });
+    await api.callRoute('updateMe', { body: { name } });
 
-    expect((await api.call('getMe')).name).toBe(name);
+    expect((await api.callRoute('getMe')).name).toBe(name);
   },
 );
 
@@ -19,27 +19,27 @@ test.for(['07700 900789', '+44 7700 900789', '+44 (0)7700-900789'])(
   async (phone) => {
     const { api } = await server.createLearner();
 
-    expect((await api.call('updateMe', { body: { phone } })).phone).toBe('+447700900789');
+    expect((await api.callRoute('updateMe', { body: { phone } })).phone).toBe('+447700900789');
   },
 );
 
 test('an update leaves omitted fields unchanged', async () => {
   const { api } = await server.createLearner();
-  const before = await api.call('getMe');
+  const before = await api.callRoute('getMe');
 
-  await api.call('updateMe', { body: { reminderEmailsEnabled: false } });
+  await api.callRoute('updateMe', { body: { reminderEmailsEnabled: false } });
 
-  expect(await api.call('getMe')).toEqual({ ...before, reminderEmailsEnabled: false });
+  expect(await api.callRoute('getMe')).toEqual({ ...before, reminderEmailsEnabled: false });
 });
 
 test('an update ignores fields that the route does not declare', async () => {
   const { api } = await server.createLearner({ emailConfirmed: false });
-  const before = await api.call('getMe');
+  const before = await api.callRoute('getMe');
 
-  const response = await api.send('updateMe', {
+  const response = await api.sendRequest('updateMe', {
     body: { role: 'instructor', email: 'other@example.com', emailConfirmedAt: 1 },
   });
 
   expect(response.status).toBe(200);
-  expect(await api.call('getMe')).toEqual(before);
+  expect(await api.callRoute('getMe')).toEqual(before);
 });

@@ -11,7 +11,7 @@ const badgeExpiry = '2030-06-30';
 const expiresAt = Date.parse('2030-06-30T23:00:00Z');
 
 async function runJobAt(instant: number) {
-  server.clock.set(instant);
+  server.clock.setTime(instant);
   await server.runJob('expire_badges');
 }
 
@@ -39,9 +39,9 @@ test.for([
 
 test('the profile reads as expired before the job has run', async () => {
   const { api } = await server.createInstructor({ badgeExpiry });
-  server.clock.set(expiresAt);
+  server.clock.setTime(expiresAt);
 
-  expect((await api.call('getInstructorProfile')).verifyStatus).toBe('expired');
+  expect((await api.callRoute('getInstructorProfile')).verifyStatus).toBe('expired');
 });
 
 test('an expiry is announced once', async () => {
@@ -88,7 +88,7 @@ test('an expired instructor is verified again by a new submission', async () => 
 
   await approveBadge(await submitChanges(instructor, { badgeExpiry: '2034-06-30' }));
 
-  expect(await instructor.api.call('getInstructorProfile')).toMatchObject({
+  expect(await instructor.api.callRoute('getInstructorProfile')).toMatchObject({
     verifyStatus: 'verified',
     approvedBadgeExpiry: '2034-06-30',
   });
@@ -97,7 +97,7 @@ test('an expired instructor is verified again by a new submission', async () => 
 test('approving a badge that expired in the queue announces the expiry instead', async () => {
   const instructor = await server.createInstructor({ badgeExpiry, verifyStatus: 'incomplete' });
   const submissionId = await submitChanges(instructor);
-  server.clock.set(expiresAt);
+  server.clock.setTime(expiresAt);
 
   await approveBadge(submissionId);
 

@@ -21,7 +21,7 @@ async function createPendingInstructor() {
 }
 
 async function signUpInstructor(email: string) {
-  const { token, user } = await server.api.call('signUp', {
+  const { token, user } = await server.api.callRoute('signUp', {
     body: { email, password: '12345678', role: 'instructor' },
   });
   return { id: user.id, email, api: server.api.withToken(token) };
@@ -31,8 +31,8 @@ test('an instructor who finishes setup appears in search as soon as they are app
   const instructor = await signUpInstructor('dee@example.com');
   const { api } = instructor;
   const searchManchester = async () =>
-    (await api.call('searchInstructors', { query: { lat: 53.47, lng: -2.23 } })).items;
-  await api.call('setAvailability', {
+    (await api.callRoute('searchInstructors', { query: { lat: 53.47, lng: -2.23 } })).items;
+  await api.callRoute('setAvailability', {
     body: { rules: [{ weekday: 3, start: '09:00', end: '17:00' }] },
   });
   const submissionId = await submitChanges(instructor, {
@@ -60,7 +60,7 @@ test('an instructor who finishes setup appears in search as soon as they are app
 test('an unfinished profile is refused with its first missing field', async () => {
   const { api } = await signUpInstructor('unfinished@example.com');
 
-  expect(await api.send('submitInstructorProfile')).toMatchObject({
+  expect(await api.sendRequest('submitInstructorProfile')).toMatchObject({
     status: 400,
     body: { field: 'name' },
   });
@@ -72,7 +72,7 @@ test('a badge that has already expired cannot be submitted', async () => {
     badgeExpiry: '2030-01-06',
   });
 
-  expect((await api.send('submitInstructorProfile')).body.field).toBe('badgeExpiry');
+  expect((await api.sendRequest('submitInstructorProfile')).body.field).toBe('badgeExpiry');
 });
 
 test('submitting twice keeps the same submission', async () => {
@@ -83,12 +83,12 @@ test('submitting twice keeps the same submission', async () => {
 
 test('an edit after submitting is not approved with the submission', async () => {
   const { instructor, submissionId } = await createPendingInstructor();
-  await instructor.api.call('updateMe', { body: { name: 'Someone Else' } });
+  await instructor.api.callRoute('updateMe', { body: { name: 'Someone Else' } });
 
   await approveBadge(submissionId);
 
   expect(await getListedName(instructor)).toBe('Sam Okafor');
-  expect((await instructor.api.call('getInstructorProfile')).hasUnsubmittedChanges).toBe(true);
+  expect((await instructor.api.callRoute('getInstructorProfile')).hasUnsubmittedChanges).toBe(true);
 });
 
 test('a submission that a newer one replaced cannot be approved', async () => {
@@ -141,7 +141,7 @@ test('a rejection reaches the open app with its reason', async () => {
 
   const event = await socket.waitForEvent('account.updated', ({ title }) => title !== undefined);
   expect(event.body).toContain('The photo is blurred');
-  expect(await instructor.api.call('getInstructorProfile')).toMatchObject({
+  expect(await instructor.api.callRoute('getInstructorProfile')).toMatchObject({
     verifyStatus: 'rejected',
     rejectReason: 'The photo is blurred',
   });
@@ -159,7 +159,7 @@ test('a rejected instructor can submit again', async () => {
   const { instructor, submissionId } = await createPendingInstructor();
   await rejectBadge(submissionId);
 
-  expect(await instructor.api.call('submitInstructorProfile')).toMatchObject({
+  expect(await instructor.api.callRoute('submitInstructorProfile')).toMatchObject({
     verifyStatus: 'pending_review',
     rejectReason: null,
   });
@@ -171,7 +171,9 @@ test('the approved submission stays listed while a renewal waits', async () => {
   await submitChanges(instructor, { name: 'Sam Hall' });
 
   expect(await getListedName(instructor)).toBe('Sam Okafor');
-  expect((await instructor.api.call('getInstructorProfile')).renewalStatus).toBe('pending_review');
+  expect((await instructor.api.callRoute('getInstructorProfile')).renewalStatus).toBe(
+    'pending_review',
+  );
 });
 
 test('a rejected renewal unlists nobody and cancels nothing', async () => {
@@ -183,7 +185,7 @@ test('a rejected renewal unlists nobody and cancels nothing', async () => {
 
   expect(await getListedName(instructor)).toBe('Sam Okafor');
   expect((await getBooking(lesson)).status).toBe('accepted');
-  expect((await instructor.api.call('getInstructorProfile')).renewalStatus).toBe('rejected');
+  expect((await instructor.api.callRoute('getInstructorProfile')).renewalStatus).toBe('rejected');
 });
 
 test('an approved renewal replaces the listed details', async () => {

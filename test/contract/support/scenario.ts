@@ -42,7 +42,9 @@ export function requestLesson(
   instructor: Account,
   fields?: BookingFields,
 ): Promise<Booking> {
-  return learner.api.call('createBooking', { body: buildBookingBody(learner, instructor, fields) });
+  return learner.api.callRoute('createBooking', {
+    body: buildBookingBody(learner, instructor, fields),
+  });
 }
 
 export async function bookLesson(
@@ -51,7 +53,7 @@ export async function bookLesson(
   fields?: BookingFields,
 ): Promise<Booking> {
   const { id } = await requestLesson(learner, instructor, fields);
-  return instructor.api.call('acceptBooking', { params: { id } });
+  return instructor.api.callRoute('acceptBooking', { params: { id } });
 }
 
 /** Creates accounts through the API alone, so that it works on either server. */
@@ -61,17 +63,19 @@ export function createAccountFactory(url: string, approveBadge: (instructorId: s
 
   async function signUp(role: Role, name: string): Promise<Account> {
     const email = `${name.toLowerCase().replace(' ', '.')}@example.com`;
-    const { token, user } = await api.call('signUp', { body: { email, role, password: PASSWORD } });
+    const { token, user } = await api.callRoute('signUp', {
+      body: { email, role, password: PASSWORD },
+    });
     return { id: user.id, email, token, api: api.withToken(token) };
   }
 
   /** The learner has finished onboarding, with a place in Leeds. */
   async function createLearner(name = 'Maya Patel'): Promise<Learner> {
     const learner = await signUp('learner', name);
-    await learner.api.call('updateMe', {
+    await learner.api.callRoute('updateMe', {
       body: { name, phone: '07700 900123', hasProvisionalLicence: true },
     });
-    const place = await learner.api.call('createPlace', {
+    const place = await learner.api.callRoute('createPlace', {
       body: { label: 'Home', address: '12 Ash Road', postcode: 'LS6 3HN' },
     });
     return { ...learner, placeId: place.id };
@@ -83,11 +87,11 @@ export function createAccountFactory(url: string, approveBadge: (instructorId: s
     ...fields
   }: ProfileFields = {}): Promise<Account> {
     const instructor = await signUp('instructor', name);
-    const badge = await instructor.api.call('createUpload', {
+    const badge = await instructor.api.callRoute('createUpload', {
       query: { kind: 'badge' },
       file: IMAGE,
     });
-    await instructor.api.call('updateInstructorProfile', {
+    await instructor.api.callRoute('updateInstructorProfile', {
       body: {
         name,
         type: 'ADI',
@@ -104,8 +108,8 @@ export function createAccountFactory(url: string, approveBadge: (instructorId: s
       },
     });
     const rules = WEEKDAYS.map(({ weekday }) => ({ weekday, start: '08:00', end: '20:00' }));
-    await instructor.api.call('setAvailability', { body: { rules } });
-    await instructor.api.call('submitInstructorProfile');
+    await instructor.api.callRoute('setAvailability', { body: { rules } });
+    await instructor.api.callRoute('submitInstructorProfile');
     return instructor;
   }
 

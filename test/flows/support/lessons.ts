@@ -26,26 +26,26 @@ export class LessonFactory {
   }
 
   createRequested({ learner = this.learner, ...overrides }: LessonOptions = {}): Promise<Booking> {
-    return learner.api.call('createBooking', {
+    return learner.api.callRoute('createBooking', {
       body: createBookingBody(learner, this.instructor, { startAt: DEFAULT_START, ...overrides }),
     });
   }
 
   async createAccepted(options?: LessonOptions): Promise<Booking> {
     const { id } = await this.createRequested(options);
-    return this.instructor.api.call('acceptBooking', { params: { id } });
+    return this.instructor.api.callRoute('acceptBooking', { params: { id } });
   }
 
   /** Moves the server clock to the end of the lesson. */
   async createEnded(options?: LessonOptions): Promise<Booking> {
     const booking = await this.createAccepted(options);
-    this.server.clock.set(getLessonEnd(booking));
+    this.server.clock.setTime(getLessonEnd(booking));
     return booking;
   }
 
   async createCompleted(options?: LessonOptions): Promise<Booking> {
     const { id } = await this.createEnded(options);
-    return this.instructor.api.call('completeBooking', { params: { id } });
+    return this.instructor.api.callRoute('completeBooking', { params: { id } });
   }
 }
 

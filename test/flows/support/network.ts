@@ -32,11 +32,11 @@ export async function interceptServer(page: Page, serverUrl: string) {
 
   return {
     dropSocket,
-    disconnect() {
+    dropConnections() {
       isHttpUp = false;
       dropSocket();
     },
-    reconnect() {
+    resumeTraffic() {
       isHttpUp = true;
       isSocketUp = true;
     },

@@ -70,6 +70,6 @@ export async function expectRequestsTab(page: Page): Promise<void> {
 }
 
 export async function listRequests(learner: TestUser): Promise<Booking[]> {
-  const { items } = await learner.api.call('listBookings', { query: {} });
+  const { items } = await learner.api.callRoute('listBookings', { query: {} });
   return items.filter(({ status }) => status === 'requested');
 }

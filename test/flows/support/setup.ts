@@ -14,7 +14,7 @@ export async function createNewInstructor(
   server: TestServer,
 ): Promise<Pick<TestUser, 'email' | 'token' | 'api'>> {
   const email = 'nia@example.com';
-  const { token } = await server.api.call('signUp', {
+  const { token } = await server.api.callRoute('signUp', {
     body: { email, password: 'long enough', role: 'instructor' },
   });
   return { email, token, api: server.api.withToken(token) };

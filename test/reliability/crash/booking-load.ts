@@ -77,7 +77,7 @@ export class BookingLoad {
       const server = this.servers[this.callCount++ % this.servers.length];
       if (!server) throw new Error('No server is running');
       try {
-        return await server.bindUser(user).api.send(route, input);
+        return await server.bindUser(user).api.sendRequest(route, input);
       } catch (error) {
         if (attempt === MAX_ATTEMPTS) throw error;
         this.interruptedCallCount++;

@@ -18,7 +18,7 @@ beforeAll(async () => {
     const replacement = await cluster.startServer();
     await load.runDuring(async () => {
       await load.waitForBookings(BOOKINGS_BETWEEN_KILLS);
-      await servers.shift()?.kill();
+      await servers.shift()?.killProcess();
       servers.push(replacement);
       await load.waitForBookings(BOOKINGS_BETWEEN_KILLS);
     });

@@ -65,7 +65,7 @@ export async function startCluster() {
       Promise.all([learnerServer.runJob(name), instructorServer.runJob(name)]),
 
     async setClocks(now: Instant): Promise<void> {
-      clock.set(now);
+      clock.setTime(now);
       await Promise.all([learnerServer.setClock(now), instructorServer.setClock(now)]);
     },
 
@@ -77,7 +77,7 @@ export async function startCluster() {
     },
 
     async close(): Promise<void> {
-      await Promise.all(servers.map((server) => server.kill()));
+      await Promise.all(servers.map((server) => server.killProcess()));
       await pool.end();
       await database.drop();
     },

@@ -35,7 +35,7 @@ export async function createRouteScenario(
 
   async function createEndedLesson() {
     const lesson = await bookLesson();
-    server.clock.set(getLessonEnd(lesson));
+    server.clock.setTime(getLessonEnd(lesson));
     return lesson;
   }
 
@@ -50,9 +50,9 @@ export async function createRouteScenario(
       callAction(instructor, 'suggestTime', await requestLesson(), { startAt: getStart(8) }),
     createMove: async () =>
       callAction(instructor, 'requestMove', await bookLesson(), { startAt: getStart(8) }),
-    createBlock: () => instructor.api.call('createBlock', { body: blockBody }),
+    createBlock: () => instructor.api.callRoute('createBlock', { body: blockBody }),
     async requestCode() {
-      await server.api.call('requestCode', { body: { email: learner.email } });
+      await server.api.callRoute('requestCode', { body: { email: learner.email } });
       return server.mail.getLatestCode(learner.email);
     },
   };

@@ -28,7 +28,7 @@ const server = await createServer({
 const url = await server.listen();
 
 process.on('message', async (command: Command) => {
-  if ('now' in command) clock.set(command.now);
+  if ('now' in command) clock.setTime(command.now);
   else await runJobHandler(server, command.jobName);
   await sendToParent({ reply: 'done' });
 });

@@ -59,7 +59,7 @@ export async function startServerProcess(
     }),
     setClock: (now: Instant) => sendMessage({ now }),
     runJob: (jobName: string) => sendMessage({ jobName }),
-    async kill(): Promise<void> {
+    async killProcess(): Promise<void> {
       child.kill('SIGKILL');
       await closed;
     },

@@ -51,7 +51,7 @@ export const VALID_INPUTS: Record<RouteName, InputFactory> = {
   savePushToken: () => ({ body: { token: randomUUID() } }),
   deletePushToken: async ({ learner }) => {
     const body = { token: randomUUID() };
-    await learner.api.call('savePushToken', { body });
+    await learner.api.callRoute('savePushToken', { body });
     return { body };
   },
   sendTestNotification: createEmptyInput,

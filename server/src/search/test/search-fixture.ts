@@ -22,7 +22,7 @@ export function useSearchFixture() {
     const pages: SearchResult[][] = [];
     let cursor: string | undefined;
     do {
-      const page = await api.call('searchInstructors', {
+      const page = await api.callRoute('searchInstructors', {
         query: { ...ORIGIN, ...options, cursor },
       });
       pages.push(page.items);

@@ -7,14 +7,14 @@ const READ_ROUTES = ROUTES.filter(
 );
 
 /** Returns the body of every list and public record that a user with `role` can request. */
-export async function readEverything(
+export async function readAllRoutes(
   scenario: RouteScenario,
   role: Role,
   api = scenario[role].api,
 ): Promise<unknown[]> {
   const bodies = [];
   for (const { name } of READ_ROUTES.filter((route) => listAllowedRoles(route).includes(role))) {
-    bodies.push(await api.call(name, (await VALID_INPUTS[name](scenario)) as never));
+    bodies.push(await api.callRoute(name, (await VALID_INPUTS[name](scenario)) as never));
   }
   return bodies;
 }
