@@ -19,6 +19,10 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Plain HTTP is allowed only on the local network, for `npm run dev:phone`.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,

@@ -41,6 +41,13 @@ test('the Android app manifest has no microphone, overlay or background location
   ]);
 });
 
+test('iOS allows plain HTTP on the local network only', () => {
+  expect(infoPlist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
+});
+
 test('both platforms open kerbside:// links', () => {
   expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('kerbside');
   expect(manifest.application[0].activity[0]['intent-filter']).toContainEqual(
