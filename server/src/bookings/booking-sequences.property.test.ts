@@ -166,7 +166,7 @@ test(
 
     // Guards against a generator whose steps are all refused.
     expect(succeededSteps).toEqual(
-      new Set(['request', 'createBlock', 'closePackage', ...ACTIONS.map(([route]) => route)]),
+      new Set(['requestLesson', 'createBlock', 'closePackage', ...ACTIONS.map(([route]) => route)]),
     );
   },
 );
