@@ -12,12 +12,12 @@ beforeEach(() => {
 });
 
 test('leads to Welcome while signed out', () => {
-  expect(redirects.takeNextHref(undefined)).toBe('/welcome');
+  expect(redirects.takeNextHref(null)).toBe('/welcome');
 });
 
 test('leads to Sign in after the session expired', () => {
   redirects.handleExpiry();
-  expect(redirects.takeNextHref(undefined)).toBe('/sign-in');
+  expect(redirects.takeNextHref(null)).toBe('/sign-in');
 });
 
 test.each([
@@ -28,7 +28,7 @@ test.each([
 ])('opens %s after sign-in', (url) => {
   redirects.captureDeepLink(url);
   redirects.handleSignIn(learner);
-  expect(redirects.takeNextHref('learner')).toBe('/bookings/b1');
+  expect(redirects.takeNextHref(learner)).toBe('/bookings/b1');
 });
 
 test('keeps a deep link across a restart', async () => {
@@ -36,25 +36,26 @@ test('keeps a deep link across a restart', async () => {
   const restoredRedirects = new RedirectStore(storage);
   await restoredRedirects.restoreDeepLink();
   restoredRedirects.handleSignIn(learner);
-  expect(restoredRedirects.takeNextHref('learner')).toBe('/bookings/b1');
+  expect(restoredRedirects.takeNextHref(learner)).toBe('/bookings/b1');
 });
 
 test('ignores a deep link to a screen of the other role', () => {
   redirects.captureDeepLink('kerbside://instructor/diary');
   redirects.handleSignIn(learner);
-  expect(redirects.takeNextHref('learner')).toBe('/learner/search');
+  expect(redirects.takeNextHref(learner)).toBe('/learner/search');
 });
 
 test('opens firstHref, then the deep link, then home', () => {
   redirects.captureDeepLink('kerbside://bookings/b1');
   redirects.handleSignIn(learner, '/set-password');
-  const hrefs = Array.from({ length: 3 }, () => redirects.takeNextHref('learner'));
+  const hrefs = Array.from({ length: 3 }, () => redirects.takeNextHref(learner));
   expect(hrefs).toEqual(['/set-password', '/bookings/b1', '/learner/search']);
 });
 
 test('sends a new instructor to setup once', () => {
-  redirects.handleSignIn({ role: 'instructor', name: null });
-  const hrefs = Array.from({ length: 2 }, () => redirects.takeNextHref('instructor'));
+  const instructor = { role: 'instructor', name: null } as const;
+  redirects.handleSignIn(instructor);
+  const hrefs = Array.from({ length: 2 }, () => redirects.takeNextHref(instructor));
   expect(hrefs).toEqual(['/instructor/setup/profile', '/instructor/dashboard']);
 });
 
@@ -62,5 +63,9 @@ test('does not reopen a settings screen for whoever signs in after an expiry', (
   redirects.setCurrentUrl('/settings/delete-account');
   redirects.handleExpiry();
   redirects.handleSignIn(learner);
-  expect(redirects.takeNextHref('learner')).toBe('/learner/search');
+  expect(redirects.takeNextHref(learner)).toBe('/learner/search');
+});
+
+test('leads a learner with no name to onboarding on every launch', () => {
+  expect(redirects.takeNextHref({ role: 'learner', name: null })).toBe('/learner/onboarding');
 });

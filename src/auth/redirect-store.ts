@@ -17,6 +17,13 @@ const ONBOARDING_HREFS: Record<Role, string> = {
   instructor: '/instructor/setup/profile',
 };
 
+type RedirectedUser = Pick<User, 'role' | 'name'>;
+
+/** An instructor may leave setup unfinished; a learner must finish onboarding. */
+function getHomeHref({ role, name }: RedirectedUser): string {
+  return role === 'learner' && name === null ? ONBOARDING_HREFS.learner : HOME_HREFS[role];
+}
+
 function getProtectedPath(url: string | null): string | null {
   return url?.match(PROTECTED_PATH_PATTERN)?.[0] ?? null;
 }
@@ -53,7 +60,7 @@ export class RedirectStore {
     this.currentPath = getProtectedPath(url);
   }
 
-  handleSignIn(user: Pick<User, 'role' | 'name'>, firstHref?: string): void {
+  handleSignIn(user: RedirectedUser, firstHref?: string): void {
     const isLinkAllowed = !this.deepLink?.startsWith(`/${getOtherRole(user.role)}/`);
     const linkHref = isLinkAllowed ? this.deepLink : null;
     const destination = user.name === null ? ONBOARDING_HREFS[user.role] : linkHref;
@@ -67,9 +74,9 @@ export class RedirectStore {
     if (isBookingPath(this.currentPath)) this.setDeepLink(this.currentPath);
   }
 
-  /** `role` is undefined while signed out. A queued destination is returned only once. */
-  takeNextHref(role: Role | undefined): string {
-    if (role) return this.queuedHrefs.shift() ?? HOME_HREFS[role];
+  /** `user` is null while signed out. A queued destination is returned only once. */
+  takeNextHref(user: RedirectedUser | null): string {
+    if (user) return this.queuedHrefs.shift() ?? getHomeHref(user);
     const hasAccount = this.hasSessionExpired || isBookingPath(this.deepLink);
     return hasAccount ? '/sign-in' : '/welcome';
   }

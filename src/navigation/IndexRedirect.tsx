@@ -6,9 +6,14 @@ import { useSession } from '@/auth/session-context';
 export function IndexRedirect(): ReactNode {
   const { user, redirects } = useSession();
   const role = user?.role;
+  const name = user?.name ?? null;
 
+  // Depending on `user` itself would take a second destination when any other field changes.
   useFocusEffect(
-    useCallback(() => router.replace(redirects.takeNextHref(role)), [redirects, role]),
+    useCallback(
+      () => router.replace(redirects.takeNextHref(role ? { role, name } : null)),
+      [redirects, role, name],
+    ),
   );
   return null;
 }

@@ -4,10 +4,15 @@ import { useEffect, type ReactNode } from 'react';
 import { useSession } from '@/auth/session-context';
 import { useDevice } from '@/device/device-context';
 
+import { getWindowTitle, SCREEN_GROUPS } from './screen-table';
 import { SideRailLayout } from './SideRailLayout';
-import { stackOptions } from './stack-options';
-import { getWindowTitle } from './window-title';
 
+const OPTIONS_BY_SCREEN: Record<string, { animation: 'none' | 'fade' }> = {
+  index: { animation: 'none' },
+  welcome: { animation: 'fade' },
+};
+
+/** All screens share one stack, so `dismissTo` reaches the existing tabs from any depth. */
 export function RootNavigator(): ReactNode {
   const { user, redirects } = useSession();
   const { setWindowTitle } = useDevice();
@@ -19,26 +24,14 @@ export function RootNavigator(): ReactNode {
 
   return (
     <SideRailLayout>
-      <Stack screenOptions={stackOptions}>
-        {/* Listed first, which makes it the fallback when a guard removes a screen. */}
-        <Stack.Screen name="index" options={{ animation: 'none' }} />
-        <Stack.Protected guard={!user}>
-          <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
-          <Stack.Screen name="sign-up" />
-          <Stack.Screen name="sign-in" />
-          <Stack.Screen name="code" />
-        </Stack.Protected>
-        <Stack.Protected guard={user?.role === 'learner'}>
-          <Stack.Screen name="learner" />
-        </Stack.Protected>
-        <Stack.Protected guard={user?.role === 'instructor'}>
-          <Stack.Screen name="instructor" />
-        </Stack.Protected>
-        <Stack.Protected guard={user !== null}>
-          <Stack.Screen name="bookings/[id]" />
-          <Stack.Screen name="settings" />
-          <Stack.Screen name="set-password" />
-        </Stack.Protected>
+      <Stack screenOptions={{ headerShown: false }}>
+        {Object.entries(SCREEN_GROUPS).map(([groupName, { canOpen, screens }]) => (
+          <Stack.Protected key={groupName} guard={canOpen(user)}>
+            {Object.keys(screens).map((name) => (
+              <Stack.Screen key={name} name={name} options={OPTIONS_BY_SCREEN[name]} />
+            ))}
+          </Stack.Protected>
+        ))}
       </Stack>
     </SideRailLayout>
   );

@@ -1,4 +1,0 @@
-import type { NativeStackNavigationOptions } from 'expo-router';
-
-/** Each screen draws its own header. */
-export const stackOptions: NativeStackNavigationOptions = { headerShown: false };
