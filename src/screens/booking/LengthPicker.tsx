@@ -36,7 +36,7 @@ export function LengthPicker({ instructor, draft, onChange }: LengthPickerProps)
     if (!balance)
       return formatShortPrice(getLessonPrice(instructor.pricePerHourPence, durationMin));
     if (!hasHoursFor(balance, durationMin)) return 'Too long';
-    return `Leaves ${formatHourCount(getHoursLeft(balance) - durationMin / 60)} h`;
+    return `${formatHourCount(getHoursLeft(balance) - durationMin / 60)} h left`;
   }
 
   return (
