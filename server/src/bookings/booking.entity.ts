@@ -16,14 +16,16 @@ import {
   'USING gist (instructor_id WITH =, held WITH &&) WHERE (NOT isempty(held))',
 )
 @Index(['instructorId', 'startAt'])
-@Index(['learnerId', 'startAt'])
+@Index(['learnerId', 'startAt', 'instructorId'])
 @Index(['learnerId', 'idempotencyKey'], { unique: true, where: 'idempotency_key IS NOT NULL' })
 @Index(['packageId'], { where: 'package_id IS NOT NULL' })
 @Index('bookings_instructor_open_idx', ['instructorId', 'startAt'], {
   where: OPEN_BOOKING_CONDITION,
 })
 @Index('bookings_pending_idx', ['instructorId'], { where: PENDING_BOOKING_CONDITION })
-@Index('bookings_learner_open_idx', ['learnerId'], { where: OPEN_BOOKING_CONDITION })
+@Index('bookings_learner_open_idx', ['learnerId', 'instructorId'], {
+  where: OPEN_BOOKING_CONDITION,
+})
 @Index('bookings_learner_cancellation_idx', ['instructorId', 'startAt'], {
   where: LEARNER_CANCELLATION_CONDITION,
 })

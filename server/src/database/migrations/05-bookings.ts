@@ -71,13 +71,14 @@ export class Bookings1799000000005 implements MigrationInterface {
           EXCLUDE USING gist (instructor_id WITH =, held WITH &&) WHERE (NOT isempty(held))
       );
       CREATE INDEX ON bookings (instructor_id, start_at);
-      CREATE INDEX ON bookings (learner_id, start_at);
+      -- With instructor_id here, a query on one pair never scans the instructor's whole history.
+      CREATE INDEX ON bookings (learner_id, start_at, instructor_id);
       CREATE UNIQUE INDEX ON bookings (learner_id, idempotency_key)
         WHERE idempotency_key IS NOT NULL;
       CREATE INDEX ON bookings (package_id) WHERE package_id IS NOT NULL;
       CREATE INDEX bookings_instructor_open_idx ON bookings (instructor_id, start_at)
         WHERE status IN ('requested', 'suggested', 'accepted');
-      CREATE INDEX bookings_learner_open_idx ON bookings (learner_id)
+      CREATE INDEX bookings_learner_open_idx ON bookings (learner_id, instructor_id)
         WHERE status IN ('requested', 'suggested', 'accepted');
       CREATE INDEX bookings_learner_cancellation_idx ON bookings (instructor_id, start_at)
         WHERE status = 'cancelled' AND closed_by = 'learner' AND accepted_at IS NOT NULL;
