@@ -6,6 +6,7 @@ import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/bootstrap/App';
 
+import './covered-screens.css';
 import { browserParts } from './parts/browser-parts';
 
 /** Browser tests set this sessionStorage key, so that one export can use many servers. */

@@ -1,12 +1,11 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactNode } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/tokens';
 
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { Stack } from './Stack';
-import { useScrollRestoration } from './use-scroll-restoration';
 
 type ListProps<Item> = Pick<
   FlashListProps<Item>,
@@ -37,23 +36,13 @@ export function ListScreen<Item>({
   empty,
   ...frameProps
 }: ListScreenProps<Item>): ReactNode {
-  const listRef = useRef<FlashListRef<Item>>(null);
-  const restoration = useScrollRestoration((offset) =>
-    listRef.current?.scrollToOffset({ offset, animated: false }),
-  );
-
   return (
     <ScreenFrame
       {...frameProps}
       renderBody={({ columnStyle, contentPadding, scrollProps }) => (
-        <Stack flex style={columnStyle} onLayout={restoration.onLayout}>
+        <Stack flex style={columnStyle}>
           <FlashList
             {...scrollProps}
-            ref={listRef}
-            onScroll={(event) => {
-              scrollProps.onScroll?.(event);
-              restoration.onScroll(event);
-            }}
             data={data}
             renderItem={renderItem}
             keyExtractor={keyExtractor}
