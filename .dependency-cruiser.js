@@ -36,7 +36,7 @@ module.exports = {
       path: [
         '^src/device/phone/',
         '^node_modules/(react-native-maps|@react-native-community)/',
-        '^node_modules/expo-(notifications|secure-store|image-picker|location)/',
+        '^node_modules/expo-(haptics|notifications|secure-store|image-picker|location)/',
       ],
     }),
   ],

@@ -11,6 +11,7 @@ import {
 import { ApiContext } from '@/api/api-context';
 import { DeviceContext } from '@/device/device-context';
 import type { DeviceParts } from '@/device/device-parts';
+import { HapticsContext } from '@/ui/haptics';
 
 import {
   createAppServices,
@@ -48,7 +49,9 @@ export function AppServicesProvider({
     <AppServicesContext value={services}>
       <DeviceContext value={services.device}>
         <ApiContext value={services.api}>
-          <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>
+          <QueryClientProvider client={services.queryClient}>
+            <HapticsContext value={services.device.playHaptic}>{children}</HapticsContext>
+          </QueryClientProvider>
         </ApiContext>
       </DeviceContext>
     </AppServicesContext>

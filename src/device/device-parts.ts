@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Appearance } from '@/theme/ThemeProvider';
+import type { PlayHaptic } from '@/ui/haptics';
 
 import type { MapViewProps } from './map/map-view';
 
@@ -95,6 +96,7 @@ export interface DeviceParts {
   tokenStore: TokenStore;
   storage: KeyValueStorage;
   notifications: Notifications;
+  playHaptic: PlayHaptic;
   pickPhoto: (source: PhotoSource) => Promise<PhotoResult>;
   /** Requests the location permission, so call it only in response to a tap. */
   getCurrentLocation: () => Promise<LocationResult>;

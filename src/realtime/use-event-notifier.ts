@@ -3,13 +3,14 @@ import { useState } from 'react';
 
 import { useDevice } from '@/device/device-context';
 import { openBooking } from '@/navigation/open-booking';
-import { playHaptic } from '@/ui/haptics';
+import { useHaptics } from '@/ui/haptics';
 import { useToast } from '@/ui/ToastProvider';
 
 import { usePushPermission } from './use-push-permission';
 
 /** Returns the function that alerts the user to an event, at most once for each event id. */
 export function useEventNotifier(): (event: EventData) => void {
+  const playHaptic = useHaptics();
   const { notifications } = useDevice();
   const { permission } = usePushPermission();
   const toast = useToast();

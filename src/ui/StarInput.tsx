@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { radius, space } from '@/theme/tokens';
 
-import { playHaptic } from './haptics';
+import { useHaptics } from './haptics';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { STAR_VALUES } from './Stars';
@@ -15,6 +15,7 @@ interface StarInputProps {
 }
 
 export function StarInput({ value = 0, onChange }: StarInputProps): ReactNode {
+  const playHaptic = useHaptics();
   return (
     <Row role="radiogroup" aria-label="Rating" gap="none" justify="center">
       {STAR_VALUES.map((starValue) => (

@@ -1,13 +1,10 @@
-import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import { createContext, use } from 'react';
 
-const HAPTICS = {
-  success: () => notificationAsync(NotificationFeedbackType.Success),
-  warning: () => notificationAsync(NotificationFeedbackType.Warning),
-  error: () => notificationAsync(NotificationFeedbackType.Error),
-  selection: () => selectionAsync(),
-};
+export type HapticKind = 'success' | 'warning' | 'error' | 'selection';
+export type PlayHaptic = (kind: HapticKind) => void;
 
-export function playHaptic(kind: keyof typeof HAPTICS): void {
-  // A device without a vibrator may reject; the visible feedback is sufficient there.
-  HAPTICS[kind]().catch(() => undefined);
+export const HapticsContext = createContext<PlayHaptic>(() => undefined);
+
+export function useHaptics(): PlayHaptic {
+  return use(HapticsContext);
 }

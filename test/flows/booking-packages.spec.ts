@@ -70,7 +70,7 @@ test('a length that would leave half an hour shows a warning', async ({
   const warning = page.getByText('This leaves half an hour in your package');
 
   await expect(warning).toBeVisible();
-  await page.getByRole('radio', { name: /^1½ hours Leaves/ }).click();
+  await page.getByRole('radio', { name: /^1½ hours .* h left/ }).click();
 
   await expect(warning).toBeHidden();
 });

@@ -30,6 +30,8 @@ export const browserParts: DeviceParts = {
   tokenStore,
   storage,
   notifications,
+  // Chromium logs an error for a vibration that comes before the first tap.
+  playHaptic: () => undefined,
   pickPhoto: pickPhotoAsBlob,
   getCurrentLocation,
   subscribeToConnectivity,

@@ -4,6 +4,7 @@ import { Appearance } from 'react-native';
 import type { DeviceParts } from '@/device/device-parts';
 import { configureConnectivity, subscribeToConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
+import { playHaptic } from './haptics';
 import { getCurrentLocation } from './location';
 import { hasGoogleMapsKey, MapView } from './MapView';
 import { configureNotifications, notifications } from './notifications';
@@ -21,6 +22,7 @@ export function createPhoneParts(): DeviceParts {
     tokenStore,
     storage: AsyncStorage,
     notifications,
+    playHaptic,
     pickPhoto,
     getCurrentLocation,
     subscribeToConnectivity,

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { BookingRequest } from '@/api/booking-requests';
 import { usePushPermission } from '@/realtime/use-push-permission';
-import { playHaptic } from '@/ui/haptics';
+import { useHaptics } from '@/ui/haptics';
 import { useToast } from '@/ui/ToastProvider';
 
 import { REQUESTS_HREF } from './booking-href';
@@ -14,6 +14,7 @@ export function useRequestFeedback(
   { booking, refusal }: BookingRequest,
   instructorName: string,
 ): void {
+  const playHaptic = useHaptics();
   const toast = useToast();
   const { permission, enablePush } = usePushPermission();
   const isRequested = booking !== null;
@@ -32,5 +33,5 @@ export function useRequestFeedback(
 
   useEffect(() => {
     if (refusal) playHaptic('warning');
-  }, [refusal]);
+  }, [refusal, playHaptic]);
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '@/theme/tokens';
 import { Grid } from '@/ui/Grid';
-import { playHaptic } from '@/ui/haptics';
+import { useHaptics } from '@/ui/haptics';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { Tile } from '@/ui/Tile';
@@ -18,6 +18,7 @@ interface SlotTimesProps {
 }
 
 export function SlotTimes({ starts, value, onChange }: SlotTimesProps): ReactNode {
+  const playHaptic = useHaptics();
   const { isWide } = useWindowClass();
   const isSelectable = value !== undefined;
   const groups = DAY_PARTS.map((dayPart) => ({

@@ -7,7 +7,7 @@ import {
 } from '@kerbside/core';
 import type { ReactNode } from 'react';
 
-import { playHaptic } from '@/ui/haptics';
+import { useHaptics } from '@/ui/haptics';
 import { useToast } from '@/ui/ToastProvider';
 
 import { BlockDetailSheet } from './BlockDetailSheet';
@@ -28,6 +28,7 @@ interface BlockSheetsProps {
 
 /** Shows one of the block sheets, and decides which follows it. */
 export function BlockSheets({ sheet, onChange, onSaved }: BlockSheetsProps): ReactNode {
+  const playHaptic = useHaptics();
   const { showSuccess } = useToast();
   const closeSheet = (): void => onChange(null);
 

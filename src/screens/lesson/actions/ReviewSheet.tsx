@@ -8,7 +8,7 @@ import { Field } from '@/ui/Field';
 import { FormTextField } from '@/ui/form/FormTextField';
 import { useFormField } from '@/ui/form/use-form-field';
 import { useZodForm } from '@/ui/form/use-zod-form';
-import { playHaptic } from '@/ui/haptics';
+import { useHaptics } from '@/ui/haptics';
 import { IconLine } from '@/ui/IconLine';
 import { Sheet } from '@/ui/Sheet';
 import { StarInput } from '@/ui/StarInput';
@@ -21,6 +21,7 @@ import type { ActionSheetProps } from './lesson-actions-context';
 const RATING_CAPTIONS = ['Tap a star', 'Poor', 'Not great', 'OK', 'Good', 'Excellent'];
 
 export function ReviewSheet({ booking, onClose }: ActionSheetProps): ReactNode {
+  const playHaptic = useHaptics();
   const toast = useToast();
   const isOffline = useIsOffline();
   const form = useZodForm(reviewBodySchema, { stars: 0, text: '' });

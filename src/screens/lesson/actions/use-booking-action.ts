@@ -1,7 +1,7 @@
 import type { Booking, BookingAction, Role, RouteName } from '@kerbside/core';
 
 import { useApiMutation, type ApiMutation } from '@/api/use-api-mutation';
-import { playHaptic } from '@/ui/haptics';
+import { useHaptics } from '@/ui/haptics';
 import { useToast } from '@/ui/ToastProvider';
 
 import { getConfirmationText } from './confirmation-text';
@@ -31,6 +31,7 @@ export function useBookingAction<Action extends BookingAction>(
   viewer: Role,
   { onSuccess, onError }: BookingActionCallbacks,
 ): ApiMutation<(typeof ROUTES_BY_ACTION)[Action]> {
+  const playHaptic = useHaptics();
   const toast = useToast();
   return useApiMutation(ROUTES_BY_ACTION[action], {
     onSuccess: (response) => {

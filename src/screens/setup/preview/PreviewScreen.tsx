@@ -16,7 +16,7 @@ import { ProfileLoader } from '@/screens/setup/ProfileLoader';
 import { leaveSetup } from '@/screens/setup/setup-navigation';
 import { getVerificationNotice } from '@/screens/setup/verification-notices';
 import { Button } from '@/ui/Button';
-import { playHaptic } from '@/ui/haptics';
+import { useHaptics } from '@/ui/haptics';
 import { IconLine } from '@/ui/IconLine';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
@@ -33,6 +33,7 @@ export function PreviewScreen(): ReactNode {
 }
 
 function Preview({ profile }: { profile: InstructorProfile }): ReactNode {
+  const playHaptic = useHaptics();
   const user = useUser();
   const toast = useToast();
   const goBack = useGoBack();

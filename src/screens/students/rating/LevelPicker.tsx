@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { UNRATED_LABEL } from '@/screens/progress/progress-text';
 import { createStyles } from '@/theme/create-styles';
-import { playHaptic } from '@/ui/haptics';
+import { useHaptics } from '@/ui/haptics';
 import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -24,6 +24,7 @@ export function LevelPicker({
   value,
   onChange,
 }: LevelPickerProps): ReactNode {
+  const playHaptic = useHaptics();
   const styles = useStyles();
   const { isCompact } = useWindowClass();
   const Heading = isCompact ? Stack : Row;

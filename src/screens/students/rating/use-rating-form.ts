@@ -7,7 +7,7 @@ import { useIsOffline } from '@/api/reachability';
 import { useFormSubmit } from '@/api/use-form-submit';
 import type { ButtonProps } from '@/ui/Button';
 import { useZodForm } from '@/ui/form/use-zod-form';
-import { playHaptic } from '@/ui/haptics';
+import { useHaptics } from '@/ui/haptics';
 import { useToast } from '@/ui/ToastProvider';
 
 type RatingSchema = typeof recordProgressBodySchema;
@@ -28,6 +28,7 @@ interface RatingFormState {
 }
 
 export function useRatingForm({ student, bookingId, onSaved }: RatingFormOptions): RatingFormState {
+  const playHaptic = useHaptics();
   const isOffline = useIsOffline();
   const { showSuccess } = useToast();
   const recordProgress = useRecordProgress();
