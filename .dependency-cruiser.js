@@ -10,7 +10,13 @@ function forbidImports(name, fromPath, to) {
 module.exports = {
   forbidden: [
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
-    { name: 'no-unresolved-imports', severity: 'error', from: {}, to: { couldNotResolve: true } },
+    {
+      name: 'no-unresolved-imports',
+      severity: 'error',
+      // This entry point imports server/dist, which exists only after `npm run build`.
+      from: { pathNot: '^bench/support/server-entry\\.mjs$' },
+      to: { couldNotResolve: true },
+    },
     forbidImports('shipped-code-imports-no-tooling', SHIPPED, {
       path: ['^(dev|test|bench|scripts|server/test|server/scripts)/', TEST_FILE],
     }),
