@@ -51,7 +51,7 @@ describe.each(['force_generic_plan', 'force_custom_plan'])('with %s', (planCache
 
       const candidates = await listCandidates(
         {
-          query: (statement, values) => database.runStatement(statement, values, manager),
+          runStatement: (statement, values) => database.runStatement(statement, values, manager),
         } as Database,
         { ...LONDON, radiusKm: 5, sort },
         { now: server.clock.now(), after: START_KEYSET, limit: SEARCH_PAGE_SIZE },
