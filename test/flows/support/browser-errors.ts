@@ -7,13 +7,11 @@ function isExpectedNetworkError(text: string, apiUrl: string): boolean {
   const isApiRefusal = text.includes(apiUrl) && /status of 4\d\d/.test(text);
   return isApiRefusal || text.includes('ERR_INTERNET_DISCONNECTED');
 }
-/** Chromium requests the favicon again on each navigation. */
-const OFFLINE_FAVICON_FAILURE = /ERR_INTERNET_DISCONNECTED.*favicon\.ico/;
 
 /** Collects console errors, uncaught exceptions and requests to other hosts. */
 export class BrowserErrors {
   private readonly messages: string[] = [];
-  private readonly allowedPatterns: RegExp[] = [OFFLINE_FAVICON_FAILURE];
+  private readonly allowedPatterns: RegExp[] = [];
 
   watchContext(context: BrowserContext, apiUrl: string): void {
     context.on('console', (message) => {
