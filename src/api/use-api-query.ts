@@ -1,9 +1,7 @@
 import type { Page, RouteInput, RouteName, RouteResponse } from '@kerbside/core';
 import {
-  hashKey,
   useInfiniteQuery,
   useQuery,
-  useQueryClient,
   type QueryKey,
   type SkipToken,
   type UseInfiniteQueryOptions,
@@ -11,11 +9,8 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
 
 import { useApi } from './api-context';
-import { registerVisibleQuery } from './data-age';
 import {
   createListOptions,
   createQueryOptions,
@@ -24,25 +19,9 @@ import {
   type ListItem,
   type ListRouteName,
 } from './query-options';
+import { useQueryFocus } from './use-query-focus';
 
 type SharedOption = 'enabled' | 'placeholderData' | 'staleTime' | 'refetchInterval';
-
-/** While its screen has focus, a query counts as visible; on gaining focus it refetches if stale. */
-function useScreenFocus(queryKey: QueryKey): void {
-  const queryClient = useQueryClient();
-  const queryHash = hashKey(queryKey);
-
-  useFocusEffect(
-    useCallback(() => {
-      void queryClient.refetchQueries({
-        stale: true,
-        fetchStatus: 'idle',
-        predicate: (query) => query.queryHash === queryHash,
-      });
-      return registerVisibleQuery(queryHash);
-    }, [queryClient, queryHash]),
-  );
-}
 
 /** Pass `skipToken` as `input` until the input is known. */
 export function useApiQuery<Name extends RouteName, Data = RouteResponse<Name>>(
@@ -51,8 +30,9 @@ export function useApiQuery<Name extends RouteName, Data = RouteResponse<Name>>(
   options?: Pick<UseQueryOptions<RouteResponse<Name>, Error, Data>, SharedOption | 'select'>,
 ): UseQueryResult<Data> {
   const queryOptions = createQueryOptions(useApi(), name, input);
-  useScreenFocus(queryOptions.queryKey);
-  return useQuery({ ...queryOptions, ...options });
+  const query = useQuery({ ...queryOptions, ...options });
+  useQueryFocus(queryOptions.queryKey);
+  return query;
 }
 
 /** A list paged by cursor. `data` holds the items of every loaded page. */
@@ -65,8 +45,13 @@ export function useApiList<Name extends ListRouteName>(
   >,
 ): UseInfiniteQueryResult<ListItem<Name>[]> {
   const listOptions = createListOptions(useApi(), name, input);
-  useScreenFocus(listOptions.queryKey);
-  return useInfiniteQuery({ ...listOptions, ...options, select: flattenPages<ListItem<Name>> });
+  const list = useInfiniteQuery({
+    ...listOptions,
+    ...options,
+    select: flattenPages<ListItem<Name>>,
+  });
+  useQueryFocus(listOptions.queryKey);
+  return list;
 }
 
 /** For a list's `onEndReached`. Does nothing on the last page, or while a fetch is running. */

@@ -12,16 +12,21 @@ const OPTIONS_BY_SCREEN: Record<string, { animation: 'none' | 'fade' }> = {
   welcome: { animation: 'fade' },
 };
 
-/** All screens share one stack, so `dismissTo` reaches the existing tabs from any depth. */
-export function RootNavigator(): ReactNode {
-  const { user, redirects } = useSession();
+/** Separate from the navigator, which would otherwise render again after each navigation. */
+function RouteObserver(): ReactNode {
+  const { redirects } = useSession();
   const { setWindowTitle } = useDevice();
   const pathname = usePathname();
   const title = getWindowTitle(useSegments());
 
   useEffect(() => redirects.setCurrentUrl(pathname), [redirects, pathname]);
   useEffect(() => setWindowTitle?.(title), [setWindowTitle, title]);
+  return null;
+}
 
+/** All screens share one stack, so `dismissTo` reaches the existing tabs from any depth. */
+export function RootNavigator(): ReactNode {
+  const { user } = useSession();
   return (
     <SideRailLayout>
       <Stack screenOptions={{ headerShown: false }}>
@@ -33,6 +38,7 @@ export function RootNavigator(): ReactNode {
           </Stack.Protected>
         ))}
       </Stack>
+      <RouteObserver />
     </SideRailLayout>
   );
 }
