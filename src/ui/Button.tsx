@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import { createStyles } from '@/theme/create-styles';
 
-import { useForegroundColor, type ForegroundTone } from './foreground';
+import { useForegroundStyle, type ForegroundTone } from './foreground';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -45,7 +45,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const tone = LABEL_TONES[variant];
-  const spinnerColor = useForegroundColor(tone);
+  const spinnerColor = useForegroundStyle(tone).color;
 
   return (
     <Touchable

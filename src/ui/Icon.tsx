@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 
-import { useForegroundColor, type ForegroundTone } from './foreground';
+import { useForegroundStyle, type ForegroundTone } from './foreground';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
@@ -14,7 +14,12 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control carries the accessible name. */
-export function Icon({ name, size = 20, tone = 'neutral', color }: IconProps): ReactNode {
-  const toneColor = useForegroundColor(tone);
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'neutral',
+  color,
+}: IconProps): ReactNode {
+  const toneColor = useForegroundStyle(tone).color;
   return <Ionicons aria-hidden name={name} size={size} color={color ?? toneColor} />;
-}
+});

@@ -1,12 +1,12 @@
 import type { ComponentPropsWithRef, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space, type Space } from '@/theme/tokens';
 
 export interface StackProps extends ComponentPropsWithRef<typeof View> {
   gap?: Space;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Fills the remaining space of its parent. */
   flex?: boolean;
 }
@@ -23,8 +23,9 @@ export function Stack({
     <View
       {...props}
       style={[
-        { alignItems: align, justifyContent: justify },
-        gap !== 'none' && { gap: space[gap] },
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
+        gap !== 'none' && gapStyles[gap],
         flex && styles.flex,
         style,
       ]}
@@ -33,3 +34,19 @@ export function Stack({
 }
 
 const styles = StyleSheet.create({ flex: { flex: 1 } });
+
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+});
+
+const justifyStyles = StyleSheet.create({
+  'flex-end': { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center' },
+  'space-between': { justifyContent: 'space-between' },
+});
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);

@@ -1,10 +1,10 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { layout } from '@/theme/tokens';
 import { typography, type TextVariant } from '@/theme/typography';
 
-import { useForegroundColor, type ForegroundTone } from './foreground';
+import { useForegroundStyle, type ForegroundTone } from './foreground';
 
 /** Large text scales less than body text, as it does in both platforms' own type ramps. */
 const MAX_SCALED_FONT_SIZE = 40;
@@ -22,7 +22,7 @@ interface TextProps extends NativeTextProps {
   strikethrough?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'neutral',
   align,
@@ -34,7 +34,7 @@ export function Text({
   children,
   ...props
 }: TextProps): ReactNode {
-  const color = useForegroundColor(tone);
+  const foregroundStyle = useForegroundStyle(tone);
   // Android applies a nested line height to the whole line, which clips larger text beside it.
   // A fixed line height does not shrink with `adjustsFontSizeToFit`, so the text might never fit.
   const omitsLineHeight = use(IsNestedContext) || props.adjustsFontSizeToFit;
@@ -48,8 +48,9 @@ export function Text({
       )}
       {...props}
       style={[
-        typography[variant],
-        { color, textAlign: align },
+        variantStyles[variant],
+        foregroundStyle,
+        align && styles[align],
         flex ? styles.flex : styles.shrink,
         omitsLineHeight && { lineHeight: undefined },
         tabular && styles.tabular,
@@ -57,12 +58,21 @@ export function Text({
         style,
       ]}
     >
-      <IsNestedContext value>{children}</IsNestedContext>
+      {typeof children === 'string' ? (
+        children
+      ) : (
+        <IsNestedContext value>{children}</IsNestedContext>
+      )}
     </NativeText>
   );
-}
+});
+
+const variantStyles = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   flex: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
