@@ -1,6 +1,6 @@
 import { formatCount, getFirstName, type PublicInstructor, type Review } from '@kerbside/core';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -22,6 +22,9 @@ interface LatestReviewsProps {
 export function LatestReviews({ instructor, reviews }: LatestReviewsProps): ReactNode {
   const [reviewToReport, setReviewToReport] = useState<Review | null>(null);
   const { id, name, reviewCount } = instructor;
+  // The reviews start below the viewport, so the profile's first frame does not wait for them.
+  const isFirstFrame = useDeferredValue(false, true);
+  if (isFirstFrame) return null;
 
   return (
     <Stack gap="md">

@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ListScreen } from '@/ui/ListScreen';
 import type { ScreenFrameProps } from '@/ui/ScreenFrame';
 import { Segments } from '@/ui/Segments';
+import { Stack } from '@/ui/Stack';
 
 import { InstructorHistoryCard } from './InstructorHistoryCard';
 import { LessonHistoryCard } from './LessonHistoryCard';
@@ -52,20 +53,25 @@ export function ProgressList({
     return expandedByGroup[group.name] ?? group === SKILL_GROUPS[firstGroupIndex];
   }
 
+  function renderGroup(group: SkillGroup): ReactElement {
+    return (
+      <SkillGroupCard
+        key={group.name}
+        group={group}
+        levels={levels}
+        isExpanded={isExpanded(group)}
+        onToggle={() =>
+          setExpandedByGroup({ ...expandedByGroup, [group.name]: !isExpanded(group) })
+        }
+        onSkillPress={onSkillPress}
+      />
+    );
+  }
+
   function renderRow(row: ProgressRow): ReactElement {
     switch (row.type) {
-      case 'group':
-        return (
-          <SkillGroupCard
-            group={row.group}
-            levels={levels}
-            isExpanded={isExpanded(row.group)}
-            onToggle={() =>
-              setExpandedByGroup({ ...expandedByGroup, [row.group.name]: !isExpanded(row.group) })
-            }
-            onSkillPress={onSkillPress}
-          />
-        );
+      case 'skills':
+        return <Stack gap="md">{row.groups.map(renderGroup)}</Stack>;
       case 'report':
         return <LessonReportCard report={row.report} viewer={viewer} />;
       case 'instructors':

@@ -21,7 +21,7 @@ export const PROGRESS_TABS = [
 export type ProgressTab = (typeof PROGRESS_TABS)[number]['value'];
 
 export type ProgressRow = { key: string } & (
-  | { type: 'group'; group: SkillGroup }
+  | { type: 'skills'; groups: SkillGroup[] }
   | { type: 'report'; report: LessonReport }
   | { type: 'instructors'; histories: InstructorHistory[] }
   | { type: 'lesson'; lesson: LessonSummary }
@@ -54,11 +54,14 @@ export function listProgressRows(
   firstGroupIndex: number,
 ): ProgressRow[] {
   switch (tab) {
-    case 'skills':
-      return [
+    case 'skills': {
+      const groups = [
         ...SKILL_GROUPS.slice(firstGroupIndex),
         ...SKILL_GROUPS.slice(0, firstGroupIndex),
-      ].map((group) => ({ type: 'group', key: group.name, group }));
+      ];
+      // The groups are few, and as separate rows each would cost the list a layout pass.
+      return [{ type: 'skills', key: 'skills', groups }];
+    }
     case 'notes':
       return listLessonReports(progress).map((report) => ({
         type: 'report',

@@ -40,7 +40,8 @@ export function SlotTimes({ starts, value, onChange }: SlotTimesProps): ReactNod
           >
             {group.starts.map((startAt) => (
               <Tile
-                key={startAt}
+                // Keyed by time of day, so that another date reuses the mounted tiles.
+                key={formatTime(startAt)}
                 label={formatTime(startAt)}
                 selected={isSelectable ? startAt === value : undefined}
                 onPress={() => {
