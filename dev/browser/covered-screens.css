@@ -4,5 +4,5 @@
  */
 [style*='display: none']:is([aria-hidden='true'], :has(> [aria-hidden='true'])) {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
