@@ -93,13 +93,16 @@ test('the heartbeat closes a socket whose session ended without an event', async
   expect(await socket.closed).toBe(4401);
 });
 
-test('the heartbeat reaches an authenticated socket as a frame', async () => {
-  const { socket } = await server.connectSocket((await server.createLearner()).token);
-  const nextMessage = once(socket, 'message');
+test('the heartbeat reaches every authenticated socket as a frame', async () => {
+  const { token } = await server.createLearner();
+  const clients = await Promise.all(Array.from({ length: 120 }, () => server.connectSocket(token)));
+  const messages = Promise.all(clients.map(({ socket }) => once(socket, 'message')));
 
   await server.app.get(EventsGateway).runHeartbeat();
 
-  expect(String((await nextMessage)[0])).toBe('{"event":"heartbeat"}');
+  expect((await messages).map(([data]) => String(data))).toEqual(
+    clients.map(() => '{"event":"heartbeat"}'),
+  );
 });
 
 test('a socket that misses a ping is terminated', async () => {

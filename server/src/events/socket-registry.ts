@@ -6,6 +6,11 @@ import type { Principal } from '../sessions/principal.ts';
 // A client that stops reading is dropped. It refetches when it reconnects.
 const MAX_BUFFERED_BYTES = 256 * 1024;
 
+export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+  else socket.send(JSON.stringify(frame));
+}
+
 /** The authenticated sockets of this server, by user id. */
 @Injectable()
 export class SocketRegistry {
@@ -20,14 +25,9 @@ export class SocketRegistry {
     });
   }
 
-  listPrincipals(): Principal[] {
-    return [...this.socketsByUserId.values()].flatMap((sockets) => [...sockets.values()]);
-  }
-
   sendToUser(userId: string, frame: ServerFrame): void {
     for (const socket of this.socketsByUserId.get(userId)?.keys() ?? []) {
-      if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-      else socket.send(JSON.stringify(frame));
+      sendFrame(socket, frame);
     }
   }
 

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, type Clock, type Instant } from '@kerbside/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { Any, LessThanOrEqual, MoreThan, type EntityManager, type FindOptionsWhere } from 'typeorm';
+import { LessThanOrEqual, type EntityManager, type FindOptionsWhere } from 'typeorm';
 import { Database, defineStatement } from '../database/database.ts';
 import { EventsService } from '../events/events.service.ts';
 import { JobsService, type JobDefinition } from '../jobs/jobs.service.ts';
@@ -8,6 +8,8 @@ import { InjectClock } from '../runtime/runtime.module.ts';
 import type { Principal } from './principal.ts';
 import { SessionEntity } from './session.entity.ts';
 import { generateToken, hashToken } from './tokens.ts';
+
+export type SignInMethod = 'password' | 'code';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 /** `lastUsedAt` is written at most this often, so that reads stay reads. */
@@ -20,6 +22,12 @@ const findSessionStatement = defineStatement<Principal & { lastUsedAt: Instant }
   `SELECT users.id, users.role, sessions.id AS "sessionId", sessions.last_used_at AS "lastUsedAt"
    FROM sessions JOIN users ON users.id = sessions.user_id
    WHERE sessions.token_hash = $1`,
+);
+
+const listEndedSessionsStatement = defineStatement<{ id: string }>(
+  'list_ended_sessions',
+  `SELECT id FROM unnest($1::uuid[]) AS candidate (id)
+   WHERE NOT EXISTS (SELECT FROM sessions WHERE id = candidate.id AND last_used_at > $2)`,
 );
 
 @Injectable()
@@ -43,7 +51,7 @@ export class SessionsService implements OnModuleInit {
   async createSession(
     manager: EntityManager,
     userId: string,
-    method: 'password' | 'code',
+    method: SignInMethod,
   ): Promise<string> {
     const token = generateToken();
     const now = this.clock.now();
@@ -84,15 +92,12 @@ export class SessionsService implements OnModuleInit {
   /** Returns the principals whose session has been revoked or has expired. */
   async filterEnded(principals: Principal[]): Promise<Principal[]> {
     if (principals.length === 0) return [];
-    const validSessions = await this.database.manager.find(SessionEntity, {
-      select: { id: true },
-      where: {
-        id: Any(principals.map(({ sessionId }) => sessionId)),
-        lastUsedAt: MoreThan(this.getExpiryCutoff()),
-      },
-    });
-    const validIds = new Set(validSessions.map(({ id }) => id));
-    return principals.filter(({ sessionId }) => !validIds.has(sessionId));
+    const rows = await this.database.runStatement(listEndedSessionsStatement, [
+      principals.map(({ sessionId }) => sessionId),
+      new Date(this.getExpiryCutoff()),
+    ]);
+    const endedIds = new Set(rows.map(({ id }) => id));
+    return principals.filter(({ sessionId }) => endedIds.has(sessionId));
   }
 
   private getExpiryCutoff(): Instant {
