@@ -5,16 +5,16 @@ import { SMTPServer } from 'smtp-server';
 
 /** Starts an SMTP server on a loopback port. It rejects recipients that begin with "unknown". */
 export async function startSmtpInbox() {
-  const messages: (ParsedMail & { recipients: string[] })[] = [];
+  const messages: (ParsedMail & { recipients: string[]; connectionId: string })[] = [];
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onRcptTo({ address }, _session, callback) {
       callback(address.startsWith('unknown') ? new Error('No such mailbox') : undefined);
     },
-    async onData(stream, { envelope }, callback) {
+    async onData(stream, { envelope, id: connectionId }, callback) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
-      messages.push({ ...(await simpleParser(stream)), recipients });
+      messages.push({ ...(await simpleParser(stream)), recipients, connectionId });
       callback();
     },
   });

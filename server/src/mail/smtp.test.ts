@@ -62,6 +62,17 @@ test('a notification for a rejected recipient is not retried', async () => {
   expect(await server.query('SELECT FROM graphile_worker.jobs')).toEqual([]);
 });
 
+test('consecutive emails share one connection', async () => {
+  const sender = createSmtpMailSender({ smtpUrl: inbox.url, mailFrom: 'lessons@kerbside.example' });
+  const body = { text: 'Body', html: 'Body' };
+
+  await sender.send('rhys@example.com', 'First', body);
+  await sender.send('rhys@example.com', 'Second', body);
+
+  const [first, second] = inbox.listMessagesTo('rhys@example.com');
+  expect(second!.connectionId).toBe(first!.connectionId);
+});
+
 test('a title that looks like a mail header stays in the subject', async () => {
   const message = await deliverNotification({
     text: { title: 'Siân 李\r\nX-Injected: 1', body: '' },

@@ -40,7 +40,7 @@ export class PushDelivery implements OnModuleInit {
     const { userId, title, body, eventId, bookingId } = delivery;
     const data = { id: eventId, bookingId: bookingId ?? undefined };
     await this.callSender((sender) => sender.send(userId, title, body, data));
-    await completeDelivery(this.database.manager, id);
+    await completeDelivery(this.database, id);
   }
 
   private async callSender(call: (sender: PushSender) => Promise<void>): Promise<void> {
