@@ -5,6 +5,7 @@ import {
   getSubmissionState,
   toLondonDate,
   type Clock,
+  type LondonDate,
 } from '@kerbside/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { LessThanOrEqual, type EntityManager } from 'typeorm';
@@ -19,6 +20,17 @@ import { createBadgeNotification } from './badge-notification.ts';
 
 // Search and booking apply an expiry at midnight themselves, so the job can wait for the morning.
 const expireBadgesJob: JobDefinition = { name: 'expire_badges', cron: '0 7 * * *' };
+
+/** Returns the smallest of `BADGE_WARNING_DAYS` that has been reached, or null if it was sent. */
+function findDueWarning(
+  badgeExpiry: LondonDate,
+  sentWarningDays: number | null,
+  today: LondonDate,
+): number | null {
+  const daysLeft = countDaysBetween(today, badgeExpiry);
+  const warningDays = Math.min(...BADGE_WARNING_DAYS.filter((days) => daysLeft <= days));
+  return warningDays < (sentWarningDays ?? Infinity) ? warningDays : null;
+}
 
 /** Marks badges as expired, and warns instructors beforehand. */
 @Injectable()
@@ -48,12 +60,15 @@ export class BadgeExpiry implements OnModuleInit {
   }
 
   private async checkBadges(): Promise<void> {
-    const lastWarnedDate = addDays(toLondonDate(this.clock.now()), Math.max(...BADGE_WARNING_DAYS));
+    const today = toLondonDate(this.clock.now());
+    const lastWarnedDate = addDays(today, Math.max(...BADGE_WARNING_DAYS));
     const candidates = await this.database.manager.find(InstructorProfileEntity, {
-      select: { userId: true },
+      select: { userId: true, approvedBadgeExpiry: true, badgeWarningDays: true },
       where: { verifyStatus: 'verified', approvedBadgeExpiry: LessThanOrEqual(lastWarnedDate) },
     });
-    for (const { userId } of candidates) {
+    for (const { userId, approvedBadgeExpiry: badgeExpiry, badgeWarningDays } of candidates) {
+      const isValid = badgeExpiry !== null && badgeExpiry >= today;
+      if (isValid && findDueWarning(badgeExpiry, badgeWarningDays, today) === null) continue;
       await this.database.runTransaction(async (manager) => {
         if (!(await lockUser(manager, { id: userId }))) return;
         await this.expireIfDue(manager, userId);
@@ -69,10 +84,10 @@ export class BadgeExpiry implements OnModuleInit {
       approvedBadgeExpiry: badgeExpiry,
     } = await this.profiles.getProfile(userId, manager);
     if (verifyStatus !== 'verified' || renewalStatus === 'pending_review' || !badgeExpiry) return;
-    const daysLeft = countDaysBetween(toLondonDate(this.clock.now()), badgeExpiry);
-    const dueWarningDays = Math.min(...BADGE_WARNING_DAYS.filter((days) => daysLeft <= days));
     const { badgeWarningDays } = await manager.findOneByOrFail(InstructorProfileEntity, { userId });
-    if (dueWarningDays >= (badgeWarningDays ?? Infinity)) return;
+    const today = toLondonDate(this.clock.now());
+    const dueWarningDays = findDueWarning(badgeExpiry, badgeWarningDays, today);
+    if (dueWarningDays === null) return;
     await manager.update(InstructorProfileEntity, userId, { badgeWarningDays: dueWarningDays });
     await this.notifications.notifyUsers(manager, [
       createBadgeNotification(userId, { kind: 'badge_expiring', badgeExpiry }),
