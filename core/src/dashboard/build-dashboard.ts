@@ -13,7 +13,7 @@ export type NearbyLesson = Pick<BookingRecord, 'startAt' | 'durationMin' | 'pick
 
 export interface DashboardSource extends BookingRecord, BookingRelations {
   isReturningLearner: boolean;
-  /** The instructor's other accepted lessons: at least those on the requested day, by start. */
+  /** Other accepted lessons by start: at least the last before and first after the requested time. */
   nearbyLessons: NearbyLesson[];
 }
 

@@ -4,7 +4,7 @@ import { InstantColumn } from '../database/columns.ts';
 import { UserEntity } from '../users/user.entity.ts';
 
 @Entity('blocks')
-@Index(['instructorId', 'endAt'])
+@Index('blocks_period_idx', { synchronize: false })
 export class BlockEntity implements BlockRecord {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @Column('uuid') @ForeignKey(() => UserEntity) instructorId!: string;

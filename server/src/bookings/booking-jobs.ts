@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import { Database, defineStatement } from '../database/database.ts';
 import { JobsService, type JobDefinition } from '../jobs/jobs.service.ts';
 import { InjectClock, InjectLogger } from '../runtime/runtime.module.ts';
-import { BOOKING_COLUMNS, type JoinedBooking } from './booking-select.ts';
+import { buildBookingColumns, type JoinedBooking } from './booking-select.ts';
 import { BookingTransactionRunner } from './booking-transaction-runner.ts';
 import type { BookingTransaction } from './booking-transaction.ts';
 
@@ -20,7 +20,7 @@ const claimRemindersStatement = defineStatement<JoinedBooking>(
   'claim_due_reminders',
   `UPDATE bookings AS booking SET remind_at = NULL
    WHERE instructor_id = $1 AND deadline_at > $2 AND remind_at <= $2
-   RETURNING ${BOOKING_COLUMNS}`,
+   RETURNING ${buildBookingColumns({ instructor: '$1' })}`,
 );
 
 /** Every minute: expires requests and moves, completes unmarked lessons and sends reminders. */

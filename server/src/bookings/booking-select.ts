@@ -39,46 +39,52 @@ export function buildPackageColumn(packageId: string): string {
      FROM packages WHERE packages.id = ${packageId}) AS "lessonPackage"`;
 }
 
-/** Selects a `JoinedBooking` from a `bookings` row with the alias `booking`. */
-export const BOOKING_COLUMNS = `
-  booking.id, learner_id AS "learnerId", instructor_id AS "instructorId",
-  package_id AS "packageId", starts_package AS "startsPackage", status,
-  start_at AS "startAt", duration_min AS "durationMin",
-  price_pence AS "pricePence", value_pence AS "valuePence", note, gearbox,
-  place_id AS "placeId", pickup_label AS "pickupLabel", pickup_address AS "pickupAddress",
-  pickup_postcode AS "pickupPostcode", pickup_distance_km AS "pickupDistanceKm",
-  respond_by AS "respondBy", suggested_start_at AS "suggestedStartAt",
-  move_start_at AS "moveStartAt", move_requested_by AS "moveRequestedBy",
-  move_respond_by AS "moveRespondBy", decline_reason AS "declineReason",
-  cancel_reason AS "cancelReason", cancelled_late AS "cancelledLate",
-  accepted_at AS "acceptedAt", closed_at AS "closedAt", closed_by AS "closedBy",
-  calendar_sequence AS "calendarSequence", created_at AS "createdAt",
-  ${buildPartyColumns('booking.learner_id', 'booking.instructor_id')},
-  ${buildPackageColumn('booking.package_id')},
-  CASE WHEN status = 'completed'
-    THEN (SELECT stars FROM reviews WHERE booking_id = booking.id) END AS "reviewStars"`;
+/**
+ * Selects a `JoinedBooking` from a `bookings` row with the alias `booking`. `fixedIds` holds the
+ * parameter of a party that all rows share, which is then read once.
+ */
+export function buildBookingColumns(fixedIds: Partial<Record<Role, string>> = {}): string {
+  const { learner = 'booking.learner_id', instructor = 'booking.instructor_id' } = fixedIds;
+  return `
+    booking.id, learner_id AS "learnerId", instructor_id AS "instructorId",
+    package_id AS "packageId", starts_package AS "startsPackage", status,
+    start_at AS "startAt", duration_min AS "durationMin",
+    price_pence AS "pricePence", value_pence AS "valuePence", note, gearbox,
+    place_id AS "placeId", pickup_label AS "pickupLabel", pickup_address AS "pickupAddress",
+    pickup_postcode AS "pickupPostcode", pickup_distance_km AS "pickupDistanceKm",
+    respond_by AS "respondBy", suggested_start_at AS "suggestedStartAt",
+    move_start_at AS "moveStartAt", move_requested_by AS "moveRequestedBy",
+    move_respond_by AS "moveRespondBy", decline_reason AS "declineReason",
+    cancel_reason AS "cancelReason", cancelled_late AS "cancelledLate",
+    accepted_at AS "acceptedAt", closed_at AS "closedAt", closed_by AS "closedBy",
+    calendar_sequence AS "calendarSequence", created_at AS "createdAt",
+    ${buildPartyColumns(learner, instructor)},
+    ${buildPackageColumn('booking.package_id')},
+    CASE WHEN status = 'completed'
+      THEN (SELECT stars FROM reviews WHERE booking_id = booking.id) END AS "reviewStars"`;
+}
 
 /** Defines one statement for each role, so that each can use the index on its own user column. */
 export function defineRoleStatements<Row>(
   name: string,
-  buildText: (userColumn: string) => string,
+  buildText: (role: Role) => string,
 ): Record<Role, Statement<Row>> {
   return {
-    learner: defineStatement(`${name}_of_learner`, buildText('learner_id')),
-    instructor: defineStatement(`${name}_of_instructor`, buildText('instructor_id')),
+    learner: defineStatement(`${name}_of_learner`, buildText('learner')),
+    instructor: defineStatement(`${name}_of_instructor`, buildText('instructor')),
   };
 }
 
 export const getBookingStatement = defineStatement<JoinedBooking>(
   'get_booking',
-  `SELECT ${BOOKING_COLUMNS} FROM bookings AS booking WHERE id = $1`,
+  `SELECT ${buildBookingColumns()} FROM bookings AS booking WHERE id = $1`,
 );
 
 export const listOpenBookingsStatements = defineRoleStatements<JoinedBooking>(
   'list_open_bookings',
-  (userColumn) => `
-    SELECT ${BOOKING_COLUMNS} FROM bookings AS booking
-    WHERE ${userColumn} = $1 AND ${OPEN_BOOKING_CONDITION} ORDER BY start_at`,
+  (role) => `
+    SELECT ${buildBookingColumns({ [role]: '$1' })} FROM bookings AS booking
+    WHERE ${role}_id = $1 AND ${OPEN_BOOKING_CONDITION} ORDER BY start_at`,
 );
 
 /** True if the instructor has ever accepted the learner. The arguments are SQL expressions. */

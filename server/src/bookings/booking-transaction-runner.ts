@@ -11,7 +11,7 @@ import { Database, defineStatement } from '../database/database.ts';
 import { getViolatedConstraint } from '../database/errors.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
-import { BOOKING_COLUMNS, type JoinedBooking } from './booking-select.ts';
+import { buildBookingColumns, type JoinedBooking } from './booking-select.ts';
 import { BookingTransaction } from './booking-transaction.ts';
 
 interface LockScope {
@@ -32,7 +32,7 @@ const lockUsersStatement = defineStatement<{ id: string; isDeleted: boolean }>(
 
 const listOverdueStatement = defineStatement<JoinedBooking>(
   'list_overdue_bookings',
-  `SELECT ${BOOKING_COLUMNS} FROM bookings AS booking
+  `SELECT ${buildBookingColumns({ instructor: '$1' })} FROM bookings AS booking
    WHERE instructor_id = $1 AND deadline_at <= $2`,
 );
 

@@ -19,9 +19,7 @@ import {
 @Index(['learnerId', 'startAt', 'instructorId'])
 @Index(['learnerId', 'idempotencyKey'], { unique: true, where: 'idempotency_key IS NOT NULL' })
 @Index(['packageId'], { where: 'package_id IS NOT NULL' })
-@Index('bookings_instructor_open_idx', ['instructorId', 'startAt'], {
-  where: OPEN_BOOKING_CONDITION,
-})
+@Index('bookings_instructor_open_idx', { synchronize: false })
 @Index('bookings_pending_idx', ['instructorId'], { where: PENDING_BOOKING_CONDITION })
 @Index('bookings_learner_open_idx', ['learnerId', 'instructorId'], {
   where: OPEN_BOOKING_CONDITION,

@@ -13,7 +13,7 @@ import { Database } from '../database/database.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
 import type { Principal } from '../sessions/principal.ts';
 import {
-  BOOKING_COLUMNS,
+  buildBookingColumns,
   defineRoleStatements,
   getBookingStatement,
   toJoinedBookingView,
@@ -23,20 +23,20 @@ import {
 // Each statement reads one extra past booking, which shows whether another page follows.
 const firstPageStatements = defineRoleStatements<JoinedBooking>(
   'list_first_bookings',
-  (userColumn) => `
-    SELECT ${BOOKING_COLUMNS} FROM (
-      SELECT * FROM bookings WHERE ${userColumn} = $1 AND start_at >= $2
+  (role) => `
+    SELECT ${buildBookingColumns({ [role]: '$1' })} FROM (
+      SELECT * FROM bookings WHERE ${role}_id = $1 AND start_at >= $2
       UNION ALL
-      (SELECT * FROM bookings WHERE ${userColumn} = $1 AND start_at < $2
+      (SELECT * FROM bookings WHERE ${role}_id = $1 AND start_at < $2
        ORDER BY start_at DESC, id DESC LIMIT ${PAST_BOOKINGS_PAGE_SIZE + 1})
     ) AS booking ORDER BY start_at DESC, id DESC`,
 );
 
 const nextPageStatements = defineRoleStatements<JoinedBooking>(
   'list_next_bookings',
-  (userColumn) => `
-    SELECT ${BOOKING_COLUMNS} FROM bookings AS booking
-    WHERE ${userColumn} = $1 AND (start_at, id) < ($2, $3)
+  (role) => `
+    SELECT ${buildBookingColumns({ [role]: '$1' })} FROM bookings AS booking
+    WHERE ${role}_id = $1 AND (start_at, id) < ($2, $3)
     ORDER BY start_at DESC, id DESC LIMIT ${PAST_BOOKINGS_PAGE_SIZE + 1}`,
 );
 

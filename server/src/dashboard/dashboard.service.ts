@@ -12,7 +12,7 @@ import {
   OPEN_BOOKING_CONDITION,
   PENDING_BOOKING_CONDITION,
 } from '../bookings/booking-row.ts';
-import { BOOKING_COLUMNS, buildReturningLearnerCondition } from '../bookings/booking-select.ts';
+import { buildBookingColumns, buildReturningLearnerCondition } from '../bookings/booking-select.ts';
 import { Database, defineStatement } from '../database/database.ts';
 import { toInstantSql } from '../database/sql.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
@@ -20,6 +20,9 @@ import { InjectClock } from '../runtime/runtime.module.ts';
 const MAY_NEED_RESPONSE = `(booking.status = 'requested' OR booking.move_start_at IS NOT NULL)`;
 const SELECT_AFTER_TODAY = 'SELECT * FROM bookings WHERE instructor_id = $1 AND start_at >= $3';
 const REQUESTED_START = 'coalesce(booking.move_start_at, booking.start_at)';
+const SELECT_OTHER_LESSONS = `
+  SELECT start_at, duration_min, pickup_postcode FROM bookings
+  WHERE instructor_id = $1 AND status = 'accepted' AND id <> booking.id`;
 
 /**
  * Reads a superset of the dashboard's bookings, which `buildDashboard` then classifies.
@@ -28,16 +31,16 @@ const REQUESTED_START = 'coalesce(booking.move_start_at, booking.start_at)';
  */
 const dashboardStatement = defineStatement<DashboardSource>(
   'list_dashboard_bookings',
-  `SELECT ${BOOKING_COLUMNS},
+  `SELECT ${buildBookingColumns({ instructor: '$1' })},
      ${MAY_NEED_RESPONSE} AND ${buildReturningLearnerCondition('booking.learner_id', '$1')}
        AS "isReturningLearner",
      (SELECT coalesce(json_agg(json_build_object(
         'startAt', ${toInstantSql('start_at')}, 'durationMin', duration_min,
         'pickupPostcode', pickup_postcode) ORDER BY start_at), '[]')
-      FROM bookings AS nearby
-      WHERE ${MAY_NEED_RESPONSE} AND instructor_id = $1 AND status = 'accepted' AND id <> booking.id
-        AND start_at > ${REQUESTED_START} - interval '25 hours'
-        AND start_at < ${REQUESTED_START} + interval '25 hours') AS "nearbyLessons"
+      FROM ((${SELECT_OTHER_LESSONS} AND start_at < ${REQUESTED_START} ORDER BY start_at DESC LIMIT 1)
+        UNION ALL
+        (${SELECT_OTHER_LESSONS} AND start_at > ${REQUESTED_START} ORDER BY start_at LIMIT 1)
+      ) AS nearby WHERE ${MAY_NEED_RESPONSE}) AS "nearbyLessons"
    FROM (
      SELECT * FROM bookings WHERE instructor_id = $1 AND ${OPEN_BOOKING_CONDITION} AND start_at < $2
      UNION ALL

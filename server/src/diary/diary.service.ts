@@ -11,6 +11,7 @@ import {
   type LondonDate,
 } from '@kerbside/core';
 import { Injectable } from '@nestjs/common';
+import { buildBlockCondition } from '../blocks/block-condition.ts';
 import { PENDING_BOOKING_CONDITION } from '../bookings/booking-row.ts';
 import { Database, defineStatement } from '../database/database.ts';
 import { toInstantSql } from '../database/sql.ts';
@@ -28,8 +29,7 @@ const diaryStatement = defineStatement<DiarySource>(
         'startAt', ${toInstantSql('start_at')}, 'endAt', ${toInstantSql('end_at')},
         'repeatsWeekly', repeats_weekly, 'repeatUntil', repeat_until,
         'skippedDates', skipped_dates) ORDER BY start_at), '[]')
-      FROM blocks
-      WHERE instructor_id = $1 AND start_at < $3 AND (end_at > $2 OR repeats_weekly)) AS blocks,
+      FROM blocks WHERE ${buildBlockCondition('$1', '$2', '$3')}) AS blocks,
      (SELECT coalesce(json_agg(entry), '[]') FROM (
         SELECT id, status, duration_min AS "durationMin", value_pence AS "valuePence",
           pickup_postcode AS "pickupPostcode",

@@ -12,16 +12,13 @@ import { UserEntity } from '../users/user.entity.ts';
 
 /** Created with the account and deleted with it. */
 @Entity('instructor_profiles')
-@Index(['position'], { spatial: true, where: "verify_status = 'verified'" })
 @Index(['photoUploadId'])
 @Index(['draftBadgeUploadId'])
 @Index(['approvedBadgeNumber'], { unique: true, where: "verify_status = 'verified'" })
-@Index('instructor_profiles_price_idx', ['pricePerHourPence', 'publicLat', 'publicLng'], {
-  where: "verify_status = 'verified' AND price_per_hour_pence >= 0",
-})
-@Index('instructor_profiles_rating_idx', ['ratingAvg', 'reviewCount', 'publicLat', 'publicLng'], {
-  where: "verify_status = 'verified' AND rating_avg >= 0",
-})
+// TypeORM cannot declare an index with expressions or included columns.
+@Index('instructor_profiles_position_idx', { synchronize: false })
+@Index('instructor_profiles_price_idx', { synchronize: false })
+@Index('instructor_profiles_rating_idx', { synchronize: false })
 export class InstructorProfileEntity {
   @PrimaryColumn('uuid') @ForeignKey(() => UserEntity) userId!: string;
 

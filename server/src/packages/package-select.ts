@@ -25,7 +25,7 @@ export const getPackageStatement = defineStatement<PackageSource>(
 /** Parameters: user id, and a learner id to filter by or null. */
 export const listPackagesStatements = defineRoleStatements<PackageSource>(
   'list_packages',
-  (userColumn) => `${PACKAGE_SELECT}
-    WHERE ${userColumn} = $1 AND ($2::uuid IS NULL OR learner_id = $2)
+  (role) => `${PACKAGE_SELECT}
+    WHERE ${role}_id = $1 AND ($2::uuid IS NULL OR learner_id = $2)
     ORDER BY created_at DESC, id`,
 );

@@ -5,10 +5,11 @@ import { UserEntity } from '../users/user.entity.ts';
 
 @Entity('packages')
 @Check('packages_hours_used_check', 'hours_used BETWEEN 0 AND hours')
+@Index(['instructorId', 'status'])
 export class PackageEntity implements PackageRecord {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @Column('uuid') @ForeignKey(() => UserEntity) @Index() learnerId!: string;
-  @Column('uuid') @ForeignKey(() => UserEntity) @Index() instructorId!: string;
+  @Column('uuid') @ForeignKey(() => UserEntity) instructorId!: string;
   @Column('smallint') hours!: PackageHours;
   @Column('integer') pricePence!: number;
   @Column('real') hoursUsed!: number;

@@ -21,20 +21,23 @@ interface StudentRow {
 // In both statements $1 is the instructor's id and $2 is the current time.
 
 /** The lower bound on start_at is implied by the last condition, but can use an index. */
-const STUDENTS_WITH_NEXT_LESSON = `
+const JOINED_STUDENTS = `
   (SELECT * FROM students WHERE instructor_id = $1) AS student
   LEFT JOIN (
     SELECT learner_id, min(start_at) AS next_lesson_at FROM bookings
     WHERE instructor_id = $1 AND status = 'accepted'
       AND start_at > $2::timestamptz - interval '${MAX_LESSON_MIN} minutes'
       AND start_at + make_interval(mins => duration_min) > $2
-    GROUP BY learner_id) AS upcoming USING (learner_id)`;
+    GROUP BY learner_id) AS upcoming USING (learner_id)
+  LEFT JOIN (
+    SELECT learner_id, sum(hours - hours_used) AS hours_left FROM packages
+    WHERE instructor_id = $1 AND status = 'active'
+    GROUP BY learner_id) AS balance USING (learner_id)`;
 
 const STUDENT_COLUMNS = `
   learner_id AS id, next_lesson_at AS "nextLessonAt", last_lesson_at AS "lastLessonAt",
   minutes_driven AS "minutesDriven", (SELECT name FROM users WHERE id = learner_id) AS name,
-  (SELECT sum(hours - hours_used) FILTER (WHERE instructor_id = $1 AND status = 'active')
-   FROM packages WHERE packages.learner_id = student.learner_id) AS "packageHoursLeft"`;
+  hours_left AS "packageHoursLeft"`;
 
 /** Soonest next lesson first; then those with none booked, most recently taught first. */
 const SORT_KEY = `
@@ -46,7 +49,7 @@ export const listStudentsStatement = defineStatement<StudentRow & Keyset>(
   'list_students',
   `SELECT ${STUDENT_COLUMNS}, to_json(ARRAY[${SORT_KEY}]) AS "sortKey"
    FROM (
-     SELECT * FROM ${STUDENTS_WITH_NEXT_LESSON}
+     SELECT * FROM ${JOINED_STUDENTS}
      WHERE $3::float8[] = '{}' OR (ARRAY[${SORT_KEY}], learner_id) > ($3, $4::uuid)
      ORDER BY ${SORT_KEY}, learner_id LIMIT $5) AS student
    ORDER BY ${SORT_KEY}, learner_id`,
@@ -55,7 +58,7 @@ export const listStudentsStatement = defineStatement<StudentRow & Keyset>(
 export const getStudentStatement = defineStatement<StudentRow & ProgressRow>(
   'get_student',
   `SELECT ${STUDENT_COLUMNS}, ${buildProgressColumns('instructor_id = $1 AND learner_id = $3')}
-   FROM ${STUDENTS_WITH_NEXT_LESSON}
+   FROM ${JOINED_STUDENTS}
    WHERE learner_id = $3`,
 );
 

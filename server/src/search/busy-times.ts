@@ -10,6 +10,7 @@ import {
   type LessonDuration,
   type TimeRange,
 } from '@kerbside/core';
+import { buildBlockCondition } from '../blocks/block-condition.ts';
 import { OPEN_BOOKING_CONDITION, PENDING_BOOKING_CONDITION } from '../bookings/booking-row.ts';
 import { toInstantSql } from '../database/sql.ts';
 
@@ -59,9 +60,7 @@ export function buildBusyTimeColumns(expressions: BusyTimeExpressions): string {
     (SELECT json_agg(json_build_object(
        'startAt', ${toInstantSql('start_at')}, 'endAt', ${toInstantSql('end_at')},
        'repeatsWeekly', repeats_weekly, 'repeatUntil', repeat_until, 'skippedDates', skipped_dates))
-     FROM blocks
-     WHERE instructor_id = ${instructorId} AND start_at < ${to}
-       AND (end_at > ${from} OR repeats_weekly)) AS blocks,
+     FROM blocks WHERE ${buildBlockCondition(instructorId, from, to)}) AS blocks,
     (SELECT to_json(array_agg(ARRAY[date_part('epoch', start_at)::bigint, duration_min]))
      FROM bookings
      WHERE ${bookingCondition} AND status = 'accepted' AND start_at < ${to}

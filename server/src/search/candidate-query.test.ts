@@ -5,6 +5,7 @@ import { START_KEYSET } from '../database/cursor.ts';
 import { Database } from '../database/database.ts';
 import { toEarthPoint } from '../instructors/earth-point.ts';
 import { listCandidates } from './candidate-query.ts';
+import { listStartWindows } from './start-windows.ts';
 
 const server = useTestServer();
 const LONDON = { lat: 51.5, lng: -0.125 };
@@ -31,12 +32,14 @@ beforeAll(async () => {
      FROM base ORDER BY id`,
     [JSON.stringify(bases)],
   );
-  await server.query('ANALYZE instructor_profiles');
+  await server.query('VACUUM ANALYZE instructor_profiles');
 });
 
 describe.each(['force_generic_plan', 'force_custom_plan'])('with %s', (planCacheMode) => {
   test.each(SEARCH_SORTS)('a page by %s reads under a tenth of a dense area', async (sort) => {
     const database = server.app.get(Database);
+    const now = server.clock.now();
+    const [window] = listStartWindows(now, 7);
 
     await database.runTransaction(async (manager) => {
       const countReadRows = async (): Promise<number> => {
@@ -54,7 +57,7 @@ describe.each(['force_generic_plan', 'force_custom_plan'])('with %s', (planCache
           runStatement: (statement, values) => database.runStatement(statement, values, manager),
         } as Database,
         { ...LONDON, radiusKm: 5, sort },
-        { now: server.clock.now(), after: START_KEYSET, limit: SEARCH_PAGE_SIZE },
+        { now, window, after: START_KEYSET, limit: SEARCH_PAGE_SIZE },
       );
 
       expect(candidates).toHaveLength(SEARCH_PAGE_SIZE);

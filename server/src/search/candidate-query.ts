@@ -16,9 +16,9 @@ import { defineStatement, type Database, type Statement } from '../database/data
 import { toEarthPoint } from '../instructors/earth-point.ts';
 import { buildBusyTimeColumns, type BusyTimeRow } from './busy-times.ts';
 import { buildBookableCondition, SUMMARY_COLUMNS, type WithPhotoId } from './profile-query.ts';
-import { getFirstWindow, toWindowBounds } from './start-windows.ts';
+import { toWindowBounds, type StartWindow } from './start-windows.ts';
 
-/** An instructor who passes every filter except availability, with the first window's busy times. */
+/** An instructor who passes every filter except availability. */
 export interface Candidate extends WithPhotoId<SearchMatch>, Keyset, BusyTimeRow {
   rules: AvailabilityRule[];
   badgeExpiry: LondonDate;
@@ -27,68 +27,77 @@ export interface Candidate extends WithPhotoId<SearchMatch>, Keyset, BusyTimeRow
 const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 /** Covers the error of treating the search area as flat. */
 const BOUNDING_BOX_MARGIN = 1.01;
+const MAX_LNG_SPAN = 180;
 
-interface SortPlan {
-  /** The order of the index that the search scans. */
+/** The chord, which at 80 km is half a metre shorter than the surface distance. */
+const DISTANCE = 'position <-> $1::cube';
+
+interface IndexScan {
+  /** The order in which the index returns rows. */
   indexOrder: string;
-  /** The index's own predicate, and a box around the search area that the index can test. */
-  indexCondition: string;
   /** Ascending expressions that refine `indexOrder`. The id breaks the remaining ties. */
   sortKey: string;
 }
 
-/**
- * Scans an index in sort order and stops once a page, and the rows tied with its last, are found.
- * The planner cannot estimate the row count of an area and defaults to sorting the whole box. The
- * innermost LIMIT is NULL at run time but unknown at plan time, so it selects the index scan.
- * `distance` is the chord, which at 80 km is half a metre shorter than the surface distance.
- */
-function defineSearchStatement(sort: SearchSort, plan: SortPlan): Statement<Candidate> {
-  const sortKey = `ARRAY[${plan.sortKey}]::float8[]`;
+/** Reads an index in its order, and stops after a page of matches and those tied with the last. */
+function buildScanSql({ indexOrder, sortKey }: IndexScan, areaCondition: string): string {
+  const sortKeyArray = `ARRAY[${sortKey}]::float8[]`;
+  return `
+    SELECT user_id, ${sortKeyArray} AS sort_key FROM instructor_profiles
+    WHERE ${areaCondition} AND ${buildBookableCondition('$3')} AND rating_avg >= $6
+      AND ($4::text IS NULL OR gearbox = $4 OR gearbox = 'both')
+      AND ($5::text IS NULL OR approved_type = $5)
+      AND ${DISTANCE} <= greatest(radius_km, $2::float8)
+      AND (${sortKeyArray}, user_id) > ($7::float8[], $8::uuid)
+    ORDER BY ${indexOrder} FETCH FIRST $9 ROWS WITH TIES`;
+}
+
+/** The price and rating indexes are sorted within cells of one degree, so each cell gets a scan. */
+function buildCellScansSql(scan: IndexScan): string {
+  const areaCondition = `floor(public_lat) = cell_lat AND floor(public_lng) = cell_lng
+    AND public_lat BETWEEN $12 AND $13 AND public_lng BETWEEN $14 AND $15`;
+  return `
+    SELECT user_id, sort_key
+    FROM generate_series(floor($12::float8)::integer, floor($13::float8)::integer) AS cell_lat,
+      generate_series(floor($14::float8)::integer, floor($15::float8)::integer) AS cell_lng,
+      LATERAL (${buildScanSql(scan, areaCondition)}) AS cell_match`;
+}
+
+/** `matchesSql` selects the `user_id` and `sort_key` of a superset of the page. */
+function defineSearchStatement(sort: SearchSort, matchesSql: string): Statement<Candidate> {
   return defineStatement(
     `search_by_${sort}`,
-    `WITH nearby AS (
-       SELECT *, position <-> $1::cube AS distance FROM instructor_profiles
-       WHERE verify_status = 'verified' AND ${plan.indexCondition}
-       ORDER BY ${plan.indexOrder} LIMIT (SELECT NULL::bigint)
-     ), matching AS (
-       SELECT *, ${sortKey} AS sort_key FROM nearby
-       WHERE distance <= greatest(radius_km, $2::float8) AND ${buildBookableCondition('$3')}
-         AND ($4::text IS NULL OR gearbox IN ($4, 'both'))
-         AND ($5::text IS NULL OR approved_type = $5)
-         AND rating_avg >= $6
-         AND (${sortKey}, user_id) > ($7::float8[], $8::uuid)
-       ORDER BY ${plan.indexOrder} FETCH FIRST $9 ROWS WITH TIES
-     )
-     SELECT ${SUMMARY_COLUMNS}, rules, approved_badge_expiry AS "badgeExpiry",
-       distance AS "distanceKm", to_json(sort_key) AS "sortKey",
+    `SELECT ${SUMMARY_COLUMNS}, rules, approved_badge_expiry AS "badgeExpiry",
+       ${DISTANCE} AS "distanceKm", to_json(sort_key) AS "sortKey",
        ${buildBusyTimeColumns({ instructorId: 'page.user_id', from: '$10', to: '$11' })}
-     FROM (SELECT * FROM matching ORDER BY sort_key, user_id LIMIT $9) AS page
+     FROM (SELECT * FROM (${matchesSql}) AS matches ORDER BY sort_key, user_id LIMIT $9) AS page
+     JOIN instructor_profiles USING (user_id)
      ORDER BY sort_key, user_id`,
   );
 }
 
-/** The subqueries hide the values from the planner, which would otherwise replan every search. */
-const LAT_LNG_BOX = `
-  public_lat BETWEEN (SELECT $12::float8) AND (SELECT $13::float8)
-  AND public_lng BETWEEN (SELECT $14::float8) AND (SELECT $15::float8)`;
-
 const STATEMENTS: Record<SearchSort, Statement<Candidate>> = {
-  distance: defineSearchStatement('distance', {
-    indexOrder: 'distance',
-    indexCondition: 'position <@ cube_enlarge($1, $12, 3)',
-    sortKey: 'distance',
-  }),
-  price: defineSearchStatement('price', {
-    indexOrder: 'price_per_hour_pence',
-    indexCondition: `price_per_hour_pence >= 0 AND ${LAT_LNG_BOX}`,
-    sortKey: 'price_per_hour_pence, distance',
-  }),
-  rating: defineSearchStatement('rating', {
-    indexOrder: 'rating_avg DESC, review_count DESC',
-    indexCondition: `rating_avg >= 0 AND ${LAT_LNG_BOX}`,
-    sortKey: '-rating_avg, -review_count, distance',
-  }),
+  distance: defineSearchStatement(
+    'distance',
+    buildScanSql(
+      { indexOrder: DISTANCE, sortKey: DISTANCE },
+      'position <@ cube_enlarge($1, $12, 3)',
+    ),
+  ),
+  price: defineSearchStatement(
+    'price',
+    buildCellScansSql({
+      indexOrder: 'price_per_hour_pence',
+      sortKey: `price_per_hour_pence, ${DISTANCE}`,
+    }),
+  ),
+  rating: defineSearchStatement(
+    'rating',
+    buildCellScansSql({
+      indexOrder: 'rating_avg DESC, review_count DESC',
+      sortKey: `-rating_avg, -review_count, ${DISTANCE}`,
+    }),
+  ),
 };
 
 function getBoundingBox(
@@ -96,15 +105,23 @@ function getBoundingBox(
   radiusKm: number,
 ): [south: number, north: number, west: number, east: number] {
   const latSpan = (BOUNDING_BOX_MARGIN * radiusKm) / KM_PER_DEGREE;
-  const lngSpan = latSpan / Math.cos(lat * RADIANS_PER_DEGREE);
+  // The quotient is unbounded at the poles, and so would be the number of cells.
+  const lngSpan = Math.min(latSpan / Math.cos(lat * RADIANS_PER_DEGREE), MAX_LNG_SPAN);
   return [lat - latSpan, lat + latSpan, lng - lngSpan, lng + lngSpan];
 }
 
-/** Returns up to `limit` candidates that sort after `after`. */
+interface CandidateOptions {
+  now: Instant;
+  window: StartWindow;
+  after: Keyset;
+  limit: number;
+}
+
+/** Returns up to `limit` candidates that sort after `after`, with their busy times in `window`. */
 export function listCandidates(
   database: Database,
   query: SearchQuery,
-  { now, after, limit }: { now: Instant; after: Keyset; limit: number },
+  { now, window, after, limit }: CandidateOptions,
 ): Promise<Candidate[]> {
   const maxDistanceKm = Math.max(query.radiusKm, LIMITS.maxRadiusKm);
   return database.runStatement(STATEMENTS[query.sort], [
@@ -117,7 +134,7 @@ export function listCandidates(
     after.sortKey,
     after.id,
     limit,
-    ...toWindowBounds(getFirstWindow(now)),
+    ...toWindowBounds(window),
     ...(query.sort === 'distance' ? [maxDistanceKm] : getBoundingBox(query, maxDistanceKm)),
   ]);
 }

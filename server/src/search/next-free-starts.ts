@@ -2,12 +2,7 @@ import { findNextFreeStart, type Instant } from '@kerbside/core';
 import { defineStatement, type Database } from '../database/database.ts';
 import { buildBusyTimeColumns, listInstructorLessons, type BusyTimeRow } from './busy-times.ts';
 import type { Candidate } from './candidate-query.ts';
-import {
-  getFirstWindow,
-  listLaterWindows,
-  toWindowBounds,
-  type StartWindow,
-} from './start-windows.ts';
+import { toWindowBounds, type StartWindow, type StartWindows } from './start-windows.ts';
 
 type IdentifiedBusyTimes = BusyTimeRow & { id: string };
 
@@ -17,11 +12,12 @@ const busyTimesStatement = defineStatement<IdentifiedBusyTimes>(
    FROM unnest($1::uuid[]) AS candidate (id)`,
 );
 
-/** Maps the id of each candidate with a free hour within `days` to the first such start. */
+/** Maps candidate ids to their first free hour. `candidates` hold the first window's busy times. */
 export async function findNextFreeStarts(
   database: Database,
   candidates: readonly Candidate[],
-  { now, days }: { now: Instant; days: number },
+  [firstWindow, laterWindow]: StartWindows,
+  now: Instant,
 ): Promise<Map<string, Instant>> {
   const startsById = new Map<string, Instant>();
   const unresolvedById = new Map(candidates.map((candidate) => [candidate.id, candidate]));
@@ -45,11 +41,10 @@ export async function findNextFreeStarts(
     }
   }
 
-  resolveStarts(candidates, getFirstWindow(now));
-  for (const window of listLaterWindows(now, days)) {
-    if (unresolvedById.size === 0) break;
-    const values = [[...unresolvedById.keys()], ...toWindowBounds(window)];
-    resolveStarts(await database.runStatement(busyTimesStatement, values), window);
+  resolveStarts(candidates, firstWindow);
+  if (laterWindow && unresolvedById.size > 0) {
+    const values = [[...unresolvedById.keys()], ...toWindowBounds(laterWindow)];
+    resolveStarts(await database.runStatement(busyTimesStatement, values), laterWindow);
   }
   return startsById;
 }

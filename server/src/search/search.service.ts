@@ -20,6 +20,7 @@ import { getPhotoUrl } from '../uploads/upload-url.ts';
 import { listCandidates } from './candidate-query.ts';
 import { findNextFreeStarts } from './next-free-starts.ts';
 import { publicProfileStatement } from './profile-query.ts';
+import { listStartWindows } from './start-windows.ts';
 
 /** Extra candidates per batch, to replace those that the availability filter removes. */
 const AVAILABILITY_OVERFETCH = 5;
@@ -36,13 +37,19 @@ export class SearchService {
     const now = this.clock.now();
     const { availableThisWeek } = query;
     const days = availableThisWeek ? AVAILABLE_THIS_WEEK_DAYS : BOOKING_HORIZON_DAYS;
+    const windows = listStartWindows(now, days);
     const limit = SEARCH_PAGE_SIZE + 1 + (availableThisWeek ? AVAILABILITY_OVERFETCH : 0);
     const matches: (Keyset & { result: SearchResult })[] = [];
     let after: Keyset | undefined = decodeCursor(query.cursor) ?? START_KEYSET;
 
     while (after && matches.length <= SEARCH_PAGE_SIZE) {
-      const candidates = await listCandidates(this.database, query, { now, after, limit });
-      const nextFreeStarts = await findNextFreeStarts(this.database, candidates, { now, days });
+      const candidates = await listCandidates(this.database, query, {
+        now,
+        window: windows[0],
+        after,
+        limit,
+      });
+      const nextFreeStarts = await findNextFreeStarts(this.database, candidates, windows, now);
       for (const candidate of candidates) {
         const { id, sortKey, photoUploadId } = candidate;
         const nextFreeAt = nextFreeStarts.get(id) ?? null;

@@ -1,9 +1,9 @@
 import {
-  BOOKING_HORIZON_DAYS,
   BOOKING_NOTICE_MS,
   DAY_MS,
   MINUTE_MS,
   NEXT_FREE_DURATION_MIN,
+  WEEK_MS,
   type Instant,
 } from '@kerbside/core';
 import { toBusyTimeBounds } from './busy-times.ts';
@@ -14,23 +14,21 @@ export interface StartWindow {
   latestStart: Instant;
 }
 
-// Most instructors are free within days, so later windows are read only for those who are not.
-const FIRST_WINDOW_END_DAYS = 2;
-const LATER_WINDOW_END_DAYS = [7, BOOKING_HORIZON_DAYS];
+export type StartWindows = [first: StartWindow, later?: StartWindow];
 
-export function getFirstWindow(now: Instant): StartWindow {
-  return {
-    earliestStart: now + BOOKING_NOTICE_MS,
-    latestStart: now + FIRST_WINDOW_END_DAYS * DAY_MS,
-  };
-}
-
-/** Returns the windows that follow the first, up to `days` days from `now`. */
-export function listLaterWindows(now: Instant, days: number): StartWindow[] {
-  return LATER_WINDOW_END_DAYS.map((endDays, index) => ({
-    earliestStart: now + (LATER_WINDOW_END_DAYS[index - 1] ?? FIRST_WINDOW_END_DAYS) * DAY_MS + 1,
-    latestStart: now + Math.min(endDays, days) * DAY_MS,
-  })).filter(({ earliestStart, latestStart }) => earliestStart <= latestStart);
+/**
+ * Splits the bookable starts of the next `days` days. Most instructors are free within one week of
+ * their hours, so the rest is read only for those who are not.
+ */
+export function listStartWindows(now: Instant, days: number): StartWindows {
+  const earliestStart = now + BOOKING_NOTICE_MS;
+  const latestStart = now + days * DAY_MS;
+  const firstWeekEnd = earliestStart + WEEK_MS;
+  if (latestStart <= firstWeekEnd) return [{ earliestStart, latestStart }];
+  return [
+    { earliestStart, latestStart: firstWeekEnd },
+    { earliestStart: firstWeekEnd + 1, latestStart },
+  ];
 }
 
 export function toWindowBounds({

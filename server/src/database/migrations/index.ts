@@ -6,6 +6,7 @@ import { Bookings1799000000005 } from './05-bookings.ts';
 import { Reviews1799000000006 } from './06-reviews.ts';
 import { Progress1799000000007 } from './07-progress.ts';
 import { Search1799000000008 } from './08-search.ts';
+import { CoveringIndexes1799000000009 } from './09-covering-indexes.ts';
 
 export const migrations = [
   Accounts1799000000001,
@@ -16,4 +17,5 @@ export const migrations = [
   Reviews1799000000006,
   Progress1799000000007,
   Search1799000000008,
+  CoveringIndexes1799000000009,
 ];
