@@ -12,7 +12,7 @@ import {
   type StreamableFile,
 } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { describeRoute } from './openapi.ts';
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
@@ -46,7 +46,7 @@ export function Endpoint<R extends RouteDefinition>(route: R): EndpointDecorator
     SetMetadata(ROUTE_METADATA, route),
     RequestMapping({ path: route.path, method: RequestMethod[route.method] }),
     HttpCode(status),
-    SerializeOptions({ schema: route.response }),
+    SerializeOptions({ schema: route.response && z.compile(route.response) }),
     ...describeRoute(route, status),
   );
 }
