@@ -88,3 +88,15 @@ test('the profile of an unlisted instructor leads back to Search', async ({
 
   await expect(page.getByRole('heading', { name: 'Find an instructor' })).toBeVisible();
 });
+
+test('a link to the reviews of an unlisted instructor says so', async ({
+  server,
+  openApp,
+  learner,
+}) => {
+  const unlisted = await server.createInstructor({ verifyStatus: 'pending_review' });
+
+  const page = await openApp(learner, `${getProfilePath(unlisted)}/reviews`);
+
+  await expect(page.getByText('This instructor is not taking bookings')).toBeVisible();
+});

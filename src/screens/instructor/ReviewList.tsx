@@ -1,7 +1,6 @@
 import type { Review } from '@kerbside/core';
 import { useState, type ReactNode } from 'react';
 
-import { isRecordMissing } from '@/api/api-error';
 import { useInstructor } from '@/api/instructors';
 import { useReviews } from '@/api/reviews';
 import { loadNextPage } from '@/api/use-api-query';
@@ -48,7 +47,7 @@ export function ReviewList({
         }
         listFooter={<NextPageFooter list={reviews} />}
         empty={
-          reviews.data || isRecordMissing(reviews.error) ? (
+          reviews.data ? (
             <EmptyState icon="star" title="No reviews yet" message={emptyMessage} />
           ) : (
             <QueryFallback query={reviews} />
