@@ -44,13 +44,14 @@ export class SessionStore {
   }
 
   /** `firstHref` is opened before the deep link or the home screen. */
-  signIn = async ({ token, user }: Session, firstHref?: string): Promise<void> => {
+  signIn = async ({ token, user, places }: Session, firstHref?: string): Promise<void> => {
     const { queryClient, device, redirects } = this.dependencies;
     await device.tokenStore.saveToken(token);
     this.releaseCache();
     this.closeCache = await openOfflineCache(queryClient, device.storage, token);
     redirects.handleSignIn(user, firstHref);
     queryClient.setQueryData(getQueryKey('getMe', {}), user);
+    queryClient.setQueryData(getQueryKey('listPlaces', {}), { items: places, nextCursor: null });
     this.setToken(token);
   };
 

@@ -36,6 +36,17 @@ testContract('a wrong password is refused without a 401', async ({ api, createLe
   );
 });
 
+testContract("signing in returns the learner's places", async ({ api, createLearner }) => {
+  const learner = await createLearner();
+
+  const { places } = await api.callRoute('signIn', {
+    body: { email: learner.email, password: PASSWORD },
+  });
+
+  expect(places).toHaveLength(1);
+  expect(places).toEqual((await learner.api.callRoute('listPlaces')).items);
+});
+
 testContract('signing out ends the session', async ({ createLearner }) => {
   const { api } = await createLearner();
 

@@ -1,6 +1,6 @@
 import { PASSWORD } from '../contract/support/scenario';
 import { expectHeading, expectText, fillField, pressButton } from './support/gestures';
-import { renderApp, secureStore, startBackend } from './support/test-app';
+import { renderApp, secureStore, startBackend, startBackendWithPair } from './support/test-app';
 
 async function signIn(email: string, password: string) {
   await fillField('Email', email);
@@ -18,6 +18,17 @@ test('signing in opens the dashboard and keeps a working token in the secure sto
   await expectHeading('Dashboard');
   const [, token] = secureStore.setItemAsync.mock.lastCall!;
   expect(await api.withToken(token).callRoute('getMe')).toMatchObject({ email });
+});
+
+test('the first search after signing in does not wait for a list of places', async () => {
+  const { learner, server } = await startBackendWithPair();
+  globalThis.fetch = (url, options) =>
+    String(url).endsWith('/places') ? new Promise(() => undefined) : server.fetch(url, options);
+  renderApp(null, '/sign-in');
+
+  await signIn(learner.email, PASSWORD);
+
+  await expectText('Sam Okafor');
 });
 
 test('a wrong password shows inline', async () => {

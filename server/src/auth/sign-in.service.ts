@@ -11,9 +11,10 @@ import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Database } from '../database/database.ts';
 import { InstructorProfileEntity } from '../instructors/instructor-profile.entity.ts';
+import { PlacesService } from '../places/places.service.ts';
 import { RateLimiter } from '../rate-limits/rate-limiter.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
-import { SessionsService } from '../sessions/sessions.service.ts';
+import { SessionsService, type SignInMethod } from '../sessions/sessions.service.ts';
 import { lockUser } from '../users/lock-user.ts';
 import { updateUser } from '../users/update-user.ts';
 import { toUserView } from '../users/user-view.ts';
@@ -28,6 +29,7 @@ export class SignInService {
     private readonly database: Database,
     private readonly sessions: SessionsService,
     private readonly codes: OneTimeCodesService,
+    private readonly places: PlacesService,
     private readonly rateLimiter: RateLimiter,
     @InjectClock() private readonly clock: Clock,
   ) {}
@@ -36,8 +38,7 @@ export class SignInService {
     const passwordHash = await hashPassword(password);
     return this.database.runTransaction(async (manager) => {
       const user = await this.createAccount(manager, { email, role, passwordHash });
-      const token = await this.sessions.createSession(manager, user.id, 'password');
-      return { token, user: toUserView(user) };
+      return this.startSession(manager, user, 'password');
     });
   }
 
@@ -56,8 +57,7 @@ export class SignInService {
       // The password may have been changed or cleared while it was being verified.
       const user = await lockUser(manager, { email });
       if (user?.passwordHash !== passwordHash) throw createCredentialRefusal('wrongPassword');
-      const token = await this.sessions.createSession(manager, user.id, 'password');
-      return { token, user: toUserView(user) };
+      return this.startSession(manager, user, 'password');
     });
   }
 
@@ -80,11 +80,22 @@ export class SignInService {
         passwordHash: isTakeover ? null : account.passwordHash,
       });
       return {
-        token: await this.sessions.createSession(manager, user.id, 'code'),
-        user: toUserView(user),
+        ...(await this.startSession(manager, user, 'code')),
         passwordCleared: isTakeover && account.passwordHash !== null,
       };
     });
+  }
+
+  private async startSession(
+    manager: EntityManager,
+    user: UserEntity,
+    method: SignInMethod,
+  ): Promise<Session> {
+    return {
+      token: await this.sessions.createSession(manager, user.id, method),
+      user: toUserView(user),
+      places: await this.places.listPlaces(user.id, manager),
+    };
   }
 
   private async lockOrCreateAccount(

@@ -31,8 +31,8 @@ export class PlacesService {
     @InjectClock() private readonly clock: Clock,
   ) {}
 
-  listPlaces(learnerId: string): Promise<Place[]> {
-    return this.database.runStatement(listStatement, [learnerId]);
+  listPlaces(learnerId: string, manager?: EntityManager): Promise<Place[]> {
+    return this.database.runStatement(listStatement, [learnerId], manager);
   }
 
   createPlace(learner: Principal, body: ParsedRouteInput<'createPlace'>['body']): Promise<Place> {

@@ -13,6 +13,7 @@ import {
 import type { Handlers, ServerContext } from '../handler-types.ts';
 import type { StoredUser } from '../store.ts';
 import { toUserView } from './account.ts';
+import { listPlaces } from './places.ts';
 import { EMPTY_PROFILE } from './profile.ts';
 
 function createAccount(
@@ -41,7 +42,7 @@ function createSession(
   codeVerifiedAt: Instant | null = null,
 ): Session {
   const session = store.sessions.saveRow({ id: randomUUID(), userId: user.id, codeVerifiedAt });
-  return { token: session.id, user: toUserView(user) };
+  return { token: session.id, user: toUserView(user), places: listPlaces(store, user.id) };
 }
 
 function checkCode(

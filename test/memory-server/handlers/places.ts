@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { assertCanAddPlace, chooseDefaultPlaceId } from '@kerbside/core';
+import { assertCanAddPlace, chooseDefaultPlaceId, type Place } from '@kerbside/core';
 import { gazetteer } from '../gazetteer.ts';
 import type { Handlers, UserContext } from '../handler-types.ts';
+import type { Store } from '../store.ts';
 
 function assignDefaultPlace(
   { store, user }: UserContext,
@@ -12,17 +13,18 @@ function assignDefaultPlace(
   for (const place of places) place.isDefault = place.id === defaultId;
 }
 
+export function listPlaces(store: Store, learnerId: string): Place[] {
+  return store.places
+    .listRows({ learnerId })
+    .sort((left, right) => Number(right.isDefault) - Number(left.isDefault));
+}
+
 export const placeHandlers = {
   lookUpPostcode: ({ params }) => gazetteer.lookUpPostcode(params.postcode),
 
   searchTowns: ({ query }) => ({ items: gazetteer.searchTowns(query.q), nextCursor: null }),
 
-  listPlaces({ store, user }) {
-    const items = store.places
-      .listRows({ learnerId: user.id })
-      .sort((left, right) => Number(right.isDefault) - Number(left.isDefault));
-    return { items, nextCursor: null };
-  },
+  listPlaces: ({ store, user }) => ({ items: listPlaces(store, user.id), nextCursor: null }),
 
   createPlace(context) {
     const { store, user, body } = context;

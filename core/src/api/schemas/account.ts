@@ -9,6 +9,7 @@ import {
   passwordSchema,
   phoneSchema,
 } from './fields.ts';
+import { placeSchema } from './places.ts';
 
 const roleSchema = z.enum(ROLES, 'Choose Learner or Instructor');
 
@@ -41,7 +42,12 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export const sessionSchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  /** As `listPlaces` returns them, so that the first search need not wait for that call. */
+  places: z.array(placeSchema),
+});
 export type Session = z.infer<typeof sessionSchema>;
 
 /** `passwordCleared` is true when the account's first verified code removed its password. */
