@@ -57,6 +57,26 @@ testPairContract('a block can be made weekly and skipped once', async ({ instruc
   ).toHaveLength(1);
 });
 
+testPairContract(
+  'restoring a skipped week lists the lesson booked in it',
+  async ({ learner, instructor }) => {
+    const { api } = instructor;
+    const { id } = await api.callRoute('createBlock', {
+      body: { ...HOLIDAY, repeatsWeekly: true },
+    });
+    const occurrence = { params: { id }, body: { date: '2030-01-16' } };
+    await api.callRoute('skipBlockOccurrence', occurrence);
+    const lesson = await bookLesson(learner, instructor, { startAt: getStartAt(10) });
+
+    const block = await api.callRoute('restoreBlockOccurrence', occurrence);
+
+    expect(block).toMatchObject({
+      skippedDates: [],
+      clashes: [{ id: lesson.id, status: 'accepted' }],
+    });
+  },
+);
+
 testPairContract('a deleted block responds 404', async ({ instructor: { api } }) => {
   const params = { id: (await api.callRoute('createBlock', { body: HOLIDAY })).id };
 

@@ -132,3 +132,17 @@ test('Skip this week frees one week only', async ({ instructor, openApp }) => {
   await page.getByRole('button', { name: 'Next week' }).click();
   await expectBlockCount(page, addDays(TUESDAY, 7), 1);
 });
+
+test('Block again restores a skipped week', async ({ instructor, openApp }) => {
+  const { id } = await createTuesdayBlock(instructor, true);
+  const date = addDays(TUESDAY, 7);
+  await instructor.api.callRoute('skipBlockOccurrence', { params: { id }, body: { date } });
+  const page = await openApp(instructor, DIARY_PATH);
+
+  await getDiaryDay(page, TUESDAY).getByRole('button').click();
+  await page.getByRole('button', { name: /^Block again/ }).click();
+
+  await expect(page.getByText('Block saved')).toBeVisible();
+  await page.getByRole('button', { name: 'Next week' }).click();
+  await expectBlockCount(page, date, 1);
+});

@@ -1,4 +1,11 @@
-import { canReviewBooking, type Booking, type Role } from '@kerbside/core';
+import {
+  addDays,
+  canReviewBooking,
+  listWeekOccurrences,
+  toLondonDate,
+  type Booking,
+  type Role,
+} from '@kerbside/core';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../dev/demo/logins.ts';
 import type { TestServer } from '../../server/test/test-server.ts';
 import { getIsoTime, START_INSTANT } from '../flows/support/fixtures.ts';
@@ -53,6 +60,18 @@ async function createLongNamePair(server: TestServer) {
   return { learner, instructor, lesson, unratedLesson };
 }
 
+/** Skips next week's occurrence of each weekly block. */
+async function skipWeeklyBlocks(api: TestServer['api']) {
+  const { blocks, weekStart } = await api.callRoute('getDiary');
+  for (const block of blocks.filter(({ repeatsWeekly }) => repeatsWeekly)) {
+    const [occurrence] = listWeekOccurrences(block, addDays(weekStart, 7));
+    await api.callRoute('skipBlockOccurrence', {
+      params: { id: block.id },
+      body: { date: toLondonDate(occurrence!.range.start) },
+    });
+  }
+}
+
 /** Signs in to the seeded demo, and adds the accounts for the states that it lacks. */
 export async function createGalleryData(server: TestServer) {
   const signIn = (email: string) =>
@@ -65,6 +84,7 @@ export async function createGalleryData(server: TestServer) {
   const longNames = await createLongNamePair(server);
   const learner = await signIn(DEMO_LOGINS.learner.email);
   const instructor = await signIn(DEMO_LOGINS.instructor.email);
+  await skipWeeklyBlocks(server.api.withToken(instructor.token));
   const learnerWithoutPlace = await server.createLearner({ hasProvisionalLicence: false });
   await learnerWithoutPlace.api.callRoute('deletePlace', {
     params: { id: learnerWithoutPlace.placeId },

@@ -61,3 +61,11 @@ export function skipBlockOccurrence(block: BlockRecord, date: LondonDate): Block
   }
   return { ...block, skippedDates: [...block.skippedDates, date] };
 }
+
+/** A `date` that is not skipped changes nothing. */
+export function restoreBlockOccurrence(block: BlockRecord, date: LondonDate): BlockRecord {
+  return {
+    ...block,
+    skippedDates: block.skippedDates.filter((skippedDate) => skippedDate !== date),
+  };
+}

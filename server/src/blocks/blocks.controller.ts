@@ -48,6 +48,14 @@ export class BlocksController {
     return this.blocks.skipOccurrence(user.id, params.id, body.date);
   }
 
+  @Endpoint(routes.restoreBlockOccurrence)
+  restoreBlockOccurrence(
+    @CurrentUser() user: Principal,
+    @Input() { params, body }: EndpointInput<typeof routes.restoreBlockOccurrence>,
+  ): Promise<SavedBlock> {
+    return this.blocks.restoreOccurrence(user.id, params.id, body.date);
+  }
+
   @Endpoint(routes.cancelBlockClashes)
   cancelBlockClashes(
     @CurrentUser() user: Principal,

@@ -4,6 +4,7 @@ import {
   createNotFoundRefusal,
   listBlockClashes,
   Refusal,
+  restoreBlockOccurrence,
   skipBlockOccurrence,
   toBlockRecord,
   toBlockView,
@@ -75,6 +76,13 @@ export class BlocksService {
     return this.changeDiary(instructorId, async ({ manager }) => {
       const block = await getOwnBlock(manager, instructorId, id);
       return this.saveBlock(manager, skipBlockOccurrence(block, date));
+    });
+  }
+
+  restoreOccurrence(instructorId: string, id: string, date: LondonDate): Promise<SavedBlock> {
+    return this.changeDiary(instructorId, async ({ manager }) => {
+      const block = await getOwnBlock(manager, instructorId, id);
+      return this.saveBlock(manager, restoreBlockOccurrence(block, date));
     });
   }
 

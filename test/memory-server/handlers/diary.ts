@@ -5,6 +5,7 @@ import {
   cancelBlockClash,
   getWeekStart,
   listBlockClashes,
+  restoreBlockOccurrence,
   skipBlockOccurrence,
   toBlockRecord,
   toBlockView,
@@ -91,6 +92,9 @@ export const diaryHandlers = {
 
   skipBlockOccurrence: (context) =>
     saveBlock(context, skipBlockOccurrence(getOwnBlock(context), context.body.date)),
+
+  restoreBlockOccurrence: (context) =>
+    saveBlock(context, restoreBlockOccurrence(getOwnBlock(context), context.body.date)),
 
   deleteBlock(context) {
     context.store.blocks.deleteRows({ id: getOwnBlock(context).id });

@@ -121,6 +121,8 @@ export const VALID_INPUTS: Record<RouteName, InputFactory> = {
   deleteBlock: async ({ createBlock }) => toInput(await createBlock()),
   skipBlockOccurrence: async ({ createBlock, getStart }) =>
     toInput(await createBlock(), { date: toLondonDate(getStart(14)) }),
+  restoreBlockOccurrence: async ({ createBlock, getStart }) =>
+    toInput(await createBlock(), { date: toLondonDate(getStart(14)) }),
   cancelBlockClashes: async ({ bookLesson, createBlock }) => {
     const { id } = await bookLesson();
     return toInput(await createBlock(), { bookingIds: [id], reason: 'The car is in for repair' });

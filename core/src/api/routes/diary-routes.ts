@@ -7,7 +7,7 @@ import {
   diaryQuerySchema,
   diaryWeekSchema,
   savedBlockSchema,
-  skipBlockBodySchema,
+  blockOccurrenceBodySchema,
 } from '../schemas/diary.ts';
 import { idParamsSchema } from '../schemas/fields.ts';
 
@@ -65,8 +65,17 @@ export const diaryRoutes = {
     access: 'instructor',
     summary: 'Skip one occurrence of a weekly block',
     params: idParamsSchema,
-    body: skipBlockBodySchema,
+    body: blockOccurrenceBodySchema,
     response: blockSchema,
+  },
+  restoreBlockOccurrence: {
+    method: 'POST',
+    path: '/blocks/:id/restore',
+    access: 'instructor',
+    summary: 'Restore a skipped occurrence of a weekly block',
+    params: idParamsSchema,
+    body: blockOccurrenceBodySchema,
+    response: savedBlockSchema,
   },
   cancelBlockClashes: {
     method: 'POST',

@@ -58,7 +58,7 @@ export const blockBodySchema = z
   });
 
 /** `date` is the London start date of the occurrence. */
-export const skipBlockBodySchema = z.object({ date: dateInputSchema });
+export const blockOccurrenceBodySchema = z.object({ date: dateInputSchema });
 
 /** Lists ids explicitly, so that a booking that the instructor has not seen is never cancelled. */
 export const cancelClashesBodySchema = z.object({

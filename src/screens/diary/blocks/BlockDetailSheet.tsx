@@ -28,6 +28,7 @@ interface BlockDetailSheetProps {
   onEdit: () => void;
   onRemove: () => void;
   onReviewClashes: (block: SavedBlock) => void;
+  onSaved: (block: SavedBlock) => void;
   onClose: () => void;
 }
 
@@ -36,6 +37,7 @@ export function BlockDetailSheet({
   onEdit,
   onRemove,
   onReviewClashes,
+  onSaved,
   onClose,
 }: BlockDetailSheetProps): ReactNode {
   const isOffline = useIsOffline();
@@ -48,15 +50,17 @@ export function BlockDetailSheet({
       onClose();
     },
   });
+  const restoreOccurrence = useApiMutation('restoreBlockOccurrence', { onSuccess: onSaved });
+  const error = restoreOccurrence.error ?? skipOccurrence.error;
   const today = toLondonDate(getServerNow());
   const upcomingSkips = block.skippedDates.filter((skippedDate) => skippedDate >= today).sort();
-  const isDisabled = isOffline || skipOccurrence.isPending;
+  const isDisabled = isOffline || skipOccurrence.isPending || restoreOccurrence.isPending;
 
   return (
     <Sheet
       title={getBlockTitle(block)}
       subtitle="Learners can’t book this time."
-      error={skipOccurrence.error && getErrorMessage(skipOccurrence.error)}
+      error={error && getErrorMessage(error)}
       footer={
         <Row wrap>
           <Button
@@ -89,12 +93,23 @@ export function BlockDetailSheet({
           {formatBlockTime(range)}
         </IconLine>
         {block.repeatsWeekly && <IconLine icon="repeat">{formatBlockRepeat(block)}</IconLine>}
-        {upcomingSkips.length > 0 && (
-          <IconLine icon="play-skip-forward-outline">
-            Skipped on{' '}
-            {upcomingSkips.map((skippedDate) => formatDate(skippedDate, 'dayMonth')).join(', ')}
-          </IconLine>
-        )}
+        {upcomingSkips.map((skippedDate) => (
+          <Row key={skippedDate} wrap justify="space-between">
+            <IconLine icon="play-skip-forward-outline">
+              Skipped on {formatDate(skippedDate)}
+            </IconLine>
+            <Button
+              variant="secondary"
+              size="small"
+              label="Block again"
+              aria-label={`Block again on ${formatDate(skippedDate, 'long')}`}
+              disabled={isDisabled}
+              onPress={() =>
+                restoreOccurrence.mutate({ params: { id: block.id }, body: { date: skippedDate } })
+              }
+            />
+          </Row>
+        ))}
       </Stack>
       {savedBlock && savedBlock.clashes.length > 0 && (
         <Notice

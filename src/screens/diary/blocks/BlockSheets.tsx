@@ -68,6 +68,7 @@ export function BlockSheets({ sheet, onChange, onSaved }: BlockSheetsProps): Rea
           onEdit={() => editBlock(sheet.occurrence.block)}
           onRemove={() => onChange({ ...sheet, name: 'remove' })}
           onReviewClashes={(block) => onChange({ name: 'clashes', block })}
+          onSaved={handleSaved}
           onClose={closeSheet}
         />
       );
