@@ -26,7 +26,18 @@ export function findNextFreeStart(
 
 export function toSearchResult(match: SearchMatch, nextFreeAt: Instant | null): SearchResult {
   return {
-    ...match,
+    id: match.id,
+    name: match.name,
+    photoUrl: match.photoUrl,
+    type: match.type,
+    sponsorSchool: match.sponsorSchool,
+    gearbox: match.gearbox,
+    ratingAvg: match.ratingAvg,
+    reviewCount: match.reviewCount,
+    pricePerHourPence: match.pricePerHourPence,
+    town: match.town,
+    lat: match.lat,
+    lng: match.lng,
     distanceKm: roundDistanceKm(match.distanceKm),
     coversPickup: match.distanceKm <= match.radiusKm,
     nextFreeAt: toIsoOrNull(nextFreeAt),

@@ -60,11 +60,11 @@ export function getLessonRange(startAt: Instant, durationMin: number): TimeRange
   return { start: startAt, end: startAt + durationMin * MINUTE_MS };
 }
 
-/** Returns 1 for each cell of the week that lies wholly inside the weekly hours. */
-function buildWeeklyMask(rules: readonly AvailabilityRule[]): Uint8Array {
-  const mask = new Uint8Array(CELLS_PER_WEEK);
+/** Returns true for each cell of the week that lies wholly inside the weekly hours. */
+function buildWeeklyMask(rules: readonly AvailabilityRule[]): boolean[] {
+  const mask = new Array<boolean>(CELLS_PER_WEEK).fill(false);
   for (const { start, end } of mergeWeeklyWindows(rules)) {
-    mask.fill(1, Math.ceil(start / CELL_MIN), Math.floor(end / CELL_MIN));
+    mask.fill(true, Math.ceil(start / CELL_MIN), Math.floor(end / CELL_MIN));
   }
   return mask;
 }

@@ -8,7 +8,7 @@ import {
 } from '@kerbside/core';
 import { defineStatement, type Statement } from '../database/database.ts';
 import { toInstantSql } from '../database/sql.ts';
-import { getUploadUrl } from '../uploads/upload-url.ts';
+import { PHOTO_URL_SQL } from '../uploads/upload-url.ts';
 import { OPEN_BOOKING_CONDITION } from './booking-row.ts';
 
 /** A booking with everything that its rules, its API view and its notifications need. */
@@ -24,7 +24,7 @@ export function buildPartyColumns(learnerId: string, instructorId: string): stri
      FROM users WHERE users.id = ${learnerId}) AS learner,
     (SELECT json_build_object(
        'name', approved_name, 'phone', phone,
-       'photoUrl', '${getUploadUrl('photo', '')}' || photo_upload_id)
+       'photoUrl', ${PHOTO_URL_SQL})
      FROM users LEFT JOIN instructor_profiles ON user_id = users.id
      WHERE users.id = ${instructorId}) AS instructor`;
 }

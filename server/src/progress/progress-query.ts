@@ -19,8 +19,12 @@ export interface ProgressRow {
   lessons: LessonRow[] | null;
 }
 
-/** Returns the select list of a `ProgressRow`. `condition` tests learner_id and instructor_id. */
-export function buildProgressColumns(condition: string): string {
+/**
+ * Returns the select list of a `ProgressRow`. The arguments are SQL expressions, and the default
+ * `instructorId` matches every instructor.
+ */
+export function buildProgressColumns(learnerId: string, instructorId = 'instructor_id'): string {
+  const condition = `learner_id = ${learnerId} AND instructor_id = ${instructorId}`;
   return `
     (SELECT json_agg(entry) FROM (
        SELECT id, learner_id AS "learnerId", instructor_id AS "instructorId",
@@ -30,7 +34,7 @@ export function buildProgressColumns(condition: string): string {
     (SELECT json_agg(lesson) FROM (
        SELECT id, instructor_id AS "instructorId", status, cancelled_late AS "cancelledLate",
          ${toInstantSql('start_at')} AS "startAt", duration_min AS "durationMin",
-         (SELECT approved_name FROM instructor_profiles WHERE user_id = instructor_id)
+         (SELECT approved_name FROM instructor_profiles WHERE user_id = ${instructorId})
            AS "instructorName"
        FROM bookings WHERE ${condition} AND accepted_at IS NOT NULL
        ORDER BY start_at DESC, id) AS lesson) AS lessons`;

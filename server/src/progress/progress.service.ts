@@ -18,7 +18,7 @@ import { StudentEntity } from './student.entity.ts';
 
 const progressStatement = defineStatement<ProgressRow>(
   'get_progress',
-  `SELECT ${buildProgressColumns('learner_id = $1')}`,
+  `SELECT ${buildProgressColumns('$1')}`,
 );
 
 @Injectable()

@@ -57,7 +57,7 @@ export const listStudentsStatement = defineStatement<StudentRow & Keyset>(
 
 export const getStudentStatement = defineStatement<StudentRow & ProgressRow>(
   'get_student',
-  `SELECT ${STUDENT_COLUMNS}, ${buildProgressColumns('instructor_id = $1 AND learner_id = $3')}
+  `SELECT ${STUDENT_COLUMNS}, ${buildProgressColumns('$3', '$1')}
    FROM ${JOINED_STUDENTS}
    WHERE learner_id = $3`,
 );

@@ -15,11 +15,11 @@ import type { Keyset } from '../database/cursor.ts';
 import { defineStatement, type Database, type Statement } from '../database/database.ts';
 import { toEarthPoint } from '../instructors/earth-point.ts';
 import { buildBusyTimeColumns, type BusyTimeRow } from './busy-times.ts';
-import { buildBookableCondition, SUMMARY_COLUMNS, type WithPhotoId } from './profile-query.ts';
+import { buildBookableCondition, SUMMARY_COLUMNS } from './profile-query.ts';
 import { toWindowBounds, type StartWindow } from './start-windows.ts';
 
 /** An instructor who passes every filter except availability. */
-export interface Candidate extends WithPhotoId<SearchMatch>, Keyset, BusyTimeRow {
+export interface Candidate extends SearchMatch, Keyset, BusyTimeRow {
   rules: AvailabilityRule[];
   badgeExpiry: LondonDate;
 }

@@ -16,7 +16,6 @@ import { Injectable } from '@nestjs/common';
 import { createPage, decodeCursor, START_KEYSET, type Keyset } from '../database/cursor.ts';
 import { Database } from '../database/database.ts';
 import { InjectClock } from '../runtime/runtime.module.ts';
-import { getPhotoUrl } from '../uploads/upload-url.ts';
 import { listCandidates } from './candidate-query.ts';
 import { findNextFreeStarts } from './next-free-starts.ts';
 import { publicProfileStatement } from './profile-query.ts';
@@ -51,15 +50,10 @@ export class SearchService {
       });
       const nextFreeStarts = await findNextFreeStarts(this.database, candidates, windows, now);
       for (const candidate of candidates) {
-        const { id, sortKey, photoUploadId } = candidate;
+        const { id, sortKey } = candidate;
         const nextFreeAt = nextFreeStarts.get(id) ?? null;
         if (availableThisWeek && nextFreeAt === null) continue;
-        const photoUrl = getPhotoUrl(photoUploadId);
-        matches.push({
-          id,
-          sortKey,
-          result: toSearchResult({ ...candidate, photoUrl }, nextFreeAt),
-        });
+        matches.push({ id, sortKey, result: toSearchResult(candidate, nextFreeAt) });
       }
       // A batch shorter than `limit` is the last one.
       after = candidates[limit - 1];
@@ -71,6 +65,6 @@ export class SearchService {
     const today = toLondonDate(this.clock.now());
     const [row] = await this.database.runStatement(publicProfileStatement, [id, today]);
     if (!row) throw new Refusal('not_found', INSTRUCTOR_UNAVAILABLE_MESSAGE);
-    return { ...row, photoUrl: getPhotoUrl(row.photoUploadId) };
+    return row;
   }
 }

@@ -13,3 +13,6 @@ export function getUploadUrl(kind: UploadKind, uploadId: string): string {
 export function getPhotoUrl(photoUploadId: string | null): string | null {
   return photoUploadId && getUploadUrl('photo', photoUploadId);
 }
+
+/** `getPhotoUrl` as an SQL expression on `instructor_profiles`. */
+export const PHOTO_URL_SQL = `'${getUploadUrl('photo', '')}' || photo_upload_id`;
