@@ -54,8 +54,13 @@ export class BookingTransaction {
   ): Promise<JoinedBooking> {
     const row = { ...toBookingRow(outcome.booking, this.now), ...identity };
     if (outcome.lessonPackage) await this.savePackage(outcome.lessonPackage);
-    await this.runStatement(insertBookingStatement, listInsertValues(row));
-    return this.notifyParties(outcome, parties);
+    const booking = this.notifyParties(outcome, parties);
+    // Both share one round trip. If the insert fails, the rollback discards the notifications.
+    await Promise.all([
+      this.runStatement(insertBookingStatement, listInsertValues(row)),
+      this.flushNotifications(),
+    ]);
+    return booking;
   }
 
   async updateBooking(outcome: BookingOutcome, parties: BookingParties): Promise<JoinedBooking> {

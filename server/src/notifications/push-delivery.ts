@@ -27,6 +27,8 @@ export class PushDelivery implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
+    // Every queue with a job polls after each insert, and without a sender no push is queued.
+    if (!this.sender) return;
     this.jobs.registerJob(sendPushJob, ({ deliveryId }) => this.sendDelivery(deliveryId));
   }
 
