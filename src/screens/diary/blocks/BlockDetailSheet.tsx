@@ -96,7 +96,7 @@ export function BlockDetailSheet({
         {upcomingSkips.map((skippedDate) => (
           <Row key={skippedDate} wrap justify="space-between">
             <IconLine icon="play-skip-forward-outline">
-              Skipped on {formatDate(skippedDate)}
+              Skipped on {formatDate(skippedDate, 'dayMonth')}
             </IconLine>
             <Button
               variant="secondary"
