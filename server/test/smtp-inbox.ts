@@ -12,12 +12,17 @@ export async function startSmtpInbox() {
     onRcptTo({ address }, _session, callback) {
       callback(address.startsWith('unknown') ? new Error('No such mailbox') : undefined);
     },
-    async onData(stream, { envelope, id: connectionId }, callback) {
+    onData(stream, { envelope, id: connectionId }, callback) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
-      messages.push({ ...(await simpleParser(stream)), recipients, connectionId });
-      callback();
+      // The parser rejects when a client disconnects part-way, and the message is then discarded.
+      simpleParser(stream).then((message) => {
+        messages.push({ ...message, recipients, connectionId });
+        callback();
+      }, callback);
     },
   });
+  // A client that times out or is killed resets its open connections.
+  server.on('error', () => undefined);
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return {
