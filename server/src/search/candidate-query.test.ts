@@ -42,10 +42,11 @@ describe.each(['force_generic_plan', 'force_custom_plan'])('with %s', (planCache
     const [window] = listStartWindows(now, 7);
 
     await database.runTransaction(async (manager) => {
+      // Counts the entries of the table and of its indexes, so an index-only scan counts too.
       const countReadRows = async (): Promise<number> => {
         const [{ count }] = await manager.query(
-          `SELECT (seq_tup_read + idx_tup_fetch)::integer AS count
-           FROM pg_stat_xact_user_tables WHERE relname = 'instructor_profiles'`,
+          `SELECT sum(pg_stat_get_xact_tuples_returned(oid))::integer AS count
+           FROM pg_class WHERE relname LIKE 'instructor_profiles%'`,
         );
         return count;
       };
