@@ -78,8 +78,8 @@ export class BookingsService {
 
 function toBookingPage(rows: JoinedBooking[], pageSize: number, viewer: Role): Page<Booking> {
   return createPage(
-    rows.map((row) => ({ ...row, sortKey: [row.startAt] })),
+    rows.map((row) => ({ id: row.id, sortKey: [row.startAt], row })),
     pageSize,
-    (row) => toJoinedBookingView(row, viewer),
+    ({ row }) => toJoinedBookingView(row, viewer),
   );
 }
