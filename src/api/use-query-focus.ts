@@ -19,7 +19,9 @@ export function useQueryFocus(queryKey: QueryKey): void {
     let unregisterQuery: Unsubscribe | undefined;
 
     function handleFocus(): void {
-      unregisterQuery ??= registerVisibleQuery(queryHash);
+      // A new screen is already focused on mount, and then gets a focus event as well.
+      if (unregisterQuery) return;
+      unregisterQuery = registerVisibleQuery(queryHash);
       void queryClient.refetchQueries({
         stale: true,
         fetchStatus: 'idle',
