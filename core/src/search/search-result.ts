@@ -24,6 +24,7 @@ export function findNextFreeStart(
   return listFreeSlots(schedule, options)[0] ?? null;
 }
 
+/** Lists each field, because `match` can be a wide database row, which is slow to spread. */
 export function toSearchResult(match: SearchMatch, nextFreeAt: Instant | null): SearchResult {
   return {
     id: match.id,
